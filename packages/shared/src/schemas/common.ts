@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+export const uuid = z.uuid().toLowerCase();
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+export const latLonSchema = z.object({ lat: latitude, lon: longitude });
+export type LatLon = z.infer<typeof latLonSchema>;
+
+/** An ISO 8601 time with its zone, in a year that every store and clock can hold. */
+export const instant = z.iso
+  .datetime({ offset: true })
+  .refine((text) => text >= "1970" && text < "3000", "The year must be from 1970 to 2999");
+
+/** Text that a user typed, trimmed. PostgreSQL cannot store the NUL character. */
+export function userText(max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(max)
+    .refine((text) => !text.includes("\0"), "Must not contain the NUL character");
+}
+
+export const nameText = userText(100).min(1);
+export const noteText = userText(2000);
+
+export const pageQuery = z.object({
+  limit: z.coerce.number<number>().int().min(1).max(500).default(100),
+  cursor: userText(200).optional(),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+/** `nextCursor` is there while more pages follow. */
+export interface Page<Item> {
+  items: Item[];
+  total: number;
+  nextCursor?: string;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
+  return z.object({ items: z.array(item), total: z.number(), nextCursor: z.string().optional() });
+}
+
+export const doneSchema = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;
+
+export const problemSchema = z.object({
+  error: z.string(),
+  message: z.string(),
+  /** For `invalid_input`, and for other refusals that concern one field. */
+  details: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+});
+export type Problem = z.infer<typeof problemSchema>;

@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+/** In drawing order, from the bottom: Sweden's tiles are white abroad and Norway's are clear. */
+export const COUNTRIES = ["se", "dk", "fi", "no"] as const;
+export const countrySchema = z.enum(COUNTRIES);
+export type Country = z.infer<typeof countrySchema>;
+
+const upToZoom = z.number().int().nullable();
+
+/** For each use, the highest tile zoom at which the terms allow it, or null for none. */
+export const termsSchema = z.object({
+  /** Keeping a tile beyond the lifetime that the agency gave it. */
+  cache: upToZoom,
+  download: upToZoom,
+  print: upToZoom,
+});
+export type Terms = z.infer<typeof termsSchema>;
+
+export const layerSchema = z.object({
+  id: z.string(),
+  country: countrySchema,
+  /** `substitute` is a plainer map, downloaded or printed where the topographic one may not be. */
+  kind: z.enum(["topo", "substitute", "aerial", "borders"]),
+  available: z.boolean(),
+  attribution: z.string(),
+  attributionUrl: z.string(),
+  minZoom: z.number(),
+  maxZoom: z.number(),
+  tileSize: z.number(),
+  /** A usual tile's weight, for estimates. */
+  tileBytes: z.number(),
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  terms: termsSchema,
+});
+export type NationalLayer = z.infer<typeof layerSchema>;
+
+const cellRowsSchema = z.object({
+  top: z.number(),
+  /** For each row from `top` down, the first and last column of each run of covered cells. */
+  rows: z.array(z.array(z.tuple([z.number(), z.number()]))),
+});
+
+/** The countries' polygons as cells of the tile grid, with their waters and a margin. */
+export const coverageSchema = z.object({
+  zoom: z.number(),
+  countries: z.record(countrySchema, cellRowsSchema),
+});
+export type Coverage = z.infer<typeof coverageSchema>;

@@ -1,0 +1,90 @@
+import type { LatLon } from "../schemas/common";
+
+export type CoordinateFault = "unreadable" | "out_of_range" | "grid_reference";
+export type ParsedCoordinates = { point: LatLon } | { fault: CoordinateFault };
+
+interface Angle {
+  /** Degrees, then minutes and seconds if they were given. */
+  parts: string[];
+  hemisphere?: string | undefined;
+}
+
+const MAX_LENGTH = 500;
+const NUMBER = /[+-]?\d+(?:\.\d+)?/;
+const TOKEN = new RegExp(`${NUMBER.source}|[NSEW]`, "g");
+/** The place in a link from a map app: `geo:61.1,14.5`, `…/@61.1,14.5,12z` or `?q=61.1,14.5`. */
+const IN_LINK = /(?:^geo:|@|[?&](?:q|ll|query)=)(-?\d+\.\d+)(?:,|%2C)(-?\d+\.\d+)/i;
+
+/** Upper case with decimal points, English compass letters and spaces for all other marks. */
+function normalise(text: string): string {
+  const plain = text
+    .toUpperCase()
+    .replace(/[−–]/g, "-")
+    .replace(/LAT(ITUDE?)?|LONG?(ITUDE?)?|LNG|WGS ?84/g, " ")
+    .replace(/[ÖØO]/g, "E")
+    .replace(/V/g, "W");
+  // Without any point, commas between digits are decimal, unless one alone parts two numbers.
+  const isOnePair = /^\s*[+-]?\d+,[+-]?\d+\s*$/.test(plain);
+  const pointed = plain.includes(".") || isOnePair ? plain : plain.replace(/(\d),(\d+)/g, "$1.$2");
+  return pointed.replace(/[°º˚'’′´"”″,;:/()[\]=]/g, " ");
+}
+
+function splitAngles(tokens: string[]): [Angle, Angle] | null {
+  const letters = tokens.filter((token) => !NUMBER.test(token));
+  const numbers = tokens.filter((token) => NUMBER.test(token));
+  if (letters.length !== 0 && letters.length !== 2) return null;
+  const leads = letters.length > 0 && tokens[0] === letters[0];
+  const cut =
+    letters.length === 0
+      ? numbers.length / 2
+      : leads
+        ? tokens.lastIndexOf(letters[1]!) - 1
+        : tokens.indexOf(letters[0]!);
+  if (!Number.isInteger(cut)) return null;
+  return [
+    { parts: numbers.slice(0, cut), hemisphere: letters[0] },
+    { parts: numbers.slice(cut), hemisphere: letters[1] },
+  ];
+}
+
+function degreesOf({ parts, hemisphere }: Angle): number | null {
+  const [degrees, ...fractions] = parts;
+  if (degrees === undefined || fractions.length > 2) return null;
+  if (parts.slice(0, -1).some((part) => part.includes("."))) return null;
+  if (fractions.some((part) => part.startsWith("-") || Number(part) >= 60)) return null;
+  if (degrees.startsWith("-") && (hemisphere === "N" || hemisphere === "E")) return null;
+  const size = parts.reduce((sum, part, index) => sum + Math.abs(Number(part)) / 60 ** index, 0);
+  return degrees.startsWith("-") || hemisphere === "S" || hemisphere === "W" ? -size : size;
+}
+
+const isLongitude = (angle: Angle): boolean => angle.hemisphere === "E" || angle.hemisphere === "W";
+
+/**
+ * Reads a position as people type or paste it: decimal degrees, degrees and minutes, or with
+ * seconds; with a decimal point or comma; with signs or compass letters; or a map app's link.
+ * Latitude comes first unless the letters say otherwise.
+ */
+export function parseCoordinates(typed: string): ParsedCoordinates {
+  const unreadable = { fault: "unreadable" } as const;
+  if (typed.length > MAX_LENGTH) return unreadable;
+  const link = IN_LINK.exec(typed.trim());
+  const text = normalise(link ? `${link[1]} ${link[2]}` : typed);
+  if (/(^|[^.\d])\d{5,}/.test(text)) return { fault: "grid_reference" };
+  if (text.replace(TOKEN, "").trim() !== "") return unreadable;
+
+  const angles = splitAngles(text.match(TOKEN) ?? []);
+  if (!angles) return unreadable;
+  const [first, second] = angles;
+  if (first.hemisphere && isLongitude(first) === isLongitude(second)) return unreadable;
+  const [lat, lon] = (isLongitude(first) ? [second, first] : angles).map(degreesOf);
+  if (lat == null || lon == null) return unreadable;
+  if (Math.abs(lat) > 90 || Math.abs(lon) > 180) return { fault: "out_of_range" };
+  return { point: { lat, lon } };
+}
+
+/** "61.12345° N, 14.54321° E": to about a metre, in a form that can be read out to a rescuer. */
+export function formatCoordinates({ lat, lon }: LatLon): string {
+  const angle = (degrees: number, letters: string): string =>
+    `${Math.abs(degrees).toFixed(5)}° ${letters[degrees < 0 ? 1 : 0]}`;
+  return `${angle(lat, "NS")}, ${angle(lon, "EW")}`;
+}

@@ -1,0 +1,135 @@
+/**
+ * The live feed's wire format, described in docs/api.md. It is text, since Socket.IO frames binary
+ * data with a placeholder that is larger than a whole batch.
+ */
+import { DOG_STATES, SUBJECT_TYPES, type SubjectFix, type SubjectType } from "../schemas/fix";
+
+const DIGITS = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_";
+const BASE = 32;
+const UNITS_PER_DEGREE = 1e5;
+const ID_LENGTH = 36;
+/** 0 for unknown, then 0–100 %. */
+const BATTERY_VALUES = 102;
+
+interface Slot {
+  subjectType: SubjectType;
+  subjectId: string;
+  /** Where the subject was first seen. Positions are offsets from it, so no error adds up. */
+  lat: number;
+  lon: number;
+}
+
+/** What one end knows of a hunt's feed. A reader starts a new one at each join. */
+export interface Roster {
+  /** Tells the batches of hunts on one socket apart. A reader learns it from the opening batch. */
+  channel?: number;
+  slots: Slot[];
+}
+
+export function newRoster(channel?: number): Roster {
+  return { channel, slots: [] };
+}
+
+function unsigned(value: number): string {
+  let text = "";
+  let rest = value;
+  for (; rest >= BASE; rest = Math.floor(rest / BASE)) text += DIGITS[BASE + (rest % BASE)];
+  return text + DIGITS[rest];
+}
+
+const signed = (value: number): string => unsigned(value < 0 ? -2 * value - 1 : 2 * value);
+const units = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
+
+/**
+ * Packs fixes, adding their subjects to the roster. Slots from `known` on are introduced: by
+ * default the new ones, and with 0 all of them, for someone who has just joined.
+ */
+export function writeFixBatch(
+  roster: Roster,
+  fixes: readonly SubjectFix[],
+  now: number,
+  known: number = roster.slots.length,
+): string {
+  let body = "";
+  for (const fix of fixes) {
+    let index = roster.slots.findIndex((slot) => slot.subjectId === fix.subjectId);
+    if (index < 0) {
+      const { subjectType, subjectId } = fix;
+      index =
+        roster.slots.push({ subjectType, subjectId, lat: units(fix.lat), lon: units(fix.lon) }) - 1;
+    }
+    const slot = roster.slots[index]!;
+    const battery = fix.batteryPct === undefined ? 0 : Math.round(fix.batteryPct) + 1;
+    const state = fix.state ? DOG_STATES.indexOf(fix.state) + 1 : 0;
+    body +=
+      unsigned(index) +
+      signed(units(fix.lat) - slot.lat) +
+      signed(units(fix.lon) - slot.lon) +
+      unsigned(Math.ceil(fix.accuracyM)) +
+      unsigned(Math.max(0, Math.round(now - fix.at))) +
+      unsigned(state * BATTERY_VALUES + battery);
+  }
+  let head = unsigned(roster.channel ?? 0) + unsigned(now) + unsigned(roster.slots.length - known);
+  for (const slot of roster.slots.slice(known)) {
+    head +=
+      unsigned(SUBJECT_TYPES.indexOf(slot.subjectType)) +
+      slot.subjectId +
+      signed(slot.lat) +
+      signed(slot.lon);
+  }
+  return head + body;
+}
+
+export interface FixBatch {
+  /** The server's clock when it sent the batch. */
+  sentAt: number;
+  /** A dog's trail may bring fixes older than its newest: the highest `at` is the marker. */
+  fixes: SubjectFix[];
+}
+
+/** Returns null for a batch of another hunt. Throws on one that it cannot read: join again. */
+export function readFixBatch(roster: Roster, batch: string): FixBatch | null {
+  let offset = 0;
+  const readUnsigned = (): number => {
+    for (let value = 0, scale = 1; ; scale *= BASE) {
+      const digit = offset < batch.length ? DIGITS.indexOf(batch[offset++]!) : -1;
+      if (digit < 0) throw new Error("The fix batch is damaged");
+      value += (digit % BASE) * scale;
+      if (digit < BASE) return value;
+    }
+  };
+  const readSigned = (): number => {
+    const value = readUnsigned();
+    return value % 2 ? -(value + 1) / 2 : value / 2;
+  };
+
+  const channel = readUnsigned();
+  roster.channel ??= channel;
+  if (channel !== roster.channel) return null;
+  const sentAt = readUnsigned();
+  for (let count = readUnsigned(); count > 0; count--) {
+    const subjectType = SUBJECT_TYPES[readUnsigned()];
+    if (!subjectType) throw new Error("The fix batch is damaged");
+    const subjectId = batch.slice(offset, (offset += ID_LENGTH));
+    roster.slots.push({ subjectType, subjectId, lat: readSigned(), lon: readSigned() });
+  }
+
+  const fixes: SubjectFix[] = [];
+  while (offset < batch.length) {
+    const slot = roster.slots[readUnsigned()];
+    if (!slot) throw new Error("The fix batch names an unknown subject");
+    const fix: SubjectFix = {
+      subjectType: slot.subjectType,
+      subjectId: slot.subjectId,
+      lat: (slot.lat + readSigned()) / UNITS_PER_DEGREE,
+      lon: (slot.lon + readSigned()) / UNITS_PER_DEGREE,
+      accuracyM: readUnsigned(),
+      at: sentAt - readUnsigned(),
+    };
+    const extras = readUnsigned();
+    if (extras % BATTERY_VALUES) fix.batteryPct = (extras % BATTERY_VALUES) - 1;
+    if (extras >= BATTERY_VALUES) fix.state = DOG_STATES[Math.floor(extras / BATTERY_VALUES) - 1];
+    fixes.push(fix);
+  }
+  return { sentAt, fixes };
+}

@@ -1,0 +1,29 @@
+import type { Hunt, HuntStatus, Participant } from "../schemas/hunt";
+
+export const AUTO_END_AFTER_MS = 12 * 3_600_000;
+export const AUTO_END_WARNING_MS = 30 * 60_000;
+
+export const HUNT_STEPS = {
+  start: { from: "planned", to: "live" },
+  end: { from: "live", to: "finished" },
+  cancel: { from: "planned", to: "cancelled" },
+} as const satisfies Record<string, { from: HuntStatus; to: HuntStatus }>;
+export type HuntStep = keyof typeof HUNT_STEPS;
+
+/** Planned or live: its plan and party can still change. */
+export function isOpen(status: HuntStatus): boolean {
+  return status === "planned" || status === "live";
+}
+
+export function autoEndAt(startedAt: string | Date): number {
+  return new Date(startedAt).getTime() + AUTO_END_AFTER_MS;
+}
+
+/** Someone who has not answered may well be in the forest, so only a "no" leaves the party. */
+export function isInParty(participant: Pick<Participant, "rsvp"> | null | undefined): boolean {
+  return participant != null && participant.rsvp !== "no";
+}
+
+export function partyOf(hunt: Pick<Hunt, "participants">): Participant[] {
+  return hunt.participants.filter(isInParty);
+}

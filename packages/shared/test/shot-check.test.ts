@@ -149,10 +149,19 @@ describe("against an independent calculation", () => {
     const error = fc.tuple(between(0, 360), between(0, 60));
     const target = fc.tuple(between(-15, 15), between(0, 1500));
     fc.assert(
-      fc.property(place, aim, target, error, error, (from, bearing, [off, metres], mine, theirs) => {
-        const other = walk(walk(from, bearing + off, metres), ...theirs);
-        expect(levelFor(walk(from, ...mine), bearing, other, [mine[1], theirs[1]])).toBe("danger");
-      }),
+      fc.property(
+        place,
+        aim,
+        target,
+        error,
+        error,
+        (from, bearing, [off, metres], mine, theirs) => {
+          const other = walk(walk(from, bearing + off, metres), ...theirs);
+          expect(levelFor(walk(from, ...mine), bearing, other, [mine[1], theirs[1]])).toBe(
+            "danger",
+          );
+        },
+      ),
       runs,
     );
   });

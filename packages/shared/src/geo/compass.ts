@@ -1,22 +1,19 @@
-/** Any angle as a bearing from 0 up to, but not including, 360. */
-export function wrapBearing(degrees: number): number {
-  return ((degrees % 360) + 360) % 360;
-}
+import { normalBearing } from "./measure";
 
 /** The smaller angle between two bearings, from 0 to 180. */
 export function angleBetween(aDeg: number, bDeg: number): number {
-  const turn = wrapBearing(aDeg - bDeg);
+  const turn = normalBearing(aDeg - bDeg);
   return Math.min(turn, 360 - turn);
 }
 
 /** Whether a bearing lies on the clockwise arc from one bearing to another. */
 export function isOnArc(bearingDeg: number, fromDeg: number, toDeg: number): boolean {
-  return wrapBearing(bearingDeg - fromDeg) <= wrapBearing(toDeg - fromDeg);
+  return normalBearing(bearingDeg - fromDeg) <= normalBearing(toDeg - fromDeg);
 }
 
 export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function compassPoint(bearingDeg: number): CompassPoint {
-  return COMPASS_POINTS[Math.round(wrapBearing(bearingDeg) / 45) % 8] ?? "N";
+  return COMPASS_POINTS[Math.round(normalBearing(bearingDeg) / 45) % 8] ?? "N";
 }

@@ -1,4 +1,5 @@
 import { isOnArc } from "../geo/compass";
+import { parcelsOf } from "../geo/rings";
 import type { LatLon } from "../schemas/common";
 import type { Outline } from "../schemas/geometry";
 import { fixAgeMs, isStale } from "./fix-age";
@@ -111,7 +112,11 @@ function checkSubjects(line: Sightline, { subjects, now }: ShotScene, found: Fin
 
     if (!stale && gapM === 0) {
       const ahead = type === "dog" ? "dog" : "hunter";
-      found.dangers.push({ reason: distanceM <= seen.errorM ? "tooClose" : ahead, name, distanceM });
+      found.dangers.push({
+        reason: distanceM <= seen.errorM ? "tooClose" : ahead,
+        name,
+        distanceM,
+      });
     } else if (stale && gapM <= (UNSEEN_SPEED_MS[type] * fixAgeMs(fix.at, now)) / 1000) {
       found.doubts.push({ reason: "couldHaveReached", name, distanceM });
     } else if (gapToSectorM(seen, BULLET_RANGE_M) === 0) {
@@ -149,8 +154,7 @@ function checkPlaces(line: Sightline, scene: ShotScene, found: Findings): void {
 
 function enclavesOf(boundary: Outline | null): Outline[] {
   if (!boundary) return [];
-  const parcels = boundary.type === "Polygon" ? [boundary.coordinates] : boundary.coordinates;
-  return parcels.flatMap(([, ...holes]) =>
+  return parcelsOf(boundary).flatMap(([, ...holes]) =>
     holes.map((hole): Outline => ({ type: "Polygon", coordinates: [hole] })),
   );
 }

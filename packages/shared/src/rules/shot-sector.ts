@@ -1,5 +1,6 @@
 import { angleBetween } from "../geo/compass";
 import { bearingDeg, distanceM } from "../geo/measure";
+import { METRES_PER_DEGREE, parcelsOf } from "../geo/rings";
 import type { LatLon } from "../schemas/common";
 import type { Outline } from "../schemas/geometry";
 
@@ -9,7 +10,6 @@ export const DANGER_RANGE_M = 1500;
 export const BULLET_RANGE_M = 5000;
 
 const RAD = Math.PI / 180;
-const METRES_PER_DEGREE = 6_371_008.8 * RAD;
 /** Covers the rounding of positions on the wire, so that the sector's own edge counts as inside. */
 const ROUNDING_M = 1;
 
@@ -71,7 +71,7 @@ export function distanceToOutlineM(
 
   let nearestM = Infinity;
   let standsInside = false;
-  for (const ring of outline.type === "Polygon" ? outline.coordinates : outline.coordinates.flat()) {
+  for (const ring of parcelsOf(outline).flat()) {
     let along = NaN;
     let across = NaN;
     for (const corner of ring) {

@@ -1,5 +1,4 @@
-import { wrapBearing } from "../geo/compass";
-import { distanceM } from "../geo/measure";
+import { distanceM, normalBearing } from "../geo/measure";
 import type { LatLon } from "../schemas/common";
 import type { Conditions, Forecast, WindReport } from "../schemas/weather";
 
@@ -36,7 +35,7 @@ export function scentCone(
 ): { bearingDeg: number; lengthM: number } | null {
   if (isCalm(wind)) return null;
   return {
-    bearingDeg: wrapBearing(wind.fromDeg + 180),
+    bearingDeg: normalBearing(wind.fromDeg + 180),
     lengthM: Math.min(SCENT_MAX_M, wind.speedMs * SCENT_METRES_PER_MS),
   };
 }

@@ -1,0 +1,44 @@
+import { isStale } from "../rules/fix-age";
+import { withoutSpikes, type Placed } from "../rules/fix-quality";
+import type { LatLon } from "../schemas/common";
+
+export interface TimedPoint extends LatLon {
+  /** Milliseconds since 1970. */
+  at: number;
+}
+
+/** A position from a phone mast rather than from satellites. */
+const USELESS_ACCURACY_M = 200;
+const METRES_PER_DEGREE = 111_195;
+
+/** The shorter way east from one longitude to another, also across the date line. */
+export function degreesEast(from: number, to: number): number {
+  const east = to - from;
+  return east > 180 ? east - 360 : east < -180 ? east + 360 : east;
+}
+
+/** The length of a short step on a flat earth, for loops over every fix of a hunt. */
+export function stepM(from: LatLon, to: LatLon): number {
+  const north = to.lat - from.lat;
+  const east = degreesEast(from.lon, to.lon) * Math.cos((from.lat * Math.PI) / 180);
+  return Math.sqrt(north * north + east * east) * METRES_PER_DEGREE;
+}
+
+/** Where someone was at `time`, going at an even speed from one point to the next. */
+export function between(from: TimedPoint, to: TimedPoint, time: number): TimedPoint {
+  const share = to.at === from.at ? 0 : (time - from.at) / (to.at - from.at);
+  const lon = from.lon + degreesEast(from.lon, to.lon) * share;
+  return { at: time, lat: from.lat + (to.lat - from.lat) * share, lon: degreesEast(0, lon) };
+}
+
+/** The believable fixes of a track in time order, split wherever its marker went stale. */
+export function stretchesOf(track: Placed[]): Placed[][] {
+  const stretches: Placed[][] = [];
+  let before = -Infinity;
+  for (const fix of withoutSpikes(track.filter((fix) => fix.accuracyM <= USELESS_ACCURACY_M))) {
+    if (isStale(before, fix.at)) stretches.push([]);
+    stretches[stretches.length - 1]?.push(fix);
+    before = fix.at;
+  }
+  return stretches;
+}

@@ -1,0 +1,69 @@
+import type { Reading, Spot } from "@hgm/shared/dogs/reading";
+import { z } from "zod";
+import {
+  lenient,
+  spotOf,
+  timeOf,
+  TrackerFault,
+  wholeBarks,
+  percentage,
+  type TrackerReport,
+} from "./report";
+
+/** Traccar's rule: a number below this is Unix seconds, and from there on milliseconds. */
+const LAST_UNIX_SECOND = 2_147_483_647;
+
+/** OsmAnd's query form, from the URL or from a form-encoded body. */
+export function readOsmAndQuery(query: URLSearchParams, now: number): TrackerReport {
+  const text = (name: string): string | undefined => query.get(name)?.trim() || undefined;
+  const serial = text("id") ?? text("deviceid");
+  if (!serial) throw new TrackerFault("id", "The tracker's serial is missing");
+
+  const [lat, lon] = text("location")?.split(",") ?? [text("lat"), text("lon")];
+  const valid = ["true", "1"].includes(text("valid")?.toLowerCase() ?? "true");
+  const reading: Reading = {
+    at: queryTime(text("timestamp"), now),
+    spot: valid ? spotOf(decimal(lat), decimal(lon), decimal(text("accuracy"))) : null,
+    batteryPct: percentage(decimal(text("batt"))),
+    barks: wholeBarks(decimal(text("barks") ?? text("barkCount"))),
+  };
+  return { serial, readings: [reading], form: "osmand" };
+}
+
+/** Some senders format numbers in their user's language, with a decimal comma. */
+function decimal(text: string | undefined): number | undefined {
+  return text?.trim() ? Number(text.replace(",", ".")) : undefined;
+}
+
+function queryTime(text: string | undefined, now: number): number {
+  if (text === undefined) return now;
+  if (!/^\d+(\.\d+)?$/.test(text)) return timeOf(text, "timestamp");
+  const count = Number(text);
+  return Math.round(count < LAST_UNIX_SECOND ? count * 1000 : count);
+}
+
+const number = lenient(z.number());
+
+const jsonForm = z.object({
+  device_id: z.union([z.string(), z.number()]),
+  location: z.object({
+    timestamp: z.string().optional(),
+    coords: lenient(z.object({ latitude: number, longitude: number, accuracy: number })),
+    battery: lenient(z.object({ level: number })),
+    extras: lenient(z.object({ barks: number, barkCount: number })),
+  }),
+});
+
+/** OsmAnd's JSON form, as Traccar Client sends it. What is unknown is -1 there. */
+export function readOsmAndJson(body: unknown, now: number): TrackerReport {
+  const { device_id: serial, location } = TrackerFault.parse(jsonForm, body);
+  const { timestamp, coords, battery, extras } = location;
+  const spot: Spot | null = spotOf(coords?.latitude, coords?.longitude, coords?.accuracy);
+  const reading: Reading = {
+    at: timestamp === undefined ? now : timeOf(timestamp, "location.timestamp"),
+    spot,
+    batteryPct: percentage(battery?.level === undefined ? undefined : battery.level * 100),
+    barks: wholeBarks(extras?.barks ?? extras?.barkCount),
+  };
+  return { serial: String(serial), readings: [reading], form: "osmand" };
+}

@@ -1,0 +1,67 @@
+import type { Reading, Spot } from "@hgm/shared/dogs/reading";
+import { instant, latLonSchema } from "@hgm/shared/schemas/common";
+import { readingSchema } from "@hgm/shared/schemas/trackers";
+import type { z } from "zod";
+
+/** What one request from a third-party tracker says. */
+export interface TrackerReport {
+  serial: string;
+  readings: Reading[];
+  form: "osmand" | "traccar";
+}
+
+/** A request that cannot be read, with the field at fault. */
+export class TrackerFault extends Error {
+  constructor(
+    readonly field: string,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  static parse<Schema extends z.ZodType>(schema: Schema, body: unknown): z.output<Schema> {
+    const result = schema.safeParse(body);
+    if (result.success) return result.data;
+    const [issue] = result.error.issues;
+    throw new TrackerFault(issue?.path.join(".") || "body", issue?.message ?? "Invalid");
+  }
+}
+
+/** A value that is missing or garbled is unknown, and costs nothing else in its message. */
+export function lenient<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodType<z.output<Schema> | undefined> {
+  return schema.optional().catch(undefined);
+}
+
+/** An ISO 8601 time, or `yyyy-MM-dd HH:mm:ss`. One without a zone is read as UTC. */
+export function timeOf(text: string, field: string): number {
+  // In a URL, the + of a zone that was not escaped arrives as a space.
+  const parts =
+    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(?:Z|([-+ ])(\d\d):?(\d\d)?)?$/i.exec(text);
+  const [, date, time, sign, hours, minutes = "00"] = parts ?? [];
+  const iso = `${date}T${time}${sign ? `${sign.trim() || "+"}${hours}:${minutes}` : "Z"}`;
+  if (!instant.safeParse(iso).success) {
+    throw new TrackerFault(field, "Give Unix time, or a time such as 2026-10-03T07:15:20Z");
+  }
+  return Date.parse(iso);
+}
+
+/** An accuracy of 0 or less is how trackers say that they do not know it. */
+export function spotOf(lat?: number, lon?: number, accuracy?: number): Spot | null {
+  const place = latLonSchema.safeParse({ lat, lon });
+  if (!place.success) return null;
+  return {
+    ...place.data,
+    accuracyM: readingSchema.shape.accuracyM.safeParse(accuracy).data || null,
+  };
+}
+
+export function percentage(value?: number): number | null {
+  const known = readingSchema.shape.batteryPct.safeParse(value).data;
+  return known == null ? null : Math.round(known);
+}
+
+export function wholeBarks(value?: number): number | null {
+  return readingSchema.shape.barks.safeParse(value).data ?? null;
+}

@@ -1,0 +1,49 @@
+import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
+import { z } from "zod";
+import {
+  lenient,
+  percentage,
+  spotOf,
+  timeOf,
+  TrackerFault,
+  wholeBarks,
+  type TrackerReport,
+} from "./report";
+
+const number = lenient(z.number());
+
+const forwarding = z.object({
+  device: z.object({ uniqueId: z.string() }),
+  position: z.object({
+    deviceTime: z.string().nullish(),
+    fixTime: z.string(),
+    valid: lenient(z.boolean()),
+    latitude: number,
+    longitude: number,
+    accuracy: number,
+    // `battery`, beside `batteryLevel`, is in volts.
+    attributes: lenient(z.object({ batteryLevel: number, barkCount: number })),
+  }),
+});
+
+/**
+ * Traccar's JSON forwarding. A message without a fix comes with the previous position and its old
+ * `fixTime`, so the position and the rest are two readings, each at its own time.
+ */
+export function readTraccarForwarding(body: unknown): TrackerReport {
+  const { device, position } = TrackerFault.parse(forwarding, body);
+  const { fixTime, deviceTime, attributes } = position;
+  const readings: Reading[] = [
+    {
+      at: timeOf(deviceTime ?? fixTime, "position.deviceTime"),
+      spot: null,
+      batteryPct: percentage(attributes?.batteryLevel),
+      barks: wholeBarks(attributes?.barkCount),
+    },
+  ];
+  const spot = spotOf(position.latitude, position.longitude, position.accuracy);
+  if (spot && position.valid !== false) {
+    readings.push({ at: timeOf(fixTime, "position.fixTime"), spot, batteryPct: null, barks: null });
+  }
+  return { serial: device.uniqueId, readings: inOrder(readings), form: "traccar" };
+}

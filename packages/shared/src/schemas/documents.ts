@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { nameText, userText, uuid } from "./common";
+import { nameText, uuid } from "./common";
+import { mediaKey } from "./media";
 
 export const DOCUMENT_TYPES = ["licence", "insurance", "other"] as const;
 
@@ -11,7 +12,7 @@ const expiryDay = z.iso
 export const documentInputSchema = z.object({
   type: z.enum(DOCUMENT_TYPES),
   title: nameText,
-  fileKey: userText(200).min(1),
+  fileKey: mediaKey,
   expiresAt: expiryDay,
 });
 export type DocumentInput = z.infer<typeof documentInputSchema>;

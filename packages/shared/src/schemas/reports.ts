@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { instant, latitude, longitude, noteText, userText, uuid } from "./common";
+import { mediaKey } from "./media";
 
 export const REPORT_TYPES = ["shot", "observation", "tracking"] as const;
 export const SEXES = ["male", "female"] as const;
@@ -22,7 +23,7 @@ export const reportFieldsSchema = z.object({
   count: z.number().int().min(1).max(MAX_COUNT),
   lat: latitude,
   lon: longitude,
-  photoKey: userText(200).min(1).nullish(),
+  photoKey: mediaKey.nullish(),
   note: noteText.nullish(),
   sex: z.enum(SEXES).nullish(),
   ageClass: z.enum(AGE_CLASSES).nullish(),

@@ -1,0 +1,39 @@
+import { withoutSpikes } from "@hgm/shared/rules/fix-quality";
+import { type SubjectFix, TRAIL_MS } from "@hgm/shared/schemas/fix";
+
+/** What is known of where a hunt's hunters and dogs are, by subject id. */
+export interface Tracks {
+  fixes: Record<string, SubjectFix>;
+  /** Each dog's last 15 minutes, in time order. */
+  trails: Record<string, SubjectFix[]>;
+}
+
+export const NO_TRACKS: Tracks = { fixes: {}, trails: {} };
+
+/** Fixes may come late, twice or in any order: the newest taken is the marker. */
+export function withFixes(tracks: Tracks, arrived: readonly SubjectFix[], now: number): Tracks {
+  const fixes = { ...tracks.fixes };
+  const grown = new Map<string, SubjectFix[]>();
+  for (const fix of arrived) {
+    const id = fix.subjectId;
+    if (fix.at >= (fixes[id]?.at ?? -Infinity)) fixes[id] = fix;
+    if (fix.subjectType !== "dog") continue;
+    if (!grown.has(id)) grown.set(id, [...(tracks.trails[id] ?? [])]);
+    grown.get(id)?.push(fix);
+  }
+
+  const trails = { ...tracks.trails };
+  for (const [id, trail] of grown) {
+    const ordered = trail
+      .sort((a, b) => a.at - b.at)
+      .filter((fix, index) => now - fix.at <= TRAIL_MS && fix.at !== trail[index + 1]?.at);
+    trails[id] = withoutSpikes(ordered);
+  }
+  return { fixes, trails };
+}
+
+export function withoutSubject({ fixes, trails }: Tracks, subjectId: string): Tracks {
+  const { [subjectId]: _fix, ...otherFixes } = fixes;
+  const { [subjectId]: _trail, ...otherTrails } = trails;
+  return { fixes: otherFixes, trails: otherTrails };
+}

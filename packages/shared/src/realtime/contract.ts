@@ -23,5 +23,8 @@ export function readPart<Value>(state: object, part: StatePart<Value>): Value | 
   return (state as Record<string, Value | undefined>)[part.name];
 }
 
-/** Whatever a client has cached under these REST paths, or below them, is out of date. */
+/**
+ * Whatever a client has cached under these REST paths, or below them, is out of date. A path that
+ * ends in `?` means that path alone, with any query.
+ */
 export const changedEvent: ServerEvent<{ paths: string[] }> = { name: "changed" };

@@ -1,0 +1,26 @@
+import { fixEvent } from "@hgm/shared/realtime/hunt";
+import { autoEndJob } from "../jobs/auto-end";
+import { dropExpiredJob, embeddedUpkeepJob } from "../jobs/upkeep";
+import { onSocket } from "../realtime/handler";
+import { roomHandlers } from "../realtime/join";
+import { authRoutes } from "../routes/auth";
+import { groundRoutes } from "../routes/grounds";
+import { huntRoutes } from "../routes/hunts";
+import { memberRoutes } from "../routes/members";
+import { noticeRoutes } from "../routes/notices";
+import { followHuntChanges } from "../services/hunts/announce";
+import { shareFixes } from "../services/positions/positions";
+import type { Feature } from "./feature";
+
+/** Accounts, grounds, members, hunts, positions and notices, on which every other feature rests. */
+export const coreFeature: Feature = {
+  routes: [...authRoutes, ...groundRoutes, ...memberRoutes, ...huntRoutes, ...noticeRoutes],
+  sockets: [
+    ...roomHandlers,
+    onSocket(fixEvent, async ({ ctx, userId, payload, awaited }) => ({
+      accepted: await shareFixes(ctx, userId, payload.huntId, [payload], awaited),
+    })),
+  ],
+  jobs: [autoEndJob, dropExpiredJob, embeddedUpkeepJob],
+  start: followHuntChanges,
+};

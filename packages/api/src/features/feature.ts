@@ -1,0 +1,39 @@
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import type { Notice } from "@hgm/shared/schemas/notice";
+import type { OperatorCommand } from "../cli/command";
+import type { Context } from "../context";
+import type { Route } from "../http/route";
+import type { Job } from "../jobs/job-runner";
+import type { HuntStatePart, SocketHandler } from "../realtime/handler";
+
+/** What one domain adds to the server. The core calls these and knows no domain by name. */
+export interface Feature {
+  routes?: Route[];
+  sockets?: SocketHandler[];
+  /** Fields of the acknowledgement of `join {huntId}`. */
+  huntState?: HuntStatePart[];
+  jobs?: Job[];
+  commands?: OperatorCommand[];
+  /** Made by `featureSettings`. */
+  settings?: (ctx: Context) => unknown;
+  /** Opens listeners and subscribes to the bus when the server starts. Close with `ctx.onStop`. */
+  start?(ctx: Context): unknown;
+
+  // Each of the following runs inside the transaction of what it tells of.
+
+  /** A hunt was started, ended or cancelled. */
+  huntStepped?(ctx: Context, hunt: Hunt): Promise<unknown>;
+  /** A participant chose which dogs to bring. Declining a hunt brings none. */
+  dogsChosen?(ctx: Context, hunt: Hunt, userId: string, dogIds: string[]): Promise<unknown>;
+  /** A device of the user has raised these notices. */
+  noticesSeen?(ctx: Context, userId: string, notices: Notice[]): Promise<unknown>;
+  /** Before a ground's rows go, for what a cascade does not reach. */
+  groundDeleted?(ctx: Context, groundId: string): Promise<unknown>;
+  /** Before a user's row goes, for what a cascade does not reach. */
+  eraseUser?(ctx: Context, userId: string): Promise<unknown>;
+
+  /** The ids of the dogs on a live hunt's map. Call `announceHunt` when they change. */
+  huntDogs?(ctx: Context, huntId: string): Promise<string[]>;
+  /** Sections of "export my data", by name. */
+  exportUser?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
+}

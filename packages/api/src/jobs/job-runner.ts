@@ -1,0 +1,68 @@
+import { setTimeout } from "node:timers/promises";
+import PgBoss from "pg-boss";
+import { afterCommit, inBackground, perServer, type Context } from "../context";
+
+/**
+ * A sweep over work that the domain's own rows say is due. Nothing is lost with a crash, since the
+ * next run finds the same rows. Runs may overlap across servers, so each claims its rows atomically.
+ */
+export interface Job {
+  name: string;
+  /** When it runs, on one of the servers, in UTC. It also runs at each start, and when woken. */
+  cron: string;
+  run(ctx: Context): Promise<unknown>;
+}
+
+const POLL_SECONDS = 20;
+const runnerOf = perServer(() => ({
+  boss: undefined as PgBoss | undefined,
+  workers: new Map<string, string>(),
+}));
+
+/** Runs a job soon, once the open transaction has committed. */
+export function wakeJob(ctx: Context, { name }: Pick<Job, "name">): void {
+  afterCommit(ctx, (ctx) => {
+    const { boss, workers } = runnerOf(ctx);
+    const worker = workers.get(name);
+    if (boss && worker)
+      inBackground(
+        ctx,
+        `waking ${name}`,
+        boss.send(name, {}).then(() => boss.notifyWorker(worker)),
+      );
+  });
+}
+
+export async function startJobs(ctx: Context): Promise<void> {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => ctx.pool.query(text, values) },
+    archiveCompletedAfterSeconds: 600,
+    deleteAfterHours: 1,
+  });
+  boss.on("error", (err) => ctx.log.warn({ err }, "the job queue failed"));
+  await boss.start();
+  const runner = runnerOf(ctx);
+  runner.boss = boss;
+  const running = new Set<Promise<unknown>>();
+  ctx.onStop(async () => {
+    runner.boss = undefined;
+    await boss.stop({ graceful: false });
+    await Promise.race([Promise.all(running), setTimeout(5000, undefined, { ref: false })]);
+  });
+
+  for (const job of ctx.features.flatMap((feature) => feature.jobs ?? [])) {
+    // "short" keeps at most one run waiting, however often the job is woken.
+    await boss.createQueue(job.name, { name: job.name, policy: "short", retryLimit: 0 });
+    await boss.schedule(job.name, job.cron);
+    await boss.send(job.name, {});
+    const worker = await boss.work(job.name, { pollingIntervalSeconds: POLL_SECONDS }, async () => {
+      const run = job
+        .run(ctx)
+        .catch((err: unknown) => ctx.log.error({ err, job: job.name }, "a job failed"));
+      running.add(run);
+      await run;
+      running.delete(run);
+    });
+    runner.workers.set(job.name, worker);
+  }
+}

@@ -1,0 +1,20 @@
+import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import { badField } from "./refusal";
+
+/** Where a page starts, in a list whose cursor counts items. Long lists use keys instead. */
+export function offsetOf({ cursor }: PageQuery): number {
+  if (!cursor) return 0;
+  if (!/^\d{1,9}$/.test(cursor))
+    throw badField("cursor", "Must be the nextCursor of the page before");
+  return Number(cursor);
+}
+
+export function pageAt<Item>(query: PageQuery, items: Item[], total: number): Page<Item> {
+  const next = offsetOf(query) + items.length;
+  return { items, total, nextCursor: items.length > 0 && next < total ? String(next) : undefined };
+}
+
+export function pageOfAll<Item>(query: PageQuery, all: Item[]): Page<Item> {
+  const offset = offsetOf(query);
+  return pageAt(query, all.slice(offset, offset + query.limit), all.length);
+}

@@ -1,0 +1,50 @@
+import type { Ground } from "@hgm/shared/schemas/ground";
+import { eq } from "drizzle-orm";
+import type { Context } from "../../context";
+import { areas, grounds, pins } from "../../db/schema/grounds";
+import { notFound } from "../../lib/refusal";
+import { sharedCache } from "../../lib/shared-cache";
+import { emitChanged } from "../../realtime/audience";
+import { huntingIdsOf, memberIdsOf } from "../access/ground";
+
+export type GroundMap = Omit<Ground, "role">;
+
+export const byName = (a: { name: string }, b: { name: string }): number =>
+  collator.compare(a.name, b.name);
+/** Stand 2 comes before stand 10, and Å, Ä and Ö after Z. */
+const collator = new Intl.Collator("sv", { numeric: true });
+
+const maps = sharedCache(
+  "ground",
+  async ({ db }, id): Promise<GroundMap> => {
+    const [ground] = await db.select().from(grounds).where(eq(grounds.id, id));
+    if (!ground) throw notFound("ground");
+    return {
+      ...ground,
+      createdAt: ground.createdAt.toISOString(),
+      areas: (await db.select().from(areas).where(eq(areas.groundId, id))).sort(byName),
+      pins: (await db.select().from(pins).where(eq(pins.groundId, id))).sort(byName),
+    };
+  },
+  1000,
+);
+
+/** A ground with its areas and pins, shared between callers: do not change it. Checks no rights. */
+export const readGroundMap = maps.get;
+
+/** Call after changing a ground, its areas or its pins. */
+export async function announceGroundMap(ctx: Context, groundId: string): Promise<void> {
+  maps.forget(ctx, groundId);
+  const userIds = [...(await memberIdsOf(ctx, groundId)), ...(await huntingIdsOf(ctx, groundId))];
+  emitChanged(ctx, { userIds }, ["/grounds?", `/grounds/${groundId}?`]);
+}
+
+/** Makes changes to one ground take turns, until the transaction ends. */
+export async function lockGround(ctx: Context, groundId: string): Promise<void> {
+  const locked = await ctx.db
+    .select({ id: grounds.id })
+    .from(grounds)
+    .where(eq(grounds.id, groundId))
+    .for("no key update");
+  if (locked.length === 0) throw notFound("ground");
+}

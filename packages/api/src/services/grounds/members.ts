@@ -1,0 +1,153 @@
+import { isOpen, partyOf } from "@hgm/shared/rules/hunt-state";
+import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import type { Role } from "@hgm/shared/schemas/ground";
+import type { Member } from "@hgm/shared/schemas/member";
+import { and, eq, type SQL } from "drizzle-orm";
+import { inTransaction, type Context } from "../../context";
+import { users } from "../../db/schema/accounts";
+import { memberships } from "../../db/schema/grounds";
+import { hunts, invites, participants } from "../../db/schema/hunts";
+import { pageOfAll } from "../../lib/paging";
+import { notFound, Refusal } from "../../lib/refusal";
+import { cutSockets, emitChanged, userRoom } from "../../realtime/audience";
+import { groundRoles, memberIdsOf, requireGround, roleIn } from "../access/ground";
+import { announceHunt } from "../hunts/announce";
+import { dropParticipant } from "../hunts/participants";
+import { huntIdsOf, readHunts } from "../hunts/read";
+import { byName, lockGround } from "./ground-map";
+
+const membershipOf = (groundId: string, userId: string): SQL | undefined =>
+  and(eq(memberships.groundId, groundId), eq(memberships.userId, userId));
+
+export async function membersOf(
+  ctx: Context,
+  userId: string,
+  groundId: string,
+  query: PageQuery,
+): Promise<Page<Member>> {
+  await requireGround(ctx, userId, groundId, "member");
+  const rows = await ctx.db
+    .select({ membership: memberships, name: users.displayName })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.groundId, groundId))
+    .orderBy(memberships.userId);
+  return pageOfAll(
+    query,
+    rows
+      .sort(byName)
+      .map(({ membership, name }) => ({
+        ...membership,
+        displayName: name,
+        joinedAt: membership.joinedAt.toISOString(),
+      })),
+  );
+}
+
+/** Call after changing a membership of `userId`. */
+export async function announceMembers(
+  ctx: Context,
+  groundId: string,
+  userId: string,
+): Promise<void> {
+  groundRoles.forget(ctx, groundId);
+  emitChanged(ctx, { userIds: await memberIdsOf(ctx, groundId) }, [
+    "/grounds?",
+    `/grounds/${groundId}/members`,
+    `/grounds/${groundId}/invites`,
+  ]);
+  emitChanged(ctx, { userIds: [userId] }, ["/grounds", "/hunts"]);
+}
+
+/** With the ground locked, so that of two admins who leave at once the second is the last. */
+async function otherAdminOf(ctx: Context, groundId: string, userId: string): Promise<string> {
+  const other = (await memberIdsOf(ctx, groundId, "admin")).find((id) => id !== userId);
+  if (!other)
+    throw new Refusal(
+      409,
+      "last_admin",
+      "A ground needs an admin. Make someone else an admin first.",
+    );
+  return other;
+}
+
+/** An invite is an admin's say-so, and goes when they are one no longer. */
+async function revokeInvitesBy(ctx: Context, groundId: string, userId: string): Promise<void> {
+  await ctx.db
+    .delete(invites)
+    .where(and(eq(invites.groundId, groundId), eq(invites.createdBy, userId)));
+}
+
+export function changeRole(
+  ctx: Context,
+  callerId: string,
+  groundId: string,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  return inTransaction(ctx, async (ctx) => {
+    await lockGround(ctx, groundId);
+    await requireGround(ctx, callerId, groundId, "admin");
+    const before = await roleIn(ctx, userId, groundId);
+    if (!before) throw notFound("member");
+    if (before === "admin" && role === "member") {
+      await otherAdminOf(ctx, groundId, userId);
+      await revokeInvitesBy(ctx, groundId, userId);
+    }
+    await ctx.db.update(memberships).set({ role }).where(membershipOf(groundId, userId));
+    await announceMembers(ctx, groundId, userId);
+  });
+}
+
+/** A hunt that loses its leader goes to a member in its party, or else to an admin. */
+async function leaveOpenHunts(
+  ctx: Context,
+  groundId: string,
+  userId: string,
+  adminId: string,
+): Promise<void> {
+  for (const hunt of await readHunts(
+    ctx,
+    await huntIdsOf(ctx, userId, eq(hunts.groundId, groundId)),
+  )) {
+    if (isOpen(hunt.status)) {
+      if (hunt.leaderId === userId) {
+        const heirs = partyOf(hunt).filter((other) => other.userId !== userId && !other.guest);
+        const leaderId =
+          (heirs.find((heir) => heir.userId === adminId) ?? heirs[0])?.userId ?? adminId;
+        await ctx.db.update(hunts).set({ leaderId }).where(eq(hunts.id, hunt.id));
+        await ctx.db
+          .insert(participants)
+          .values({ huntId: hunt.id, userId: leaderId, rsvp: "yes" })
+          .onConflictDoUpdate({
+            target: [participants.huntId, participants.userId],
+            set: { rsvp: "yes" },
+          });
+      }
+      await dropParticipant(ctx, hunt, userId);
+    }
+    await announceHunt(ctx, hunt.id);
+  }
+}
+
+/** Removes a member or a guest, or lets one leave. Their finished hunts stay in their diary. */
+export function dismissMember(
+  ctx: Context,
+  callerId: string,
+  groundId: string,
+  userId: string,
+): Promise<void> {
+  return inTransaction(ctx, async (ctx) => {
+    await lockGround(ctx, groundId);
+    await requireGround(ctx, callerId, groundId, callerId === userId ? "map" : "admin");
+    await requireGround(ctx, userId, groundId, "map").catch((error: unknown) => {
+      throw error instanceof Refusal ? notFound("member") : error;
+    });
+    const adminId = await otherAdminOf(ctx, groundId, userId);
+    await ctx.db.delete(memberships).where(membershipOf(groundId, userId));
+    await revokeInvitesBy(ctx, groundId, userId);
+    await announceMembers(ctx, groundId, userId);
+    await leaveOpenHunts(ctx, groundId, userId, callerId === userId ? adminId : callerId);
+    cutSockets(ctx, userRoom(userId));
+  });
+}

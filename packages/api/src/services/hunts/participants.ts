@@ -1,0 +1,160 @@
+import { isInParty, isOpen } from "@hgm/shared/rules/hunt-state";
+import {
+  MAX_PARTY,
+  type Hunt,
+  type Invitee,
+  type participationSchema,
+} from "@hgm/shared/schemas/hunt";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import type { z } from "zod";
+import type { Context } from "../../context";
+import { pins } from "../../db/schema/grounds";
+import { hunts, participants } from "../../db/schema/hunts";
+import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
+import { emitChanged } from "../../realtime/audience";
+import { groundRoles } from "../access/ground";
+import { participantIn, requireOpen } from "../access/hunt";
+import { announceHunt } from "./announce";
+import { editHunt } from "./edit";
+import { tell, tellLeaderOfAnswer } from "./hunt-notices";
+
+const LEADER_STAYS = new Refusal(
+  409,
+  "leader_must_stay",
+  "The leader is part of the hunt. Hand over the lead first.",
+);
+
+const participantAt = (huntId: string, userId: string): SQL | undefined =>
+  and(eq(participants.huntId, huntId), eq(participants.userId, userId));
+
+async function chooseDogs(
+  ctx: Context,
+  hunt: Hunt,
+  userId: string,
+  dogIds: string[],
+): Promise<void> {
+  for (const feature of ctx.features) await feature.dogsChosen?.(ctx, hunt, userId, dogIds);
+}
+
+/** Invites those who are new, and gives each the stand that is named; one left out keeps theirs. */
+export async function placeInvitees(ctx: Context, hunt: Hunt, invitees: Invitee[]): Promise<void> {
+  const roles = await groundRoles.get(ctx, hunt.groundId);
+  const stands = await ctx.db
+    .select({ id: pins.id })
+    .from(pins)
+    .where(
+      and(
+        eq(pins.groundId, hunt.groundId),
+        eq(pins.kind, "stand"),
+        inArray(
+          pins.id,
+          invitees.flatMap(({ standId }) => standId ?? []),
+        ),
+      ),
+    );
+  const rows = new Map<string, typeof participants.$inferInsert>();
+  for (const [index, { userId, standId }] of invitees.entries()) {
+    const before = participantIn(hunt, userId);
+    if (!before && !roles.has(userId))
+      throw badField(`participants.${index}.userId`, "Is not a member of the ground");
+    if (rows.has(userId)) throw badField(`participants.${index}.userId`, "Is listed twice");
+    if (standId && !stands.some(({ id }) => id === standId))
+      throw badField(`participants.${index}.standId`, "Is not a stand on this ground");
+    rows.set(userId, {
+      huntId: hunt.id,
+      userId,
+      standId: standId === undefined ? before?.standId : standId,
+    });
+  }
+  const newcomers = [...rows.keys()].filter((userId) => !participantIn(hunt, userId));
+  if (hunt.participants.length + newcomers.length > MAX_PARTY)
+    throw overLimit(MAX_PARTY, "participants in a hunt");
+  if (rows.size === 0) return;
+  await ctx.db
+    .insert(participants)
+    .values([...rows.values()])
+    .onConflictDoUpdate({
+      target: [participants.huntId, participants.userId],
+      set: { standId: sql`excluded.stand_id` },
+    });
+  await tell(ctx, newcomers, hunt, "hunt_invited");
+}
+
+/** For someone who has accepted an invite to the hunt, which is their yes. */
+export async function admitToHunt(ctx: Context, hunt: Hunt, userId: string): Promise<void> {
+  if (hunt.participants.length >= MAX_PARTY) throw overLimit(MAX_PARTY, "participants in a hunt");
+  await ctx.db.insert(participants).values({ huntId: hunt.id, userId, rsvp: "yes" });
+  await announceHunt(ctx, hunt.id);
+}
+
+export async function dropParticipant(ctx: Context, hunt: Hunt, userId: string): Promise<void> {
+  await chooseDogs(ctx, hunt, userId, []);
+  await ctx.db.delete(participants).where(participantAt(hunt.id, userId));
+  emitChanged(ctx, { userIds: [userId] }, ["/hunts", `/grounds/${hunt.groundId}?`]);
+}
+
+export function placeInHunt(
+  ctx: Context,
+  callerId: string,
+  huntId: string,
+  invitee: Invitee,
+): Promise<Hunt> {
+  return editHunt(ctx, callerId, huntId, "leader", (ctx, hunt) =>
+    placeInvitees(ctx, requireOpen(hunt), [invitee]),
+  );
+}
+
+export function takeOffHunt(
+  ctx: Context,
+  callerId: string,
+  huntId: string,
+  userId: string,
+): Promise<Hunt> {
+  return editHunt(ctx, callerId, huntId, "organiser", (ctx, hunt) => {
+    if (!participantIn(requireOpen(hunt), userId)) throw notFound("participant");
+    if (hunt.leaderId === userId) throw LEADER_STAYS;
+    return dropParticipant(ctx, hunt, userId);
+  });
+}
+
+/** An admin may do it too, for when the leader's phone is dead. */
+export function giveLead(
+  ctx: Context,
+  callerId: string,
+  huntId: string,
+  userId: string,
+): Promise<Hunt> {
+  return editHunt(ctx, callerId, huntId, "organiser", async (ctx, hunt) => {
+    const heir = participantIn(requireOpen(hunt), userId);
+    if (!isInParty(heir) || heir?.guest)
+      throw badField("userId", "The leader must be in the party, and a member of the ground");
+    await ctx.db.update(hunts).set({ leaderId: userId }).where(eq(hunts.id, huntId));
+    await ctx.db.update(participants).set({ rsvp: "yes" }).where(participantAt(huntId, userId));
+  });
+}
+
+export function changeParticipation(
+  ctx: Context,
+  userId: string,
+  huntId: string,
+  change: z.output<typeof participationSchema>,
+): Promise<Hunt> {
+  return editHunt(ctx, userId, huntId, "viewer", async (ctx, hunt) => {
+    const before = participantIn(hunt, userId);
+    if (!before)
+      throw new Refusal(403, "not_invited", "You are not on this hunt. Ask its leader to add you.");
+    // A phone may hear of the end late, and switching sharing off must never fail.
+    if (!isOpen(hunt.status) && change.sharing === false && !change.rsvp && !change.dogIds) return;
+    requireOpen(hunt);
+
+    // Sharing a position or bringing a dog is as good as a yes.
+    const rsvp = change.rsvp ?? (change.sharing || change.dogIds?.length ? "yes" : before.rsvp);
+    if (rsvp === "no" && hunt.leaderId === userId) throw LEADER_STAYS;
+    const sharing = rsvp !== "no" && (change.sharing ?? before.sharing);
+    await ctx.db.update(participants).set({ rsvp, sharing }).where(participantAt(huntId, userId));
+    const dogIds = rsvp === "no" ? [] : change.dogIds;
+    if (dogIds) await chooseDogs(ctx, hunt, userId, [...new Set(dogIds)]);
+    if (rsvp !== before.rsvp && hunt.status === "planned" && hunt.leaderId !== userId)
+      await tellLeaderOfAnswer(ctx, hunt, { ...before, rsvp });
+  });
+}

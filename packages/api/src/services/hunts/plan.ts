@@ -1,0 +1,82 @@
+import {
+  END_BEFORE_START,
+  type Hunt,
+  type huntChangeSchema,
+  type huntInputSchema,
+} from "@hgm/shared/schemas/hunt";
+import { eq } from "drizzle-orm";
+import type { z } from "zod";
+import { inTransaction, type Context } from "../../context";
+import { hunts, participants } from "../../db/schema/hunts";
+import { badField } from "../../lib/refusal";
+import { emitChanged } from "../../realtime/audience";
+import { memberIdsOf, requireGround } from "../access/ground";
+import { requireHunt, requireOpen } from "../access/hunt";
+import { announceHunt } from "./announce";
+import { editHunt } from "./edit";
+import { tellParty } from "./hunt-notices";
+import { dropParticipant, placeInvitees } from "./participants";
+import { lockHunt } from "./read";
+
+/** The list of grounds shows each one's next hunt. */
+export async function announceNextHunt(ctx: Context, groundId: string): Promise<void> {
+  emitChanged(ctx, { userIds: await memberIdsOf(ctx, groundId) }, ["/grounds?"]);
+}
+
+export async function planHunt(
+  ctx: Context,
+  userId: string,
+  input: z.output<typeof huntInputSchema>,
+): Promise<Hunt> {
+  const { groundId, title } = input;
+  await requireGround(ctx, userId, groundId, "member");
+  const huntId = await inTransaction(ctx, async (ctx) => {
+    const [row] = await ctx.db
+      .insert(hunts)
+      .values({
+        groundId,
+        title,
+        startAt: new Date(input.startAt),
+        endAt: new Date(input.endAt),
+        leaderId: userId,
+      })
+      .returning();
+    const { id } = row!;
+    await ctx.db.insert(participants).values({ huntId: id, userId, rsvp: "yes" });
+    await placeInvitees(ctx, await lockHunt(ctx, id), input.participants);
+    await announceHunt(ctx, id);
+    await announceNextHunt(ctx, groundId);
+    return id;
+  });
+  return requireHunt(ctx, userId, huntId, "viewer");
+}
+
+export function changePlan(
+  ctx: Context,
+  userId: string,
+  huntId: string,
+  change: z.output<typeof huntChangeSchema>,
+): Promise<Hunt> {
+  return editHunt(ctx, userId, huntId, "leader", async (ctx, before) => {
+    requireOpen(before);
+    const startAt = new Date(change.startAt ?? before.startAt);
+    const endAt = new Date(change.endAt ?? before.endAt);
+    if (endAt <= startAt) throw badField("endAt", END_BEFORE_START);
+    await ctx.db
+      .update(hunts)
+      .set({ title: change.title, startAt, endAt })
+      .where(eq(hunts.id, huntId));
+
+    const listed = new Set([
+      userId,
+      ...(change.participants ?? before.participants).map((invitee) => invitee.userId),
+    ]);
+    for (const { userId } of before.participants)
+      if (!listed.has(userId)) await dropParticipant(ctx, before, userId);
+    const hunt = await lockHunt(ctx, huntId);
+    if (hunt.startAt !== before.startAt || hunt.endAt !== before.endAt)
+      await tellParty(ctx, hunt, "hunt_changed", userId);
+    await placeInvitees(ctx, hunt, change.participants ?? []);
+    await announceNextHunt(ctx, hunt.groundId);
+  });
+}

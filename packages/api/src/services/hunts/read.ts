@@ -1,0 +1,138 @@
+import type { Page } from "@hgm/shared/schemas/common";
+import type { Hunt, huntQuery } from "@hgm/shared/schemas/hunt";
+import { and, eq, gte, inArray, isNull, lt, ne, or, sql, type SQL } from "drizzle-orm";
+import type { z } from "zod";
+import type { Context } from "../../context";
+import { users } from "../../db/schema/accounts";
+import { grounds, memberships } from "../../db/schema/grounds";
+import { hunts, participants } from "../../db/schema/hunts";
+import { offsetOf, pageAt } from "../../lib/paging";
+import { notFound } from "../../lib/refusal";
+import { sharedCache } from "../../lib/shared-cache";
+
+/** Hunts with their participants, in the order of their start. Checks no rights. */
+export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
+  if (ids.length === 0) return [];
+  const rows = await ctx.db
+    .select({ hunt: hunts, groundName: grounds.name })
+    .from(hunts)
+    .innerJoin(grounds, eq(grounds.id, hunts.groundId))
+    .where(inArray(hunts.id, ids))
+    .orderBy(hunts.startAt, hunts.id);
+  const people = await ctx.db
+    .select({
+      participant: participants,
+      displayName: users.displayName,
+      guest: sql<boolean>`${isNull(memberships.role)}`,
+    })
+    .from(participants)
+    .innerJoin(users, eq(users.id, participants.userId))
+    .innerJoin(hunts, eq(hunts.id, participants.huntId))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.groundId, hunts.groundId), eq(memberships.userId, participants.userId)),
+    )
+    .where(inArray(participants.huntId, ids))
+    .orderBy(users.displayName, users.id);
+
+  const found = new Map<string, Hunt>();
+  for (const {
+    hunt: { warnedOfEnd, ...hunt },
+    groundName,
+  } of rows) {
+    found.set(hunt.id, {
+      ...hunt,
+      groundName,
+      startAt: hunt.startAt.toISOString(),
+      endAt: hunt.endAt.toISOString(),
+      startedAt: hunt.startedAt?.toISOString() ?? null,
+      endedAt: hunt.endedAt?.toISOString() ?? null,
+      participants: [],
+    });
+  }
+  for (const { participant, ...person } of people)
+    found.get(participant.huntId)?.participants.push({ ...participant, ...person });
+  return [...found.values()];
+}
+
+/** `announceHunt` keeps it fresh. */
+export const huntCache = sharedCache(
+  "hunt",
+  async (ctx, id) => (await readHunts(ctx, [id]))[0],
+  5000,
+);
+
+/** A hunt, shared between callers: do not change it. Checks no rights. */
+export const findHunt = huntCache.get;
+
+/** Makes changes to one hunt take turns until the transaction ends, and reads it. */
+export async function lockHunt(ctx: Context, huntId: string): Promise<Hunt> {
+  await ctx.db
+    .select({ id: hunts.id })
+    .from(hunts)
+    .where(eq(hunts.id, huntId))
+    .for("no key update");
+  const hunt = await findHunt(ctx, huntId);
+  if (!hunt) throw notFound("hunt");
+  return hunt;
+}
+
+/** The hunts that have this user as a participant. */
+export async function huntIdsOf(ctx: Context, userId: string, only?: SQL): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: hunts.id })
+    .from(participants)
+    .innerJoin(hunts, eq(hunts.id, participants.huntId))
+    .where(and(eq(participants.userId, userId), only));
+  return rows.map(({ id }) => id);
+}
+
+/** The live hunts in whose party the user is. */
+export function liveHuntIdsOf(ctx: Context, userId: string): Promise<string[]> {
+  return huntIdsOf(ctx, userId, and(eq(hunts.status, "live"), ne(participants.rsvp, "no")));
+}
+
+/** The condition on `hunts` for those that a user may see: the `viewer` of `requireHunt`. */
+export function visibleTo({ db }: Context, userId: string): SQL | undefined {
+  const myGrounds = db
+    .select({ id: memberships.groundId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const myHunts = db
+    .select({ id: participants.huntId })
+    .from(participants)
+    .where(eq(participants.userId, userId));
+  // As arrays, the planner can use an index for each side instead of reading every team's hunts.
+  return or(
+    sql`${hunts.groundId} = any(array(${myGrounds}))`,
+    sql`${hunts.id} = any(array(${myHunts}))`,
+  );
+}
+
+export async function huntsOf(
+  ctx: Context,
+  userId: string,
+  query: z.output<typeof huntQuery>,
+): Promise<Page<Hunt>> {
+  const { groundId, status, from, to } = query;
+  const wanted = and(
+    visibleTo(ctx, userId),
+    groundId ? eq(hunts.groundId, groundId) : undefined,
+    status ? inArray(hunts.status, status === "open" ? ["planned", "live"] : [status]) : undefined,
+    from ? gte(hunts.endAt, new Date(from)) : undefined,
+    to ? lt(hunts.startAt, new Date(to)) : undefined,
+  );
+  const rows = await ctx.db
+    .select({ id: hunts.id })
+    .from(hunts)
+    .where(wanted)
+    .orderBy(hunts.startAt, hunts.id)
+    .limit(query.limit)
+    .offset(offsetOf(query));
+  const items = await readHunts(
+    ctx,
+    rows.map(({ id }) => id),
+  );
+  const isAll = !query.cursor && rows.length < query.limit;
+  return pageAt(query, items, isAll ? items.length : await ctx.db.$count(hunts, wanted));
+}

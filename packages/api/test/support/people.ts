@@ -1,0 +1,160 @@
+/** Users, grounds and hunts, made through the API of any running server. */
+import { randomUUID } from "node:crypto";
+import { signUp } from "@hgm/shared/api/auth";
+import { createClient } from "@hgm/shared/api/client";
+import { createGround } from "@hgm/shared/api/grounds";
+import { createHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
+import { acceptInvite, createInvite } from "@hgm/shared/api/members";
+import { newRoster, readFixBatch } from "@hgm/shared/realtime/fix-batch";
+import type { Session } from "@hgm/shared/schemas/account";
+import type { SubjectFix } from "@hgm/shared/schemas/fix";
+import type { Outline } from "@hgm/shared/schemas/geometry";
+import { io, type Socket } from "socket.io-client";
+
+interface Reachable {
+  url: string;
+}
+
+export const PASSWORD = "moose at the mire";
+/** In the forests of Dalarna. */
+export const CENTRE = { lat: 60.5, lon: 15 };
+
+export function box(west: number, south: number, east: number, north: number): Outline {
+  return {
+    type: "Polygon",
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ],
+  };
+}
+
+/** About 4.4 km on each side, around CENTRE. */
+export const BOUNDARY = box(14.96, 60.48, 15.04, 60.52);
+
+const openSockets = new Map<string, Socket[]>();
+
+export function closePeople({ url }: Reachable) {
+  for (const socket of openSockets.get(url) ?? []) socket.close();
+  openSockets.delete(url);
+}
+
+export function personOf({ url }: Reachable, session: Session) {
+  const token = session.accessToken;
+  return {
+    ...session,
+    id: session.user.id,
+    /** The typed client. A refusal rejects with a CallFailure, which has `status` and `code`. */
+    call: createClient({ baseUrl: url, token: () => token }).call,
+    /** A plain request, for what the typed client would not send. Objects go as JSON. */
+    fetch(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
+      const isRaw =
+        body === undefined ||
+        typeof body === "string" ||
+        body instanceof Uint8Array ||
+        body instanceof FormData;
+      return fetch(url + path, {
+        method,
+        headers: { authorization: `Bearer ${token}`, ...headers },
+        body: (isRaw ? body : JSON.stringify(body)) as RequestInit["body"],
+      });
+    },
+    /** A connected socket. `heard(name)` lists the payloads of that event so far. */
+    async connect(options: Parameters<typeof io>[1] = {}) {
+      const socket = io(url, {
+        auth: { token },
+        transports: ["websocket"],
+        forceNew: true,
+        reconnection: false,
+        ...options,
+      });
+      openSockets.set(url, [...(openSockets.get(url) ?? []), socket]);
+      const events: [string, unknown][] = [];
+      socket.onAny((name, payload) => events.push([name, payload]));
+      await new Promise((resolve, reject) =>
+        socket.once("connect", () => resolve(null)).once("connect_error", reject),
+      );
+      const heard = <Payload = Record<string, unknown>>(name: string) =>
+        events.filter(([sent]) => sent === name).map(([, payload]) => payload as Payload);
+      return Object.assign(socket, { heard });
+    },
+    /** A socket in a hunt's room, with the join's `state` and every fix that it has been sent. */
+    async join(huntId: string) {
+      const socket = await this.connect();
+      const roster = newRoster();
+      const fixes: SubjectFix[] = [];
+      const read = (batch: string) => fixes.push(...(readFixBatch(roster, batch)?.fixes ?? []));
+      const state = await new Promise<Record<string, unknown>>((resolve, reject) => {
+        socket.emit("join", { huntId }, (ack: Record<string, unknown>) => {
+          if (!ack.ok) return reject(Object.assign(new Error(String(ack.message)), ack));
+          read(ack.feed as string);
+          socket.on("fix", read);
+          resolve(ack);
+        });
+      });
+      return Object.assign(socket, { state, fixes });
+    },
+  };
+}
+
+export type Person = ReturnType<typeof personOf>;
+
+export async function newPerson(server: Reachable, displayName = "Hunter") {
+  const body = { email: `${randomUUID()}@example.org`, password: PASSWORD, displayName };
+  return personOf(server, await createClient({ baseUrl: server.url }).call(signUp, { body }));
+}
+
+export async function newGround(
+  admin: Person,
+  members: Person[] = [],
+  boundary: Outline = BOUNDARY,
+) {
+  const ground = await admin.call(createGround, { body: { name: "Storskogen", boundary } });
+  if (members.length > 0) {
+    const { code } = await admin.call(createInvite, {
+      params: { id: ground.id },
+      body: { maxUses: members.length },
+    });
+    for (const member of members) await member.call(acceptInvite, { params: { code } });
+  }
+  return ground;
+}
+
+export function newPlannedHunt(leader: Person, groundId: string, invitees: Person[] = []) {
+  const [startAt, endAt] = [-1, 7].map((hours) =>
+    new Date(Date.now() + hours * 3_600_000).toISOString(),
+  ) as [string, string];
+  return leader.call(createHunt, {
+    body: {
+      groundId,
+      title: "Morning drive",
+      startAt,
+      endAt,
+      participants: invitees.map(({ id }) => ({ userId: id })),
+    },
+  });
+}
+
+/** Started, with everyone sharing. */
+export async function newLiveHunt(leader: Person, groundId: string, invitees: Person[] = []) {
+  const params = { id: (await newPlannedHunt(leader, groundId, invitees)).id };
+  for (const person of [leader, ...invitees])
+    await person.call(setParticipation, { params, body: { rsvp: "yes", sharing: true } });
+  return leader.call(startHunt, { params });
+}
+
+/** Anna is admin and leader, Bertil a member in her live hunt, and Sixten knows nothing of either. */
+export async function newTeam(server: Reachable) {
+  const [admin, member, stranger] = (await Promise.all(
+    ["Anna", "Bertil", "Sixten"].map((name) => newPerson(server, name)),
+  )) as [Person, Person, Person];
+  const ground = await newGround(admin, [member]);
+  return { admin, member, stranger, ground, hunt: await newLiveHunt(admin, ground.id, [member]) };
+}
+
+export type Team = Awaited<ReturnType<typeof newTeam>>;

@@ -1,5 +1,6 @@
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Notice } from "@hgm/shared/schemas/notice";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { OperatorCommand } from "../cli/command";
 import type { Context } from "../context";
 import type { Route } from "../http/route";
@@ -14,6 +15,13 @@ export interface Feature {
   huntState?: HuntStatePart[];
   jobs?: Job[];
   commands?: OperatorCommand[];
+  /** Columns that hold the key of an uploaded file, each with who may see such a file. */
+  mediaOwners?: {
+    column: AnyPgColumn;
+    mayView(ctx: Context, userId: string, key: string): Promise<boolean>;
+  }[];
+  /** For files that a feature stores itself: the stored file's key, if the user may see it. */
+  mediaLookups?: ((ctx: Context, userId: string, key: string) => Promise<string | null>)[];
   /** Made by `featureSettings`. */
   settings?: (ctx: Context) => unknown;
   /** Opens listeners and subscribes to the bus when the server starts. Close with `ctx.onStop`. */

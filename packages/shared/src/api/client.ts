@@ -38,7 +38,10 @@ export interface ClientOptions {
 export type CallOptions = Pick<
   AxiosRequestConfig,
   "signal" | "timeout" | "headers" | "onUploadProgress" | "onDownloadProgress"
->;
+> & {
+  /** The reply's headers, by their lower-case names. */
+  onHeaders?: (headers: Partial<Record<string, string>>) => void;
+};
 
 export type CallArgs<E extends Endpoint> =
   object extends ArgsOf<E>
@@ -64,7 +67,7 @@ export function createClient(client: ClientOptions): Client {
   async function send(
     endpoint: Endpoint,
     args: { params?: Record<string, string>; query?: unknown; body?: unknown },
-    options: CallOptions,
+    { onHeaders, ...options }: CallOptions,
     token: string | null,
   ): Promise<unknown> {
     const sentAt = Date.now();
@@ -92,6 +95,7 @@ export function createClient(client: ClientOptions): Client {
 
     const serverTime = Number(response.headers["x-server-time"]);
     if (serverTime) client.onServerTime?.(serverTime, sentAt, Date.now());
+    onHeaders?.(response.headers as Record<string, string>);
     const isOurs = !endpoint.reply || typeof response.data === "object";
     if (response.status < 300 && isOurs) return response.data;
     const problem = await problemIn(response.data);

@@ -87,9 +87,21 @@ export async function huntIdsOf(ctx: Context, userId: string, only?: SQL): Promi
   return rows.map(({ id }) => id);
 }
 
+const IN_LIVE_PARTY = and(eq(hunts.status, "live"), ne(participants.rsvp, "no"));
+
 /** The live hunts in whose party the user is. */
 export function liveHuntIdsOf(ctx: Context, userId: string): Promise<string[]> {
-  return huntIdsOf(ctx, userId, and(eq(hunts.status, "live"), ne(participants.rsvp, "no")));
+  return huntIdsOf(ctx, userId, IN_LIVE_PARTY);
+}
+
+/** Those of the users who are in the party of a live hunt. */
+export async function nowHunting(ctx: Context, userIds: string[]): Promise<Set<string>> {
+  const rows = await ctx.db
+    .selectDistinct({ userId: participants.userId })
+    .from(participants)
+    .innerJoin(hunts, eq(hunts.id, participants.huntId))
+    .where(and(inArray(participants.userId, userIds), IN_LIVE_PARTY));
+  return new Set(rows.map(({ userId }) => userId));
 }
 
 /** The condition on `hunts` for those that a user may see: the `viewer` of `requireHunt`. */

@@ -1,0 +1,83 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = process.env.APP_ID ?? "org.huntinggroupmap.app";
+const GREEN = "#15803d";
+
+const REASONS = {
+  location:
+    "Your position is shown to your hunting party during a hunt, and gives distances on the map.",
+  backgroundLocation:
+    "Your hunting party keeps seeing where you are while the phone is locked in your pocket.",
+  microphone:
+    "The microphone records voice messages, and counts barks when this phone is a dog's collar.",
+  camera: "The camera takes pictures for reports and documents, and scans QR codes.",
+  photos: "Pictures that you choose are added to reports and documents.",
+  motion: "The phone's tilt tells whether the compass can be trusted when you aim.",
+};
+
+const config: ExpoConfig = {
+  name: "Hunting Group Map",
+  slug: "hunting-group-map",
+  version: "1.0.0",
+  scheme: "huntinggroupmap",
+  icon: "./assets/icon.png",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  updates: { enabled: false },
+  // The server that a fresh install signs in to. Without one, the sign-in screen asks.
+  extra: { serverUrl: process.env.SERVER_URL },
+  experiments: { baseUrl: "/app" },
+  web: { output: "single", favicon: "./assets/favicon.png", themeColor: GREEN },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // Positions and messages cached on the phone stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: GREEN,
+    },
+    permissions: ["VIBRATE", "WAKE_LOCK", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false, asyncRoutes: { web: true, default: false } }],
+    "@rnmapbox/maps",
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: REASONS.location,
+        locationAlwaysPermission: REASONS.backgroundLocation,
+        locationAlwaysAndWhenInUsePermission: REASONS.backgroundLocation,
+        motionUsagePermission: REASONS.motion,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ["expo-audio", { microphonePermission: REASONS.microphone, enableBackgroundRecording: true }],
+    ["expo-camera", { cameraPermission: REASONS.camera, microphonePermission: REASONS.microphone }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: REASONS.photos,
+        cameraPermission: REASONS.camera,
+        microphonePermission: REASONS.microphone,
+      },
+    ],
+    ["expo-sensors", { motionPermission: REASONS.motion }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: GREEN }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-localization", { supportedLocales: ["en", "sv", "nb", "da", "fi"] }],
+    "expo-video",
+    "expo-font",
+    "expo-asset",
+  ],
+};
+
+export default config;

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useConnection } from "../../stores/connection";
+import { useTheme } from "../../theme/theme";
+import { radius, space } from "../../theme/tokens";
+import { Inline } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const DOTS = { online: "green", connecting: "faint", offline: "amber" } as const;
+
+/** A dot and a word for the link to the server, and how much waits to be sent. */
+export function ConnectionMark(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { state, pending } = useConnection();
+  const dot = { width: space.sm, height: space.sm, borderRadius: radius.round };
+  return (
+    <View
+      role="status"
+      testID="connection"
+      style={{ paddingHorizontal: space.md, alignItems: "flex-end" }}
+    >
+      <Inline gap="xs">
+        <View style={[dot, { backgroundColor: colors[DOTS[state]] }]} />
+        <Text
+          variant="caption"
+          color={state === "offline" ? "amber" : "faint"}
+          maxFontSizeMultiplier={1.4}
+        >
+          {t(`connection.${state}`)}
+        </Text>
+      </Inline>
+      {pending > 0 && (
+        <Text variant="caption" color="amber" maxFontSizeMultiplier={1.4}>
+          {t("connection.pending", { count: pending })}
+        </Text>
+      )}
+    </View>
+  );
+}

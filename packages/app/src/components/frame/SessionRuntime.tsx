@@ -1,0 +1,39 @@
+import { getMe } from "@hgm/shared/api/auth";
+import { changedEvent } from "@hgm/shared/realtime/contract";
+import { focusManager } from "@tanstack/react-query";
+import { type ReactElement, useEffect } from "react";
+import { AppState } from "react-native";
+import { connectLink } from "../../services/link/connect";
+import { useLinkEvent } from "../../services/link/hooks";
+import { useApi } from "../../services/queries";
+import { invalidate, queryClient } from "../../services/query-client";
+import { holdUser } from "../../services/session/held-session";
+import { useOnline } from "../../stores/connection";
+import { FeatureParts } from "./FeatureParts";
+
+/** What runs while someone is signed in: the link, fresh data, and each feature's own runtime. */
+export function SessionRuntime({ server }: { server: string }): ReactElement {
+  const online = useOnline();
+  const { data: user } = useApi(getMe);
+
+  useEffect(() => connectLink(server), [server]);
+  useLinkEvent(changedEvent, ({ paths }) => invalidate(...paths));
+
+  // Whatever changed while the link was down went unannounced.
+  useEffect(() => {
+    if (online) void queryClient.invalidateQueries();
+  }, [online]);
+
+  useEffect(() => {
+    const watch = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active"),
+    );
+    return () => watch.remove();
+  }, []);
+
+  useEffect(() => {
+    if (user) void holdUser(user);
+  }, [user]);
+
+  return <FeatureParts draw={({ Runtime }) => Runtime && <Runtime />} />;
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { makeStyles, useTheme } from "../../theme/theme";
+import { lifted, radius, space, width } from "../../theme/tokens";
+import { TopLayer } from "./TopLayer";
+
+interface ModalProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A window over a dimmed screen. It holds the focus, and Escape or Back closes it. */
+export function ModalWindow({ label, onClose, children }: ModalProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      {children}
+      <TopLayer />
+    </Modal>
+  );
+}
+
+/** A box in the middle of a `ModalWindow`. */
+export function DialogBox({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.middle}>
+      <View style={styles.box}>
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  middle: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: space.xxl,
+    pointerEvents: "box-none",
+  },
+  box: {
+    ...lifted,
+    width: "100%",
+    maxWidth: width.dialog,
+    maxHeight: "100%",
+    overflow: "hidden",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+}));

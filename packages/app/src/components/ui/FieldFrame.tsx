@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { makeStyles } from "../../theme/theme";
+import { radius, space, target, typeScale } from "../../theme/tokens";
+import { Icon } from "./Icon";
+import { Column, Inline } from "./Layout";
+import { Text } from "./Text";
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  testID?: string;
+}
+
+/** A label above any kind of input, and its error or hint below. */
+export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const { label, hint, error, testID, children } = props;
+  const styles = useFieldStyles();
+  return (
+    <Column gap="xs">
+      <Text variant="small" color="secondary" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Inline gap="xs" align="flex-start" role="alert" testID={testID && `${testID}-error`}>
+          <Icon name="alert-circle" size={18} color="red" />
+          <Text variant="small" color="red" style={styles.error}>
+            {error}
+          </Text>
+        </Inline>
+      ) : hint ? (
+        <Text variant="small" color="faint">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export const useFieldStyles = makeStyles((colors) => ({
+  label: { fontWeight: "600" },
+  error: { flex: 1 },
+  input: {
+    minHeight: target.normal,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: typeScale.body.fontSize,
+  },
+  wrong: { borderColor: colors.red },
+}));

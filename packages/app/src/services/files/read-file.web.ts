@@ -1,0 +1,3 @@
+export async function readFile(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}

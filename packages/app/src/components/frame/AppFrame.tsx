@@ -1,8 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "../../services/query-client";
 import { useSession } from "../../stores/session";
@@ -42,6 +42,11 @@ export function AppFrame(): ReactElement {
   const server = useSession((state) => state.session?.server);
   const userId = useSession((state) => state.session?.user.id);
   const base = dark ? DarkTheme : DefaultTheme;
+
+  // The browser draws scroll bars and its own controls in this scheme.
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.style.colorScheme = dark ? "dark" : "light";
+  }, [dark]);
 
   if (!ready) return <View style={styles.frame} />;
   return (

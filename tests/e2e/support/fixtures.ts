@@ -1,0 +1,127 @@
+import type { LatLon } from "@hgm/shared/schemas/common";
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+} from "@playwright/test";
+import { type Agencies, startAgencies } from "../../../packages/api/test/support/agencies/server";
+import { startWire, type Wire } from "./proxy";
+import { type Server, type Settings, startServer } from "./server";
+import { createWorld, type Person, type World } from "./world";
+
+export { expect };
+
+const SCREENS = {
+  phone: { viewport: { width: 390, height: 844 }, hasTouch: true },
+  desktop: { viewport: { width: 1280, height: 800 } },
+};
+
+export interface OpenOptions extends BrowserContextOptions {
+  desktop?: boolean;
+  /** Grants the location permission, and stands the device here. */
+  at?: LatLon;
+  /** Reaches the server through a `Wire` of its own. */
+  wire?: Wire;
+  /** Runs before the first page loads: install a clock, a route or an init script here. */
+  before?: (page: Page) => Promise<unknown>;
+}
+
+interface TestFixtures {
+  world: World;
+  /** Opens a path of the app, such as `/grounds/…`, on a new device: signed in, or out with null. */
+  open: (person: Person | null, path?: string, options?: OpenOptions) => Promise<Page>;
+  /** Makes a connection that the flow can cut. */
+  newWire: () => Promise<Wire>;
+}
+
+interface WorkerFixtures {
+  /** More server settings for a file of flows: `test.use({ settings: { … } })`. */
+  settings: Settings;
+  agencies: Agencies;
+  server: Server;
+}
+
+export async function moveTo(page: Page, { lat, lon }: LatLon, accuracy = 8) {
+  await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+}
+
+function storageOf(person: Person, origin: string): BrowserContextOptions["storageState"] {
+  const localStorage = [
+    { name: "device:vault:session", value: JSON.stringify({ ...person.session, server: origin }) },
+    { name: "owner", value: `${person.id}@${origin}` },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  settings: [{}, { scope: "worker", option: true }],
+
+  agencies: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const agencies = await startAgencies();
+      await use(agencies);
+      await agencies.close();
+    },
+    { scope: "worker" },
+  ],
+
+  server: [
+    async ({ agencies, settings }, use) => {
+      const server = await startServer({ ...agencies.env, ...settings });
+      await use(server);
+      await server.close();
+    },
+    { scope: "worker", timeout: 120_000 },
+  ],
+
+  world: ({ server }, use) => use(createWorld(server.url)),
+
+  newWire: async ({ server }, use) => {
+    const wires: Wire[] = [];
+    await use(async () => {
+      const wire = await startWire(server.url);
+      wires.push(wire);
+      return wire;
+    });
+    for (const wire of wires) wire.close();
+  },
+
+  open: async ({ browser, server }, use) => {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+
+    await use(async (person, path = "/", { desktop, at, wire, before, ...options } = {}) => {
+      const origin = wire?.url ?? server.url;
+      const context = await browser.newContext({
+        ...SCREENS[desktop ? "desktop" : "phone"],
+        baseURL: origin,
+        locale: "en-GB",
+        timezoneId: "Europe/Oslo",
+        reducedMotion: "reduce",
+        storageState: person ? storageOf(person, origin) : undefined,
+        ...options,
+        permissions: [...(at ? ["geolocation"] : []), ...(options.permissions ?? [])],
+      });
+      contexts.push(context);
+      context.on("weberror", (thrown) =>
+        faults.push(thrown.error().stack || thrown.error().message),
+      );
+      context.on("request", (request) => {
+        const { protocol, hostname } = new URL(request.url());
+        if (protocol.startsWith("http") && hostname !== "127.0.0.1")
+          faults.push(`Called ${hostname}`);
+      });
+      const page = await context.newPage();
+      if (at) await moveTo(page, at);
+      await before?.(page);
+      await page.goto(`/app${path}`);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults, "Errors on the page, or calls to other hosts").toEqual([]);
+  },
+});

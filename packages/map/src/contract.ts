@@ -174,6 +174,8 @@ export interface MapViewProps {
   padding?: Partial<Insets>;
   /** A point to keep in the middle. */
   follow?: LatLon | null;
+  /** Taps come in quick succession, so two of them do not zoom. */
+  drawing?: boolean;
   accessibilityLabel: string;
   onPress?: (press: MapPress) => void;
   /** For markers that are `draggable`. The map stays still meanwhile. */
@@ -182,6 +184,6 @@ export interface MapViewProps {
   onViewChange?: (viewport: Viewport) => void;
   /** When the user pans the map, which is the moment to stop following. */
   onUserMove?: () => void;
-  /** With a raster's id, or `base`. */
+  /** With a raster's id or `base`; on Android, which does not say what failed, `unknown`. */
   onTileError?: (id: string) => void;
 }

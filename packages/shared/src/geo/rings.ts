@@ -73,3 +73,24 @@ export function boundsAround(corners: readonly Position[]): Bounds {
   }
   return [west, south, east, north];
 }
+
+/** A point on the parcel's land, well away from its edges where it can be: for a name, say. */
+export function pointInside(parcel: Parcel): Position {
+  const [west, south, east, north] = boundsAround(parcel[0] ?? []);
+  const lat = (south + north) / 2;
+  const crossings: number[] = [];
+  for (const ring of parcel) {
+    for (let i = 1; i < ring.length; i++) {
+      const [[fromLon = 0, fromLat = 0], [toLon = 0, toLat = 0]] = [ring[i - 1]!, ring[i]!];
+      if (fromLat > lat === toLat > lat) continue;
+      crossings.push(fromLon + ((lat - fromLat) / (toLat - fromLat)) * (toLon - fromLon));
+    }
+  }
+  crossings.sort((a, b) => a - b);
+  let widest = { width: -1, lon: (west + east) / 2 };
+  for (let i = 1; i < crossings.length; i += 2) {
+    const width = crossings[i]! - crossings[i - 1]!;
+    if (width > widest.width) widest = { width, lon: crossings[i]! - width / 2 };
+  }
+  return [widest.lon, lat];
+}

@@ -1,0 +1,77 @@
+import { sectorOutline } from "@hgm/shared/geo/sector";
+import type { Pin, PinKind } from "@hgm/shared/schemas/ground";
+import type { Feature } from "geojson";
+import type { Badge, MapLayer, Marker, Scheme } from "../contract";
+import { ICONS } from "../icons";
+import { PALETTES } from "../palette";
+
+export const PINS_LAYER = "pins";
+
+export type PinOnMap = Pick<Pin, "id" | "kind" | "name" | "lat" | "lon"> &
+  Partial<Pick<Pin, "noShootSectors">>;
+
+/** How far a no-shoot sector is drawn. The warning itself has no such end. */
+const SECTOR_M = 120;
+const SECTORS_FROM_ZOOM = 12.5;
+
+export function pinBadge(kind: PinKind, scheme: Scheme, size = 26): Badge {
+  const { stand, pin } = PALETTES[scheme];
+  return kind === "stand"
+    ? { shape: "square", size, fill: stand, icon: ICONS.stand }
+    : { shape: "circle", size: size - 2, fill: pin, icon: ICONS.flag };
+}
+
+function sectorShapes(pin: PinOnMap, isChosen: boolean): Feature[] {
+  return (pin.kind === "stand" ? (pin.noShootSectors ?? []) : []).map(({ fromDeg, toDeg }) => ({
+    type: "Feature",
+    properties: { isChosen },
+    geometry: sectorOutline(pin, fromDeg, toDeg, isChosen ? 2.5 * SECTOR_M : SECTOR_M),
+  }));
+}
+
+interface PinsOptions {
+  id?: string;
+  selectedId?: string | null;
+  /** The selected one can be dragged. */
+  movable?: boolean;
+}
+
+/** Stands and pins, with the directions in which a stand's hunter must not shoot. */
+export function pinsLayer(
+  pins: readonly PinOnMap[],
+  scheme: Scheme,
+  { id = PINS_LAYER, selectedId, movable }: PinsOptions = {},
+): MapLayer {
+  const badges = { stand: pinBadge("stand", scheme), pin: pinBadge("pin", scheme) };
+  const markers = pins.map(({ id, kind, name: label, lat, lon }): Marker =>
+    id === selectedId
+      ? { id, lat, lon, label, badge: pinBadge(kind, scheme, 38), draggable: movable, priority: -1 }
+      : {
+          id,
+          lat,
+          lon,
+          label,
+          badge: badges[kind],
+          quiet: true,
+          labelMinZoom: 11,
+          priority: kind === "stand" ? 2 : 1,
+        },
+  );
+  const { danger } = PALETTES[scheme];
+  return {
+    id,
+    content: { markers, shapes: pins.flatMap((pin) => sectorShapes(pin, pin.id === selectedId)) },
+    styles: [
+      {
+        type: "fill",
+        minzoom: SECTORS_FROM_ZOOM,
+        paint: { "fill-color": danger, "fill-opacity": 0.14 },
+      },
+      {
+        type: "line",
+        filter: ["get", "isChosen"],
+        paint: { "line-color": danger, "line-width": 1.5 },
+      },
+    ],
+  };
+}

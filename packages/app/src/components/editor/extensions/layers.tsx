@@ -1,0 +1,5 @@
+import type { EditorExtension, EditorState } from "./extension";
+
+export function useLayersExtension(_editor: EditorState): EditorExtension {
+  return {};
+}

@@ -9,7 +9,10 @@ const workers = readdirSync(join(source, "workers")).filter((name) => name.endsW
 
 rmSync(outdir, { recursive: true, force: true });
 await Bun.build({
-  entrypoints: [join(source, "cli/cli.ts"), ...workers.map((name) => join(source, "workers", name))],
+  entrypoints: [
+    join(source, "cli/cli.ts"),
+    ...workers.map((name) => join(source, "workers", name)),
+  ],
   outdir,
   target: "node",
   // Flat, so that paths.ts finds the package from every file.

@@ -4,6 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Logger } from "pino";
+import { SetupError } from "../lib/setup-error";
 import { MIGRATIONS_DIR } from "../paths";
 import type { Settings } from "../settings";
 import { lockFolder } from "./embedded/folder-lock";
@@ -18,12 +19,14 @@ export interface OpenDatabase {
   close(): Promise<void>;
 }
 
+type Storage = Pick<Settings, "DATA_DIR" | "DATABASE_URL">;
+
 const MIGRATION_LOCK = 0x68676d;
 /** How long a query may wait for a connection before its caller is told to try later. */
 const WAIT_FOR_CONNECTION_MS = 20_000;
 
 async function connect(
-  settings: Settings,
+  settings: Storage,
 ): Promise<{ config: pg.PoolConfig; stop?: () => Promise<void> }> {
   if (settings.DATABASE_URL) {
     return {
@@ -52,18 +55,24 @@ async function connect(
 }
 
 /** Servers that start together take turns, under a lock that ends with the connection. */
-async function bringUpToDate(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
+async function bringUpToDate(pool: pg.Pool, migrationsFolder: string): Promise<void> {
+  const client = await pool.connect().catch((error: Error) => {
+    throw new SetupError(`The database cannot be reached: ${error.message}`);
+  });
   try {
     await client.query("select pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle(client), { migrationsFolder });
     await client.query("select pg_advisory_unlock($1)", [MIGRATION_LOCK]);
   } finally {
     client.release(true);
   }
 }
 
-export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+export async function openDatabase(
+  settings: Storage,
+  log: Logger,
+  migrationsFolder: string = MIGRATIONS_DIR,
+): Promise<OpenDatabase> {
   const { config, stop } = await connect(settings);
   const pool = new pg.Pool({ ...config, connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS });
   // A lost connection fails its queries by itself. Without listeners it would end the process too.
@@ -74,7 +83,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
     await stop?.();
   };
   try {
-    await bringUpToDate(pool);
+    await bringUpToDate(pool, migrationsFolder);
   } catch (error) {
     await close();
     throw error;

@@ -1,4 +1,5 @@
 import { fixEvent } from "@hgm/shared/realtime/hunt";
+import { backupCommands } from "../cli/backup";
 import { autoEndJob } from "../jobs/auto-end";
 import { dropExpiredJob, embeddedUpkeepJob } from "../jobs/upkeep";
 import { onSocket } from "../realtime/handler";
@@ -8,6 +9,7 @@ import { groundRoutes } from "../routes/grounds";
 import { huntRoutes } from "../routes/hunts";
 import { memberRoutes } from "../routes/members";
 import { noticeRoutes } from "../routes/notices";
+import { exportMemberships, forgetHunter } from "../services/accounts/traces";
 import { followHuntChanges } from "../services/hunts/announce";
 import { shareFixes } from "../services/positions/positions";
 import type { Feature } from "./feature";
@@ -22,5 +24,8 @@ export const coreFeature: Feature = {
     })),
   ],
   jobs: [autoEndJob, dropExpiredJob, embeddedUpkeepJob],
+  commands: backupCommands,
+  exportUser: exportMemberships,
+  eraseUser: forgetHunter,
   start: followHuntChanges,
 };

@@ -3,9 +3,8 @@
  * data with a placeholder that is larger than a whole batch.
  */
 import { DOG_STATES, SUBJECT_TYPES, type SubjectFix, type SubjectType } from "../schemas/fix";
+import { readSigned, readUnsigned, signed, unsigned } from "../tracks/varint";
 
-const DIGITS = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_";
-const BASE = 32;
 const UNITS_PER_DEGREE = 1e5;
 const ID_LENGTH = 36;
 /** 0 for unknown, then 0–100 %. */
@@ -30,14 +29,6 @@ export function newRoster(channel?: number): Roster {
   return { channel, slots: [] };
 }
 
-function unsigned(value: number): string {
-  let text = "";
-  let rest = value;
-  for (; rest >= BASE; rest = Math.floor(rest / BASE)) text += DIGITS[BASE + (rest % BASE)];
-  return text + DIGITS[rest];
-}
-
-const signed = (value: number): string => unsigned(value < 0 ? -2 * value - 1 : 2 * value);
 const units = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
 
 /**
@@ -89,44 +80,36 @@ export interface FixBatch {
 
 /** Returns null for a batch of another hunt. Throws on one that it cannot read: join again. */
 export function readFixBatch(roster: Roster, batch: string): FixBatch | null {
-  let offset = 0;
-  const readUnsigned = (): number => {
-    for (let value = 0, scale = 1; ; scale *= BASE) {
-      const digit = offset < batch.length ? DIGITS.indexOf(batch[offset++]!) : -1;
-      if (digit < 0) throw new Error("The fix batch is damaged");
-      value += (digit % BASE) * scale;
-      if (digit < BASE) return value;
-    }
-  };
-  const readSigned = (): number => {
-    const value = readUnsigned();
-    return value % 2 ? -(value + 1) / 2 : value / 2;
-  };
-
-  const channel = readUnsigned();
+  const reading = { text: batch, offset: 0 };
+  const channel = readUnsigned(reading);
   roster.channel ??= channel;
   if (channel !== roster.channel) return null;
-  const sentAt = readUnsigned();
-  for (let count = readUnsigned(); count > 0; count--) {
-    const subjectType = SUBJECT_TYPES[readUnsigned()];
+  const sentAt = readUnsigned(reading);
+  for (let count = readUnsigned(reading); count > 0; count--) {
+    const subjectType = SUBJECT_TYPES[readUnsigned(reading)];
     if (!subjectType) throw new Error("The fix batch is damaged");
-    const subjectId = batch.slice(offset, (offset += ID_LENGTH));
-    roster.slots.push({ subjectType, subjectId, lat: readSigned(), lon: readSigned() });
+    const subjectId = batch.slice(reading.offset, (reading.offset += ID_LENGTH));
+    roster.slots.push({
+      subjectType,
+      subjectId,
+      lat: readSigned(reading),
+      lon: readSigned(reading),
+    });
   }
 
   const fixes: SubjectFix[] = [];
-  while (offset < batch.length) {
-    const slot = roster.slots[readUnsigned()];
+  while (reading.offset < batch.length) {
+    const slot = roster.slots[readUnsigned(reading)];
     if (!slot) throw new Error("The fix batch names an unknown subject");
     const fix: SubjectFix = {
       subjectType: slot.subjectType,
       subjectId: slot.subjectId,
-      lat: (slot.lat + readSigned()) / UNITS_PER_DEGREE,
-      lon: (slot.lon + readSigned()) / UNITS_PER_DEGREE,
-      accuracyM: readUnsigned(),
-      at: sentAt - readUnsigned(),
+      lat: (slot.lat + readSigned(reading)) / UNITS_PER_DEGREE,
+      lon: (slot.lon + readSigned(reading)) / UNITS_PER_DEGREE,
+      accuracyM: readUnsigned(reading),
+      at: sentAt - readUnsigned(reading),
     };
-    const extras = readUnsigned();
+    const extras = readUnsigned(reading);
     if (extras % BATTERY_VALUES) fix.batteryPct = (extras % BATTERY_VALUES) - 1;
     if (extras >= BATTERY_VALUES) fix.state = DOG_STATES[Math.floor(extras / BATTERY_VALUES) - 1];
     fixes.push(fix);

@@ -34,13 +34,11 @@ export async function membersOf(
     .orderBy(memberships.userId);
   return pageOfAll(
     query,
-    rows
-      .sort(byName)
-      .map(({ membership, name }) => ({
-        ...membership,
-        displayName: name,
-        joinedAt: membership.joinedAt.toISOString(),
-      })),
+    rows.sort(byName).map(({ membership, name }) => ({
+      ...membership,
+      displayName: name,
+      joinedAt: membership.joinedAt.toISOString(),
+    })),
   );
 }
 

@@ -40,7 +40,6 @@ export function createRequestListener(ctx: Context): RequestListener {
 
   const listener = getRequestListener(app.fetch);
   return (request, response) => {
-    response.setHeader("X-Server-Time", ctx.clock.now());
     response.setHeader("X-Content-Type-Options", "nosniff");
     if (request.headers.origin) {
       response.setHeader("Access-Control-Allow-Origin", "*");

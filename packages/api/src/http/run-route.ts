@@ -33,6 +33,12 @@ function readParams(http: Http): Record<string, string> {
   return params;
 }
 
+/** Phones set their clocks by this header, so only replies that are never cached carry it. */
+function timedReply(ctx: Context, http: Http, value: unknown, status?: number): Promise<Response> {
+  http.env.outgoing.setHeader("X-Server-Time", ctx.clock.now());
+  return jsonReply(http, value, status);
+}
+
 /** Authenticates, limits and validates a request, hands it to its route, and words the outcome. */
 export async function runRoute(ctx: Context, route: Route, http: Http): Promise<Response> {
   const { endpoint } = route;
@@ -59,12 +65,12 @@ export async function runRoute(ctx: Context, route: Route, http: Http): Promise<
         ),
     };
     const reply = await route.handle(call as Call);
-    return reply instanceof Response ? reply : await jsonReply(http, reply, endpoint.status);
+    return reply instanceof Response ? reply : await timedReply(ctx, http, reply, endpoint.status);
   } catch (error) {
     // The pattern is logged and never the path, which may hold a secret or a place.
     const refusal = explainFailure(ctx, error, `${endpoint.method} ${endpoint.path}`);
     if (refusal.status === 429 || refusal.status === 503)
       http.env.outgoing.setHeader("Retry-After", "5");
-    return jsonReply(http, refusal.problem, refusal.status);
+    return timedReply(ctx, http, refusal.problem, refusal.status);
   }
 }

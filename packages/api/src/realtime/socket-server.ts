@@ -17,6 +17,9 @@ const connectionsByUser = rateLimit({ burst: 200, perSecond: 5 });
 /** Refusing costs time too, so a client that keeps on past its limit is disconnected. */
 const refusalsByUser = rateLimit({ burst: 1000, perSecond: 10 });
 
+/** `status` is what the same refusal has over HTTP, and tells a client whether to try again. */
+const refusalAck = ({ problem, status }: Refusal): object => ({ ...problem, status });
+
 async function runHandler(
   ctx: Context,
   socket: Socket,
@@ -32,7 +35,7 @@ async function runHandler(
   };
   if (!eventsByUser.allows(ctx, userId)) {
     return refusalsByUser.allows(ctx, userId)
-      ? reply?.(TOO_FAST.problem)
+      ? reply?.(refusalAck(TOO_FAST))
       : void socket.disconnect(true);
   }
   try {
@@ -41,8 +44,8 @@ async function runHandler(
       await handler.handle({ ctx, userId, payload, socket, awaited: !!reply, acknowledge }),
     );
   } catch (error) {
-    const { problem } = explainFailure(ctx, error, `socket ${handler.event.name}`);
-    reply?.(problem);
+    const refusal = explainFailure(ctx, error, `socket ${handler.event.name}`);
+    reply?.(refusalAck(refusal));
   }
 }
 
@@ -64,7 +67,7 @@ export function attachSockets(ctx: Context, http: HttpServer): () => void {
       .flatMap((feature) => feature.sockets ?? [])
       .map((handler) => [handler.event.name, handler]),
   );
-  const unknownEvent = new Refusal(404, "unknown_event", "There is no such event.").problem;
+  const unknownEvent = refusalAck(new Refusal(404, "unknown_event", "There is no such event."));
 
   io.use((socket, next) => {
     admit(ctx, socket).then(

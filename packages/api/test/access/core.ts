@@ -6,7 +6,15 @@ import * as members from "@hgm/shared/api/members";
 import * as notices from "@hgm/shared/api/notices";
 import { fixEvent, joinEvent, leaveEvent } from "@hgm/shared/realtime/hunt";
 import { ADMINS, ANYONE, call, MEMBERS, send, type Scene } from "../support/access-table";
-import { BOUNDARY, box, CENTRE, newGround, newPlannedHunt, PASSWORD } from "../support/people";
+import {
+  BOUNDARY,
+  box,
+  CENTRE,
+  fixAt,
+  newGround,
+  newPlannedHunt,
+  PASSWORD,
+} from "../support/people";
 
 const onGround = ({ ground }: Scene) => ({ params: { id: ground.id } });
 const onHunt = ({ hunt }: Scene) => ({ params: { id: hunt.id } });
@@ -16,7 +24,6 @@ const onPlannedHunt = async ({ admin, member, ground }: Scene) => ({
 });
 const area = { kind: "subarea", name: "North", geometry: box(15, 60.5, 15.01, 60.51) } as const;
 const pin = { kind: "stand", name: "1", ...CENTRE } as const;
-const fix = () => ({ ...CENTRE, accuracyM: 5, ts: new Date().toISOString() });
 
 const onArea = async (scene: Scene) => ({
   params: {
@@ -114,7 +121,7 @@ export const rows = [
   call(hunts.startHunt, ADMINS, onPlannedHunt),
   call(hunts.endHunt, ADMINS, onHunt),
   call(hunts.cancelHunt, ADMINS, onPlannedHunt),
-  call(hunts.uploadFixes, MEMBERS, (scene) => ({ ...onHunt(scene), body: { fixes: [fix()] } })),
+  call(hunts.uploadFixes, MEMBERS, (scene) => ({ ...onHunt(scene), body: { fixes: [fixAt()] } })),
   call(hunts.listPositions, MEMBERS, onHunt),
 
   call(notices.listNotices, ANYONE),
@@ -123,5 +130,5 @@ export const rows = [
   send(joinEvent, MEMBERS, ({ hunt }) => ({ huntId: hunt.id })),
   send(joinEvent, MEMBERS, ({ ground }) => ({ groundId: ground.id })),
   send(leaveEvent, ANYONE, ({ hunt }) => ({ huntId: hunt.id })),
-  send(fixEvent, MEMBERS, ({ hunt }) => ({ huntId: hunt.id, ...fix() })),
+  send(fixEvent, MEMBERS, ({ hunt }) => ({ huntId: hunt.id, ...fixAt() })),
 ];

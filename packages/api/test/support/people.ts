@@ -5,6 +5,7 @@ import { createClient } from "@hgm/shared/api/client";
 import { createGround } from "@hgm/shared/api/grounds";
 import { createHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
+import { travel } from "@hgm/shared/geo/measure";
 import { newRoster, readFixBatch } from "@hgm/shared/realtime/fix-batch";
 import type { Session } from "@hgm/shared/schemas/account";
 import type { SubjectFix } from "@hgm/shared/schemas/fix";
@@ -158,3 +159,12 @@ export async function newTeam(server: Reachable) {
 }
 
 export type Team = Awaited<ReturnType<typeof newTeam>>;
+
+/** A fix this far east of CENTRE, taken this long ago. */
+export function fixAt(eastM = 0, agoMs = 0) {
+  return {
+    ...travel(CENTRE, 90, eastM),
+    accuracyM: 5,
+    ts: new Date(Date.now() - agoMs).toISOString(),
+  };
+}

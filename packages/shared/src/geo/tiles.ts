@@ -1,7 +1,5 @@
 import type { LatLon } from "../schemas/common";
-
-/** West, south, east and north: in degrees, or in Web Mercator metres where a name says so. */
-export type Box = [west: number, south: number, east: number, north: number];
+import { METRES_PER_DEGREE, type Bounds } from "./rings";
 
 /** A tile of the Web Mercator grid. Rows count from the top. */
 export interface Tile {
@@ -22,7 +20,6 @@ export interface TileBlock {
 /** Half the world's width in Web Mercator metres. */
 export const HALF_WORLD_M = 20037508.342789244;
 const MAX_LATITUDE = 85.0511287;
-const METRES_PER_DEGREE = HALF_WORLD_M / 180;
 const RADIANS = Math.PI / 180;
 
 /** A place on the grid of zoom `z`, in tiles and fractions of a tile. */
@@ -51,14 +48,14 @@ export function tileKey({ z, x, y }: Tile): string {
   return `${z}/${x}/${y}`;
 }
 
-export function tileBox(tile: Tile): Box {
+export function tileBox(tile: Tile): Bounds {
   const corner = fromGrid(tile);
   const opposite = fromGrid({ z: tile.z, x: tile.x + 1, y: tile.y + 1 });
   return [corner.lon, opposite.lat, opposite.lon, corner.lat];
 }
 
 /** The tile's box in EPSG:3857, as a WMS wants it. */
-export function tileMercatorBox({ z, x, y }: Tile): Box {
+export function tileMercatorBox({ z, x, y }: Tile): Bounds {
   const side = (2 * HALF_WORLD_M) / 2 ** z;
   return [
     -HALF_WORLD_M + x * side,
@@ -68,7 +65,7 @@ export function tileMercatorBox({ z, x, y }: Tile): Box {
   ];
 }
 
-export function blockOver([west, south, east, north]: Box, z: number): TileBlock {
+export function blockOver([west, south, east, north]: Bounds, z: number): TileBlock {
   const first = tileAt({ lat: north, lon: west }, z);
   const last = tileAt({ lat: south, lon: east }, z);
   return { z, left: first.x, top: first.y, right: last.x, bottom: last.y };
@@ -86,16 +83,16 @@ export function tilesOf({ z, left, top, right, bottom }: TileBlock): Tile[] {
   return tiles;
 }
 
-export function boxesMeet(a: Box, b: Box): boolean {
+export function boxesMeet(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
-export function widenBox([west, south, east, north]: Box, metres: number): Box {
+export function widenBox([west, south, east, north]: Bounds, metres: number): Bounds {
   const up = metres / METRES_PER_DEGREE;
   const across = up / Math.cos(((south + north) / 2) * RADIANS);
   return [west - across, south - up, east + across, north + up];
 }
 
-export function boxAround({ lat, lon }: LatLon, metres: number): Box {
+export function boxAround({ lat, lon }: LatLon, metres: number): Bounds {
   return widenBox([lon, lat, lon, lat], metres);
 }

@@ -46,3 +46,26 @@ export const coverageSchema = z.object({
   countries: z.record(countrySchema, cellRowsSchema),
 });
 export type Coverage = z.infer<typeof coverageSchema>;
+
+const gridIndex = z.coerce.number<number | string>().int().min(0);
+
+export const tileSchema = z
+  .object({ z: gridIndex.max(22), x: gridIndex, y: gridIndex })
+  .refine((tile) => tile.x < 2 ** tile.z, { path: ["x"], error: "Beyond the grid at this zoom" })
+  .refine((tile) => tile.y < 2 ** tile.z, { path: ["y"], error: "Beyond the grid at this zoom" });
+
+export const PAPERS = ["A4", "A3"] as const;
+export type Paper = (typeof PAPERS)[number];
+
+export const PRINT_LANGUAGES = ["en", "sv", "nb", "da", "fi"] as const;
+export type PrintLanguage = (typeof PRINT_LANGUAGES)[number];
+
+export const printQuery = z.object({
+  paper: z.string().trim().toUpperCase().pipe(z.enum(PAPERS)).default("A4"),
+  borders: z.stringbool().default(false),
+  language: z.enum(PRINT_LANGUAGES).default("en"),
+});
+export type PrintOptions = z.output<typeof printQuery>;
+
+/** The header of a print's reply that counts the tiles which could not be fetched. */
+export const MISSING_TILES_HEADER = "x-missing-tiles";

@@ -1,11 +1,11 @@
-import type { Box } from "@hgm/shared/geo/tiles";
+import type { Bounds } from "@hgm/shared/geo/rings";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Country, NationalLayer, Terms } from "@hgm/shared/schemas/layers";
 
 export interface Agency {
   name: string;
   site: string;
-  bounds: Box;
+  bounds: Bounds;
   /** How `LAYER_KEY_<country>` is sent: as `{key}` in the address, or as HTTP Basic. */
   credential: "none" | "query" | "basic";
   keyHelp: string;

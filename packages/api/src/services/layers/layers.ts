@@ -1,0 +1,44 @@
+import type { Page } from "@hgm/shared/schemas/common";
+import { layerSchema, type Coverage, type NationalLayer } from "@hgm/shared/schemas/layers";
+import { featureSettings, perServer, type Context } from "../../context";
+import { AgencyFault } from "../../gateways/agencies/fault";
+import { inWorker } from "../../lib/in-worker";
+import { Refusal } from "../../lib/refusal";
+import type workOutCoverage from "../../workers/coverage.worker";
+import type { readParcels } from "../parcels/readers";
+import { createGateway } from "./gateway";
+import type { readFileTile } from "./geopackage";
+import { layerSettingsSchema } from "./settings";
+
+export const layerSettings = featureSettings(layerSettingsSchema);
+
+export const gatewayOf = perServer((ctx) => {
+  let coverage: Promise<Coverage> | undefined;
+  return createGateway(layerSettings(ctx), {
+    now: () => ctx.clock.now(),
+    onRest: (service, { message }) =>
+      ctx.log.warn({ service, cause: message }, "A map service is failing; try check-layers"),
+    coverage: () => (coverage ??= inWorker<typeof workOutCoverage>(ctx, "coverage", undefined)),
+    readParcels: (reply) => inWorker<typeof readParcels>(ctx, "parcels", reply),
+    readFileTile: (wanted) => inWorker<typeof readFileTile>(ctx, "geopackage", wanted),
+  });
+});
+
+export function describeLayers(ctx: Context): Page<NationalLayer> {
+  // The schema lets only its own fields through, and so no address or key.
+  const items = gatewayOf(ctx).layers.map((layer) => layerSchema.parse(layer));
+  return { items, total: items.length };
+}
+
+export function notSetUp(id: string): Refusal {
+  const message = `${id} is not set up on this server. Its operator can add the agency's key.`;
+  return new Refusal(404, "layer_not_set_up", message);
+}
+
+/** Words an agency's failure for the caller. Any other error is passed on. */
+export function refuseFault(id: string, error: unknown): never {
+  if (!(error instanceof AgencyFault)) throw error;
+  if (error.reason === "absent") throw new Refusal(404, "not_mapped", `${id} has nothing there.`);
+  const status = error.reason === "held_back" ? 503 : error.reason === "timeout" ? 504 : 502;
+  throw new Refusal(status, "layer_down", `${id} is not being delivered: ${error.message}.`);
+}

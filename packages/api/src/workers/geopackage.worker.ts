@@ -1,0 +1,1 @@
+export { readFileTile as default } from "../services/layers/geopackage";

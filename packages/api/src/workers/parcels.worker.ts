@@ -1,0 +1,1 @@
+export { readParcels as default } from "../services/parcels/readers";

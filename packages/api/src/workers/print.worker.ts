@@ -1,0 +1,1 @@
+export { drawPdf as default } from "../services/print/draw-pdf";

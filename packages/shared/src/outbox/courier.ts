@@ -66,12 +66,13 @@ export class Courier {
       return { refusal: { error: "not_sent", message } };
     }
     const problem = { error: error.code, message: error.message, details: error.details };
-    const faults = error.status === 500 ? (this.serverFaults.get(item.id) ?? 0) + 1 : 0;
+    const isFault = error.status === 500 || error.code === "conflict";
+    const faults = isFault ? (this.serverFaults.get(item.id) ?? 0) + 1 : 0;
     const breaksServer = faults >= SERVER_FAULTS_BEFORE_REFUSAL;
     if (faults && !breaksServer) this.serverFaults.set(item.id, faults);
     else this.serverFaults.delete(item.id);
     // A 401 is about the session, not the item, which waits for its account to sign in again.
-    const mayPass = (error.passing || error.status === 401) && !breaksServer;
+    const mayPass = (error.passing || isFault || error.status === 401) && !breaksServer;
     return mayPass ? { trouble: problem } : { refusal: problem };
   }
 }

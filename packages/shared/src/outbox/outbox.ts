@@ -12,7 +12,8 @@ import { Lane, type Backoff, type StepResult } from "./lane";
 import { Shelf } from "./shelf";
 
 export interface OutboxOptions {
-  accountId: string;
+  /** Names the account: the keys of its items in `storage` start with it, and no others do. */
+  keyPrefix: string;
   /** Must call as that account until `stop`. */
   api: Client;
   storage: OutboxStorage;
@@ -52,7 +53,7 @@ export class Outbox {
 
   private constructor(private readonly options: OutboxOptions) {
     const { backoff = BACKOFF, kinds } = options;
-    this.shelf = new Shelf(options.storage, options.accountId, (items) => {
+    this.shelf = new Shelf(options.storage, options.keyPrefix, (items) => {
       if (!this.courier.stopped) options.onChange?.(items);
     });
     this.courier = new Courier(options.api, options.files);

@@ -1,20 +1,15 @@
 import type { OutboxItem, OutboxStorage } from "./item";
 
-export const OUTBOX_KEY_PREFIX = "outbox/";
-
 /** One account's items, in order: in memory for the screens, and under a key each on the device. */
 export class Shelf {
   items: readonly OutboxItem[] = [];
-  private readonly prefix: string;
   private writes: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly storage: OutboxStorage,
-    accountId: string,
+    private readonly prefix: string,
     private readonly onChange: (items: readonly OutboxItem[]) => void,
-  ) {
-    this.prefix = `${OUTBOX_KEY_PREFIX}${accountId}/`;
-  }
+  ) {}
 
   async load(): Promise<void> {
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));

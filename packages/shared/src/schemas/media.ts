@@ -30,5 +30,8 @@ export const uploadedMediaSchema = z.object({
 });
 export type UploadedMedia = z.infer<typeof uploadedMediaSchema>;
 
-export const mediaLinkSchema = uploadedMediaSchema.extend({ url: z.string() });
+/** A camera's file has only the last two. */
+export const mediaLinkSchema = uploadedMediaSchema
+  .partial()
+  .extend({ contentType: z.string(), url: z.string() });
 export type MediaLink = z.infer<typeof mediaLinkSchema>;

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { stat, writeFile } from "node:fs/promises";
+import type { IncomingMessage } from "node:http";
+import { MEDIA_MAX_BYTES, type UploadedMedia } from "@hgm/shared/schemas/media";
+import { and, eq, sum } from "drizzle-orm";
+import { nowDate, type Context } from "../../context";
+import { media } from "../../db/schema/media";
+import { Refusal } from "../../lib/refusal";
+import { describeMedia, fileKeyOf } from "./records";
+import { recognise, tooLarge } from "./recognise";
+
+const MAX_UPLOAD_BYTES = Math.max(...Object.values(MEDIA_MAX_BYTES));
+/** How much one user may have uploaded that belongs to nothing yet. */
+export const MAX_UNATTACHED_BYTES = 500 * 2 ** 20;
+
+/** Resolves once the file and its row would both survive a power cut. */
+export async function storeUpload(
+  ctx: Context,
+  userId: string,
+  request: IncomingMessage,
+): Promise<UploadedMedia> {
+  if (Number(request.headers["content-length"]) > MAX_UPLOAD_BYTES) throw tooLarge(MAX_UPLOAD_BYTES);
+  await checkAllowance(ctx, userId);
+
+  return ctx.files.withScratchFile(async (path) => {
+    await writeFile(path, limited(request));
+    const { size } = await stat(path);
+    const { extension, converted, ...facts } = await recognise(path, size);
+    const row = {
+      ...facts,
+      key: `${randomUUID()}.${extension}`,
+      uploaderId: userId,
+      size: converted?.length ?? size,
+      touchedAt: nowDate(ctx),
+    };
+    // The row goes first: whatever a crash then leaves behind, the sweep knows of it.
+    await ctx.db.insert(media).values(row);
+    try {
+      await ctx.files.put(fileKeyOf(row.key), converted ?? createReadStream(path));
+    } catch (error) {
+      await ctx.db.delete(media).where(eq(media.key, row.key));
+      throw error;
+    }
+    return describeMedia(row);
+  });
+}
+
+async function checkAllowance(ctx: Context, userId: string): Promise<void> {
+  const [waiting] = await ctx.db
+    .select({ bytes: sum(media.size).mapWith(Number) })
+    .from(media)
+    .where(and(eq(media.uploaderId, userId), eq(media.attached, false)));
+  if ((waiting?.bytes ?? 0) < MAX_UNATTACHED_BYTES) return;
+  const message = `You have ${MAX_UNATTACHED_BYTES / 2 ** 20} MB of uploads that belong to nothing. They are cleared within a day.`;
+  throw new Refusal(409, "too_many_uploads", message);
+}
+
+async function* limited(request: IncomingMessage): AsyncGenerator<Buffer> {
+  let size = 0;
+  try {
+    // The connection must outlive a refusal, to carry it.
+    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+      size += (chunk as Buffer).length;
+      if (size > MAX_UPLOAD_BYTES) break;
+      yield chunk;
+    }
+  } catch {
+    throw new Refusal(400, "upload_cut_off", "The upload was cut off.");
+  }
+  if (size > MAX_UPLOAD_BYTES) throw tooLarge(MAX_UPLOAD_BYTES);
+}

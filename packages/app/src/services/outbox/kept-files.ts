@@ -1,6 +1,6 @@
 import type { OutboxFiles } from "@hgm/shared/outbox/item";
-import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { newId } from "../new-id";
 
 export interface KeptFiles extends OutboxFiles {
   /** Copies a picked or recorded file to where the system will not clear it, and gives its ref. */
@@ -17,7 +17,7 @@ export const keptFiles: KeptFiles = {
   async keep(uri) {
     folder().create({ intermediates: true, idempotent: true });
     const source = new File(uri);
-    const ref = randomUUID() + source.extension;
+    const ref = newId() + source.extension;
     await source.copy(fileOf(ref));
     return ref;
   },

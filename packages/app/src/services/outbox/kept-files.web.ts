@@ -1,5 +1,5 @@
-import { randomUUID } from "expo-crypto";
 import { createStore, del, get, set } from "idb-keyval";
+import { newId } from "../new-id";
 import type { KeptFiles } from "./kept-files";
 
 // IndexedDB, since localStorage holds only a few megabytes of text.
@@ -16,7 +16,7 @@ export const keptFiles: KeptFiles = {
 
   async keep(uri) {
     const blob = await (await fetch(uri)).blob();
-    const ref = randomUUID();
+    const ref = newId();
     // Safari's private windows store bytes, but no Blob.
     await set(ref, { bytes: await blob.arrayBuffer(), type: blob.type }, store);
     return ref;

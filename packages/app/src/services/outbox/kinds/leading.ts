@@ -1,0 +1,3 @@
+import type { QueueEntry } from "./queue-entry";
+
+export const leadingEntries: QueueEntry[] = [];

@@ -106,6 +106,18 @@ CREATE TABLE "position_fixes" (
 	CONSTRAINT "position_fixes_hunt_id_subject_id_ts_pk" PRIMARY KEY("hunt_id","subject_id","ts")
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"key" text PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"kind" text NOT NULL,
+	"size" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"duration_s" real,
+	"attached" boolean DEFAULT false NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -136,6 +148,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "participants" ADD CONSTRAINT "participants_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_stand_id_pins_id_fk" FOREIGN KEY ("stand_id") REFERENCES "public"."pins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "areas_ground_id_index" ON "areas" USING btree ("ground_id");--> statement-breakpoint
@@ -146,4 +159,5 @@ CREATE INDEX "hunts_status_started_at_index" ON "hunts" USING btree ("status","s
 CREATE INDEX "invites_ground_id_index" ON "invites" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_stand_id_index" ON "participants" USING btree ("stand_id");--> statement-breakpoint
+CREATE INDEX "media_uploader_id_attached_index" ON "media" USING btree ("uploader_id","attached");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");

@@ -23,7 +23,12 @@ function open(accountId = "anna") {
     await onSay(body);
     heard.push({ ...body, as: accountId });
   };
-  return Outbox.open({ keyPrefix: `outbox/${accountId}/`, api: { call }, ...device, kinds: [text, photo, alarm] });
+  return Outbox.open({
+    keyPrefix: `outbox/${accountId}/`,
+    api: { call },
+    ...device,
+    kinds: [text, photo, alarm],
+  });
 }
 
 const said = () => heard.map((body) => body.say);

@@ -1,3 +1,9 @@
+import { useOutboxRuntime } from "../components/outbox/use-outbox-runtime";
 import type { AppFeature } from "./feature";
 
-export const chatFeature: AppFeature = {};
+function Runtime(): null {
+  useOutboxRuntime();
+  return null;
+}
+
+export const chatFeature: AppFeature = { Runtime };

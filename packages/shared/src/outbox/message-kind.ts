@@ -11,7 +11,9 @@ export function messageKind(onStored?: (message: Message) => void): OutboxKind<Q
     // Text waits for a voice note said before it in the same thread.
     subject: (message) => message.threadId,
     async send({ threadId: _threadId, ...message }, { api, fileKeys }) {
-      const stored = await api.call(postMessage, { body: { ...message, audioKey: fileKeys.audio } });
+      const stored = await api.call(postMessage, {
+        body: { ...message, audioKey: fileKeys.audio },
+      });
       onStored?.(stored);
     },
   };

@@ -86,7 +86,10 @@ export async function recognise(path: string, size: number): Promise<Recognised>
 async function preparePhoto(path: string): Promise<Recognised> {
   try {
     // Many cameras write files that draw a warning and are perfectly good.
-    const { data, info } = await sharp(path, { failOn: "error", limitInputPixels: MAX_PHOTO_PIXELS })
+    const { data, info } = await sharp(path, {
+      failOn: "error",
+      limitInputPixels: MAX_PHOTO_PIXELS,
+    })
       .autoOrient()
       .resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })

@@ -20,7 +20,8 @@ export async function storeUpload(
   userId: string,
   request: IncomingMessage,
 ): Promise<UploadedMedia> {
-  if (Number(request.headers["content-length"]) > MAX_UPLOAD_BYTES) throw tooLarge(MAX_UPLOAD_BYTES);
+  if (Number(request.headers["content-length"]) > MAX_UPLOAD_BYTES)
+    throw tooLarge(MAX_UPLOAD_BYTES);
   await checkAllowance(ctx, userId);
 
   return ctx.files.withScratchFile(async (path) => {

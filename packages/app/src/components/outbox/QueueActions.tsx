@@ -33,7 +33,12 @@ export function QueueActions({ item, onEdit }: QueueActionsProps): ReactElement 
       <Inline wrap justify="flex-end">
         <Button variant="dangerGhost" label={t("outbox.drop")} testID="queue-drop" onPress={drop} />
         {item.refusal && onEdit && (
-          <Button variant="secondary" label={t("common:edit")} testID="queue-edit" onPress={onEdit} />
+          <Button
+            variant="secondary"
+            label={t("common:edit")}
+            testID="queue-edit"
+            onPress={onEdit}
+          />
         )}
         {item.refusal && (
           <Button

@@ -1,3 +1,27 @@
+import { pictureCopiesJob, videoCopiesJob } from "../jobs/camera-copies";
+import { cameraRoutes } from "../routes/cameras";
+import { discardFilesOfGround } from "../services/cameras/cameras";
+import { retryUnconverted } from "../services/cameras/copies";
+import { leftoversJob } from "../services/cameras/leftovers";
+import { startListeners } from "../services/cameras/listeners";
+import { fileForKey } from "../services/cameras/present";
+import { cameraSettings } from "../services/cameras/settings";
+import { warnOfSilence } from "../services/cameras/status";
 import type { Feature } from "./feature";
 
-export const camerasFeature: Feature = {};
+export const camerasFeature: Feature = {
+  routes: cameraRoutes,
+  jobs: [
+    pictureCopiesJob,
+    videoCopiesJob,
+    leftoversJob,
+    { name: "camera-silence", cron: "10 * * * *", run: warnOfSilence },
+  ],
+  mediaLookups: [fileForKey],
+  settings: cameraSettings,
+  async start(ctx) {
+    await retryUnconverted(ctx);
+    await startListeners(ctx);
+  },
+  groundDeleted: discardFilesOfGround,
+};

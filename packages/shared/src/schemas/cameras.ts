@@ -13,7 +13,7 @@ export const CAMERA_LIMITS = {
   videoBytes: 500 * MB,
   videoPixels: 4096 * 2304,
   videoSeconds: 600,
-  mailBytes: 50 * MB,
+  mailBytes: 30 * MB,
   filesPerDelivery: 100,
   picturesPerCorrection: 20_000,
   logLines: 200,

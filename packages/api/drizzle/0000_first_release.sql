@@ -21,6 +21,131 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "camera_bursts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint NOT NULL,
+	"camera_id" uuid NOT NULL,
+	"ground_id" uuid NOT NULL,
+	"cover_id" uuid NOT NULL,
+	"shown_at" timestamp (3) with time zone NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"arrived_at" timestamp (3) with time zone NOT NULL,
+	"count" integer NOT NULL,
+	"bytes" bigint DEFAULT 0 NOT NULL,
+	"has_image" boolean DEFAULT false NOT NULL,
+	"has_video" boolean DEFAULT false NOT NULL,
+	"doubtful" boolean DEFAULT false NOT NULL,
+	"time_lapse" boolean DEFAULT false NOT NULL,
+	"species" text[] NOT NULL,
+	"favourite" boolean DEFAULT false NOT NULL,
+	"empty" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "camera_corrections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"camera_id" uuid NOT NULL,
+	"shift_s" bigint NOT NULL,
+	"count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "camera_deliveries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"camera_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"door" text NOT NULL,
+	"outcome" text NOT NULL,
+	"reason" text,
+	"file_name" text,
+	"count" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "camera_followers" (
+	"ground_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "camera_followers_ground_id_user_id_pk" PRIMARY KEY("ground_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "camera_leftovers" (
+	"media_id" uuid PRIMARY KEY NOT NULL,
+	"extension" text NOT NULL,
+	"remove_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "camera_media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigserial NOT NULL,
+	"camera_id" uuid NOT NULL,
+	"burst_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"sha256" text NOT NULL,
+	"file_name" text,
+	"content_type" text NOT NULL,
+	"extension" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"duration_s" real,
+	"holds_position" boolean DEFAULT false NOT NULL,
+	"playable" boolean DEFAULT false NOT NULL,
+	"time_lapse" boolean DEFAULT false NOT NULL,
+	"temperature_c" real,
+	"from_card" boolean DEFAULT false NOT NULL,
+	"camera_time" text,
+	"time_source" text NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"doubt" text,
+	"correction_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"shown_at" timestamp (3) with time zone GENERATED ALWAYS AS (case when doubt is null or cardinality(correction_ids) > 0 then taken_at else received_at end) STORED NOT NULL,
+	"species" text,
+	"favourite" boolean DEFAULT false NOT NULL,
+	"empty" boolean DEFAULT false NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"claimed_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "camera_views" (
+	"camera_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "camera_views_camera_id_user_id_pk" PRIMARY KEY("camera_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cameras" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ground_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"clock_mode" text DEFAULT 'local' NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"allow_unencrypted" boolean DEFAULT false NOT NULL,
+	"silent_after_h" integer DEFAULT 48,
+	"login" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"mailbox_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_contact_at" timestamp (3) with time zone,
+	"silence_warned" boolean DEFAULT false NOT NULL,
+	"noticed_at" timestamp (3) with time zone,
+	"battery_pct" real,
+	"battery_v" real,
+	"signal_pct" real,
+	"temperature_c" real,
+	"card_free_pct" real,
+	"reported_at" timestamp (3) with time zone,
+	"media_count" bigint DEFAULT 0 NOT NULL,
+	"shown_count" bigint DEFAULT 0 NOT NULL,
+	"hidden_count" bigint DEFAULT 0 NOT NULL,
+	"stored_bytes" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "cameras_login_unique" UNIQUE("login"),
+	CONSTRAINT "cameras_mailboxHash_unique" UNIQUE("mailbox_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ground_id" uuid NOT NULL,
@@ -134,6 +259,15 @@ CREATE TABLE "notices" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_bursts" ADD CONSTRAINT "camera_bursts_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_corrections" ADD CONSTRAINT "camera_corrections_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_deliveries" ADD CONSTRAINT "camera_deliveries_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_followers" ADD CONSTRAINT "camera_followers_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_followers" ADD CONSTRAINT "camera_followers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_media" ADD CONSTRAINT "camera_media_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_views" ADD CONSTRAINT "camera_views_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "camera_views" ADD CONSTRAINT "camera_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cameras" ADD CONSTRAINT "cameras_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grounds" ADD CONSTRAINT "grounds_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -151,6 +285,17 @@ ALTER TABLE "participants" ADD CONSTRAINT "participants_stand_id_pins_id_fk" FOR
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "camera_bursts_ground_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("ground_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
+CREATE INDEX "camera_bursts_camera_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("camera_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
+CREATE INDEX "camera_bursts_camera_id_arrived_at_index" ON "camera_bursts" USING btree ("camera_id","arrived_at");--> statement-breakpoint
+CREATE INDEX "camera_corrections_camera_id_index" ON "camera_corrections" USING btree ("camera_id");--> statement-breakpoint
+CREATE INDEX "camera_deliveries_camera_id_id_index" ON "camera_deliveries" USING btree ("camera_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "camera_media_camera_id_sha256_index" ON "camera_media" USING btree ("camera_id","sha256");--> statement-breakpoint
+CREATE INDEX "camera_media_camera_id_taken_at_index" ON "camera_media" USING btree ("camera_id","taken_at");--> statement-breakpoint
+CREATE INDEX "camera_media_camera_id_shown_at_taken_at_seq_index" ON "camera_media" USING btree ("camera_id","shown_at","taken_at","seq");--> statement-breakpoint
+CREATE INDEX "camera_media_burst_id_index" ON "camera_media" USING btree ("burst_id");--> statement-breakpoint
+CREATE INDEX "camera_media_unfinished_index" ON "camera_media" USING btree ("state","kind","seq") WHERE state <> 'ready';--> statement-breakpoint
+CREATE INDEX "cameras_ground_id_index" ON "cameras" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "areas_ground_id_index" ON "areas" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pins_ground_id_index" ON "pins" USING btree ("ground_id");--> statement-breakpoint

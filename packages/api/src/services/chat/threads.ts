@@ -1,0 +1,92 @@
+import { placeOf, type ChatPlace } from "@hgm/shared/chat/thread-id";
+import { UNREAD_CAP, type ThreadSummary } from "@hgm/shared/schemas/chat";
+import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from "drizzle-orm";
+import type { Context } from "../../context";
+import { users } from "../../db/schema/accounts";
+import { messages, threadMarks, threads } from "../../db/schema/chat";
+import { memberships } from "../../db/schema/grounds";
+import { hunts, participants } from "../../db/schema/hunts";
+import { pageOfAll } from "../../lib/paging";
+import { requireChatPlace } from "../access/chat";
+import { toMessage } from "./read-messages";
+
+/** A hunt that is over stays among the current threads this long after its last message. */
+const CURRENT_FOR_MS = 7 * 24 * 3_600_000;
+
+export function inPlace({ type, id }: ChatPlace): SQL | undefined {
+  if (type === "hunt") return eq(threads.huntId, id);
+  return and(eq(threads.groundId, id), isNull(threads.huntId));
+}
+
+/** The team's threads and the user's own, of places that the user is known to be in. */
+export function openTo(userId: string): SQL | undefined {
+  const { firstUserId, secondUserId } = threads;
+  return or(isNull(firstUserId), eq(firstUserId, userId), eq(secondUserId, userId));
+}
+
+/** Starts from the user's own grounds and hunts, so that others' threads are never scanned. */
+function isCurrentFor(ctx: Context, userId: string): SQL {
+  const ofGrounds = ctx.db
+    .select({ id: threads.id })
+    .from(memberships)
+    .innerJoin(threads, and(eq(threads.groundId, memberships.groundId), isNull(threads.huntId)))
+    .where(eq(memberships.userId, userId));
+  const isRecent = gt(threads.lastAt, new Date(ctx.clock.now() - CURRENT_FOR_MS));
+  const ofHunts = ctx.db
+    .select({ id: threads.id })
+    .from(participants)
+    .innerJoin(hunts, eq(hunts.id, participants.huntId))
+    .innerJoin(threads, eq(threads.huntId, hunts.id))
+    .where(
+      and(
+        eq(participants.userId, userId),
+        ne(participants.rsvp, "no"),
+        or(inArray(hunts.status, ["planned", "live"]), isRecent),
+      ),
+    );
+  return inArray(threads.id, ofGrounds.unionAll(ofHunts));
+}
+
+/** The most recently used first. Every phone asks at each reconnection, so it is one query. */
+export async function threadsOf(
+  ctx: Context,
+  userId: string,
+  query: PageQuery & { huntId?: string; groundId?: string },
+): Promise<Page<ThreadSummary>> {
+  const place = query.huntId || query.groundId ? placeOf(query) : undefined;
+  if (place) await requireChatPlace(ctx, userId, place);
+
+  const readSeq = sql<number>`coalesce(${threadMarks.readSeq}, 0)`;
+  const newestSeq = sql`(select max(seq) from ${messages} m where m.thread_id = ${threads.id})`;
+  const unread = sql<number>`(select count(*)::int from (
+    select from ${messages} m
+    where m.thread_id = ${threads.id} and m.seq > ${readSeq} and m.sender_id <> ${userId}
+    order by m.seq desc limit ${UNREAD_CAP}) as unread)`;
+  const rows = await ctx.db
+    .select({
+      message: messages,
+      senderName: users.displayName,
+      groundId: threads.groundId,
+      receivedSeq: sql<number>`coalesce(${threadMarks.receivedSeq}, 0)`,
+      readSeq,
+      unread,
+    })
+    .from(threads)
+    .innerJoin(messages, and(eq(messages.threadId, threads.id), eq(messages.seq, newestSeq)))
+    .innerJoin(users, eq(users.id, messages.senderId))
+    .leftJoin(
+      threadMarks,
+      and(eq(threadMarks.threadId, threads.id), eq(threadMarks.userId, userId)),
+    )
+    .where(and(place ? inPlace(place) : isCurrentFor(ctx, userId), openTo(userId)))
+    .orderBy(desc(threads.lastAt), threads.id);
+
+  const summaries = rows.map(({ receivedSeq, readSeq, unread, ...row }): ThreadSummary => {
+    const lastMessage = toMessage(row);
+    const { threadId, groundId, huntId, senderId, recipientId } = lastMessage;
+    const peerId = recipientId === userId ? senderId : recipientId;
+    return { threadId, groundId, huntId, peerId, receivedSeq, readSeq, unread, lastMessage };
+  });
+  return pageOfAll(query, summaries);
+}

@@ -1,0 +1,35 @@
+import type { Message } from "@hgm/shared/schemas/chat";
+import { asc, count, eq, sql } from "drizzle-orm";
+import type { Context } from "../../context";
+import { messages, threads } from "../../db/schema/chat";
+import { readersOf } from "../access/chat";
+import { readMessages, toMessage } from "./read-messages";
+
+export async function messagesBy(ctx: Context, userId: string): Promise<Message[]> {
+  const where = eq(messages.senderId, userId);
+  return (await readMessages(ctx, { where, orderBy: asc(messages.position) })).map(toMessage);
+}
+
+/** A deleted account's messages go with its row. This keeps the threads' counts true. */
+export async function uncountMessagesBy(ctx: Context, userId: string): Promise<void> {
+  const own = ctx.db
+    .select({ threadId: messages.threadId, sent: count().as("sent") })
+    .from(messages)
+    .where(eq(messages.senderId, userId))
+    .groupBy(messages.threadId)
+    .as("own");
+  await ctx.db
+    .update(threads)
+    .set({ messageCount: sql`${threads.messageCount} - ${own.sent}` })
+    .from(own)
+    .where(eq(threads.id, own.threadId));
+}
+
+export async function mayHear(ctx: Context, userId: string, audioKey: string): Promise<boolean> {
+  const sentIn = await ctx.db
+    .selectDistinct({ threadId: messages.threadId })
+    .from(messages)
+    .where(eq(messages.audioKey, audioKey));
+  const readers = await Promise.all(sentIn.map(({ threadId }) => readersOf(ctx, threadId)));
+  return readers.flat().includes(userId);
+}

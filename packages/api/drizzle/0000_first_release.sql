@@ -146,6 +146,41 @@ CREATE TABLE "cameras" (
 	CONSTRAINT "cameras_mailboxHash_unique" UNIQUE("mailbox_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"position" bigserial NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" text,
+	"phrase" text,
+	"point" jsonb,
+	"audio_key" text,
+	"duration_s" real,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"written_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_marks" (
+	"thread_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"received_seq" integer NOT NULL,
+	"read_seq" integer NOT NULL,
+	CONSTRAINT "chat_marks_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" text PRIMARY KEY NOT NULL,
+	"ground_id" uuid NOT NULL,
+	"hunt_id" uuid,
+	"first_user_id" uuid,
+	"second_user_id" uuid,
+	"last_seq" integer NOT NULL,
+	"message_count" integer NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ground_id" uuid NOT NULL,
@@ -268,6 +303,15 @@ ALTER TABLE "camera_media" ADD CONSTRAINT "camera_media_camera_id_cameras_id_fk"
 ALTER TABLE "camera_views" ADD CONSTRAINT "camera_views_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "camera_views" ADD CONSTRAINT "camera_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cameras" ADD CONSTRAINT "cameras_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_audio_key_media_key_fk" FOREIGN KEY ("audio_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_marks" ADD CONSTRAINT "chat_marks_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_marks" ADD CONSTRAINT "chat_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_first_user_id_users_id_fk" FOREIGN KEY ("first_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_second_user_id_users_id_fk" FOREIGN KEY ("second_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grounds" ADD CONSTRAINT "grounds_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +340,13 @@ CREATE INDEX "camera_media_camera_id_shown_at_taken_at_seq_index" ON "camera_med
 CREATE INDEX "camera_media_burst_id_index" ON "camera_media" USING btree ("burst_id");--> statement-breakpoint
 CREATE INDEX "camera_media_unfinished_index" ON "camera_media" USING btree ("state","kind","seq") WHERE state <> 'ready';--> statement-breakpoint
 CREATE INDEX "cameras_ground_id_index" ON "cameras" USING btree ("ground_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_thread_id_position_index" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_audio_key_index" ON "messages" USING btree ("audio_key") WHERE "messages"."audio_key" is not null;--> statement-breakpoint
+CREATE INDEX "chat_marks_user_id_index" ON "chat_marks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_threads_ground_id_hunt_id_index" ON "chat_threads" USING btree ("ground_id","hunt_id");--> statement-breakpoint
+CREATE INDEX "chat_threads_hunt_id_index" ON "chat_threads" USING btree ("hunt_id");--> statement-breakpoint
 CREATE INDEX "areas_ground_id_index" ON "areas" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pins_ground_id_index" ON "pins" USING btree ("ground_id");--> statement-breakpoint

@@ -30,6 +30,7 @@ it.each([
   ["the Pasvik valley, facing Russia", 69.45, 30.05, "no"],
   ["Schleswig", 54.52, 9.56, ""],
   ["Vyborg", 60.71, 28.75, ""],
+  ["Kandalaksha", 67.15, 32.4, ""],
   ["Cape Town", -33.9, 18.4, ""],
 ])("finds the countries of %s", (_place, lat, lon, expected) => {
   expect(countriesIn(coverage, boxAround({ lat, lon }, 0)).join(" ")).toBe(expected);

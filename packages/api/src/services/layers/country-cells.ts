@@ -5,7 +5,7 @@ import type { MultiPolygon, Polygon, Position } from "geojson";
 /** Cells are 2.4 km wide at 60° N. */
 const ZOOM = 13;
 /** How far out a country's waters reach, in cells: the outlines lack skerries, and even Røst. */
-const SEA_REACH = 56;
+const SEA_REACH = 40;
 /** How far countries overlap at a frontier, in cells, so that no error in an outline hides a map. */
 const FRONTIER_MARGIN = 3;
 
@@ -27,7 +27,8 @@ function fill(cells: Uint8Array, rings: Position[][], bit: number) {
   const crossings = new Map<number, number[]>();
   for (const ring of rings) {
     const corners = ring.map(([lon = 0, lat = 0]) => {
-      const { x, y } = toGrid({ lat, lon }, ZOOM);
+      // Russia runs on across the date line.
+      const { x, y } = toGrid({ lat, lon: lon < -90 ? lon + 360 : lon }, ZOOM);
       return { x: x - LEFT, y: y - TOP };
     });
     corners.forEach((to, index) => {

@@ -19,7 +19,7 @@ const PAPER: Record<Paper, [short: number, long: number]> = {
   A4: [595.28, 841.89],
   A3: [841.89, 1190.55],
 };
-const ROUND_SCALES = [1, 1.25, 1.5, 2, 2.5, 3, 4, 5, 6, 7.5, 10];
+const ROUND_SCALES = [1, 1.25, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7.5, 10];
 const CLOSEST_SCALE = 5_000;
 /** Room around the ground, for names and for the neighbourhood. */
 const SPARE = 1.1;

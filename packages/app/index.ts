@@ -1,4 +1,4 @@
-import "./src/i18n/i18n";
+import "./src/services/notices/listen";
 // The system may start the app for a background task alone, with no screen, so each task is
 // defined from here: import its module below, before the router.
 import "expo-router/entry";

@@ -1,12 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "../../src/components/ui/Screen";
-
-export default function GroundsTab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t("tabs.grounds")} back={false}>
-      {null}
-    </Screen>
-  );
-}
+export { GroundsScreen as default } from "../../src/components/grounds/GroundsScreen";

@@ -45,6 +45,7 @@ export async function applyLanguage(choice: Preferences["language"]): Promise<vo
           .map((locale) => languageOf(locale.languageTag))
           .find(Boolean) ?? "en")
       : choice;
+  if (language === i18n.language) return;
   const { default: texts } = await loaders[language]();
   for (const namespace of NAMESPACES) i18n.addResourceBundle(language, namespace, texts[namespace]);
   await i18n.changeLanguage(language);

@@ -30,10 +30,12 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches whatever is cached under these REST paths, or below them. */
+/** Refetches whatever is cached under these REST paths, or below them. A closing `?` spares those below. */
 export function invalidate(...paths: string[]): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey: [path] }) =>
-      paths.some((changed) => `${String(path)}/`.startsWith(`${changed}/`)),
+      paths.some(
+        (changed) => changed === `${String(path)}?` || `${String(path)}/`.startsWith(`${changed}/`),
+      ),
   });
 }

@@ -1,7 +1,7 @@
 import { logIn, signUp } from "@hgm/shared/api/auth";
 import { displayNameSchema, loginSchema, signupSchema } from "@hgm/shared/schemas/account";
-import { router, usePathname } from "expo-router";
-import { lazy, type ReactElement, Suspense, useRef, useState } from "react";
+import { router } from "expo-router";
+import { lazy, type ReactElement, type ReactNode, Suspense, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { useForm } from "../../hooks/use-form";
@@ -29,11 +29,10 @@ const ServerSheet = lazy(async () => ({ default: (await import("./ServerSheet"))
 /** The API lets the name be left out, but a team needs one to know who is where. */
 const namedSignupSchema = signupSchema.extend({ displayName: displayNameSchema });
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation("auth");
   const expired = useSession((state) => state.expired);
   const server = useChosenServer(chosenServer);
-  const invited = usePathname().startsWith("/invite/");
   const [mode, setMode] = useState<"signIn" | "signUp">("signIn");
   const [choosingServer, setChoosingServer] = useState(false);
   const [forgot, setForgot] = useState(false);
@@ -51,7 +50,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Welcome testID="sign-in">
       {expired && <Banner tone="amber" message={t("expired")} />}
-      {invited && <Banner tone="green" icon="mail-open-outline" message={t("invited")} />}
+      {children}
       <Segments
         label={t("signIn")}
         testID="auth-mode"

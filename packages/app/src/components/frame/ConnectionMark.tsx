@@ -1,10 +1,12 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useConnection } from "../../stores/connection";
 import { useTheme } from "../../theme/theme";
-import { radius, space } from "../../theme/tokens";
+import { radius, space, target } from "../../theme/tokens";
 import { Inline } from "../ui/Layout";
+import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 
 const DOTS = { online: "green", connecting: "faint", offline: "amber" } as const;
@@ -15,7 +17,7 @@ export function ConnectionMark(): ReactElement {
   const { colors } = useTheme();
   const { state, pending } = useConnection();
   const dot = { width: space.sm, height: space.sm, borderRadius: radius.round };
-  return (
+  const mark = (
     <View
       role="status"
       testID="connection"
@@ -37,5 +39,15 @@ export function ConnectionMark(): ReactElement {
         </Text>
       )}
     </View>
+  );
+  if (pending === 0) return mark;
+  return (
+    <Tappable
+      testID="open-outbox"
+      onPress={() => router.navigate("/outbox")}
+      style={{ minHeight: target.normal, justifyContent: "center" }}
+    >
+      {mark}
+    </Tappable>
   );
 }

@@ -9,6 +9,7 @@ import { useApi } from "../../services/queries";
 import { invalidate, queryClient } from "../../services/query-client";
 import { holdUser } from "../../services/session/held-session";
 import { useOnline } from "../../stores/connection";
+import { useNoticeDelivery } from "../notices/use-notice-delivery";
 import { FeatureParts } from "./FeatureParts";
 
 /** What runs while someone is signed in: the link, fresh data, and each feature's own runtime. */
@@ -34,6 +35,8 @@ export function SessionRuntime({ server }: { server: string }): ReactElement {
   useEffect(() => {
     if (user) void holdUser(user);
   }, [user]);
+
+  useNoticeDelivery();
 
   return <FeatureParts draw={({ Runtime }) => Runtime && <Runtime />} />;
 }

@@ -1,0 +1,1 @@
+export { GroundScreen as default } from "../../../src/components/grounds/GroundScreen";

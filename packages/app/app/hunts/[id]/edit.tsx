@@ -1,0 +1,1 @@
+export { EditHuntScreen as default } from "../../../src/components/hunts/EditHuntScreen";

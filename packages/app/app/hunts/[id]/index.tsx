@@ -1,0 +1,1 @@
+export { HuntScreen as default } from "../../../src/components/hunts/HuntScreen";

@@ -1,0 +1,1 @@
+export { NewHuntScreen as default } from "../../src/components/hunts/NewHuntScreen";

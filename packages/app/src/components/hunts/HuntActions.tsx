@@ -1,0 +1,122 @@
+import { cancelHunt, getHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
+import { isInParty } from "@hgm/shared/rules/hunt-state";
+import type { Hunt, Participant } from "@hgm/shared/schemas/hunt";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { setApiData, useApiMutation } from "../../services/queries";
+import { Button } from "../ui/Button";
+import { confirm } from "../ui/confirm";
+import { Inline } from "../ui/Layout";
+import { ErrorBanner } from "../ui/Loaded";
+import { Segments } from "../ui/Segments";
+import { Text } from "../ui/Text";
+
+const keep = (hunt: Hunt): void => setApiData(getHunt, { params: { id: hunt.id } }, hunt);
+
+function LeaderActions({ hunt }: { hunt: Hunt }): ReactElement {
+  const { t } = useTranslation("hunts");
+  const params = { id: hunt.id };
+  const cancel = useApiMutation(cancelHunt, { onSuccess: keep });
+  const start = useApiMutation(startHunt, {
+    onSuccess: (started) => {
+      keep(started);
+      router.replace(`/hunts/${hunt.id}/live`);
+    },
+  });
+
+  async function askToStart(): Promise<void> {
+    const question = {
+      title: t("start.ask"),
+      message: t("start.message"),
+      confirmLabel: t("start.action"),
+    };
+    if (await confirm(question)) start.mutate({ params });
+  }
+
+  async function askToCancel(): Promise<void> {
+    const question = {
+      title: t("cancel.ask"),
+      message: t("cancel.message"),
+      confirmLabel: t("cancel.action"),
+      cancelLabel: t("cancel.keep"),
+      danger: true,
+    };
+    if (await confirm(question)) cancel.mutate({ params });
+  }
+
+  return (
+    <>
+      <ErrorBanner error={start.error ?? cancel.error} />
+      <Inline wrap align="stretch">
+        <Button
+          variant="dangerGhost"
+          label={t("cancel.action")}
+          testID="cancel-hunt"
+          busy={cancel.isPending}
+          onPress={askToCancel}
+        />
+        <Button
+          grow
+          large
+          icon="play"
+          label={t("start.action")}
+          testID="start-hunt"
+          busy={start.isPending}
+          onPress={askToStart}
+        />
+      </Inline>
+    </>
+  );
+}
+
+function Answer({ hunt, me }: { hunt: Hunt; me: Participant }): ReactElement {
+  const { t } = useTranslation("hunts");
+  const answer = useApiMutation(setParticipation, { onSuccess: keep });
+  return (
+    <>
+      <ErrorBanner error={answer.error} />
+      <Text variant="strong">{t("answer.ask")}</Text>
+      <Segments
+        label={t("answer.ask")}
+        testID="rsvp"
+        value={me.rsvp}
+        onChange={(rsvp) => answer.mutate({ params: { id: hunt.id }, body: { rsvp } })}
+        options={[
+          { value: "yes", label: t("answer.yes"), icon: "checkmark" },
+          { value: "no", label: t("answer.no"), icon: "close" },
+        ]}
+      />
+    </>
+  );
+}
+
+/** What a participant can do next with a hunt that has not been cancelled. */
+export function HuntActions({ hunt, me }: { hunt: Hunt; me: Participant }): ReactElement {
+  const { t } = useTranslation("hunts");
+  if (hunt.status === "finished") {
+    return (
+      <Button
+        icon="book-outline"
+        label={t("openDiary")}
+        onPress={() => router.push(`/diary/${hunt.id}`)}
+      />
+    );
+  }
+  if (hunt.status === "live" && isInParty(me)) {
+    return (
+      <Button
+        large
+        icon="compass-outline"
+        label={t("openLive")}
+        testID="open-live"
+        onPress={() => router.navigate(`/hunts/${hunt.id}/live`)}
+      />
+    );
+  }
+  return hunt.leaderId === me.userId ? (
+    <LeaderActions hunt={hunt} />
+  ) : (
+    <Answer hunt={hunt} me={me} />
+  );
+}

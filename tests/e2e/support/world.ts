@@ -4,6 +4,7 @@ import { type Client, createClient } from "@hgm/shared/api/client";
 import { createGround } from "@hgm/shared/api/grounds";
 import { createHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
+import { listNotices, markNoticesSeen } from "@hgm/shared/api/notices";
 import type { Session, User } from "@hgm/shared/schemas/account";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Outline } from "@hgm/shared/schemas/geometry";
@@ -33,6 +34,12 @@ export function squareAround({ lat, lon }: LatLon): Outline {
     type: "Polygon",
     coordinates: [corners.map(([x, y]) => [lon + x * 0.02, lat + y * 0.01])],
   };
+}
+
+/** Keeps the notices that setting up a flow has caused from greeting its first screen. */
+export async function clearNotices(person: Person) {
+  const { items } = await person.call(listNotices, { query: { waiting: "true" } });
+  await person.call(markNoticesSeen, { body: { ids: items.map(({ id }) => id) } });
 }
 
 /** Makes what a flow starts from, through the real API. */
@@ -78,11 +85,9 @@ export function createWorld(baseUrl: string) {
     const params = { id: (await hunt(leader, place.id, { party })).id };
     for (const one of people)
       await one.call(setParticipation, { params, body: { rsvp: "yes", sharing: true } });
-    return {
-      people: people as { [Index in keyof Names]: Person },
-      ground: place,
-      hunt: await leader.call(startHunt, { params }),
-    };
+    const started = await leader.call(startHunt, { params });
+    await Promise.all(people.map(clearNotices));
+    return { people: people as { [Index in keyof Names]: Person }, ground: place, hunt: started };
   }
 
   return { person, ground, hunt, liveHunt };

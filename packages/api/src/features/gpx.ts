@@ -1,3 +1,4 @@
+import { gpxRoutes } from "../routes/gpx";
 import type { Feature } from "./feature";
 
-export const gpxFeature: Feature = {};
+export const gpxFeature: Feature = { routes: gpxRoutes };

@@ -1,5 +1,6 @@
+import { travel } from "@hgm/shared/geo/measure";
 import { sectorOutline } from "@hgm/shared/geo/sector";
-import type { Pin, PinKind } from "@hgm/shared/schemas/ground";
+import type { NoShootSector, Pin, PinKind } from "@hgm/shared/schemas/ground";
 import type { Feature } from "geojson";
 import type { Badge, MapLayer, Marker, Scheme } from "../contract";
 import { ICONS } from "../icons";
@@ -12,6 +13,7 @@ export type PinOnMap = Pick<Pin, "id" | "kind" | "name" | "lat" | "lon"> &
 
 /** How far a no-shoot sector is drawn. The warning itself has no such end. */
 const SECTOR_M = 120;
+export const CHOSEN_SECTOR_M = 300;
 const SECTORS_FROM_ZOOM = 12.5;
 
 export function pinBadge(kind: PinKind, scheme: Scheme, size = 26): Badge {
@@ -25,7 +27,7 @@ function sectorShapes(pin: PinOnMap, isChosen: boolean): Feature[] {
   return (pin.kind === "stand" ? (pin.noShootSectors ?? []) : []).map(({ fromDeg, toDeg }) => ({
     type: "Feature",
     properties: { isChosen },
-    geometry: sectorOutline(pin, fromDeg, toDeg, isChosen ? 2.5 * SECTOR_M : SECTOR_M),
+    geometry: sectorOutline(pin, fromDeg, toDeg, isChosen ? CHOSEN_SECTOR_M : SECTOR_M),
   }));
 }
 
@@ -74,4 +76,26 @@ export function pinsLayer(
       },
     ],
   };
+}
+
+export const SECTOR_HANDLES_LAYER = "sector-handles";
+
+export function sectorEdgeOf(handleId: string): { index: number; edge: keyof NoShootSector } {
+  const [index, edge] = handleId.split(":");
+  return { index: Number(index), edge: edge === "fromDeg" ? edge : "toDeg" };
+}
+
+/** A handle on each edge of a stand's no-shoot sectors, with its bearing. */
+export function sectorHandlesLayer(pin: PinOnMap, scheme: Scheme): MapLayer {
+  const { casing, danger } = PALETTES[scheme];
+  const markers = (pin.noShootSectors ?? []).flatMap((sector, index) =>
+    (["fromDeg", "toDeg"] as const).map((edge): Marker => ({
+      id: `${index}:${edge}`,
+      ...travel(pin, sector[edge], CHOSEN_SECTOR_M),
+      badge: { shape: "circle", size: 20, fill: casing, rim: danger },
+      label: `${sector[edge]}°`,
+      draggable: true,
+    })),
+  );
+  return { id: SECTOR_HANDLES_LAYER, content: { markers } };
 }

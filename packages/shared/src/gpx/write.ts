@@ -1,7 +1,7 @@
 import { XMLBuilder } from "fast-xml-parser";
 import type { LatLon } from "../schemas/common";
 
-export const GPX_MEDIA_TYPE = "application/gpx+xml";
+export { GPX_MEDIA_TYPE } from "../schemas/gpx";
 
 export interface GpxPoint extends LatLon {
   /** An ISO 8601 time. */

@@ -114,7 +114,11 @@ export async function addGround(
 }
 
 /** Areas are clipped from their shapes as drawn, so one that the boundary lost comes back with it. */
-async function redrawBoundary(ctx: Context, groundId: string, boundary: Outline): Promise<void> {
+export async function redrawBoundary(
+  ctx: Context,
+  groundId: string,
+  boundary: Outline,
+): Promise<void> {
   const drawn = await ctx.db.select().from(areas).where(eq(areas.groundId, groundId));
   const { hectares, clippings } = await surveyDrawing(ctx, "boundary", {
     drawn: boundary,

@@ -23,9 +23,8 @@ function normalise(text: string): string {
     .replace(/LAT(ITUDE?)?|LONG?(ITUDE?)?|LNG|WGS ?84/g, " ")
     .replace(/[ÖØO]/g, "E")
     .replace(/V/g, "W");
-  // Without any point, commas between digits are decimal, unless one alone parts two numbers.
-  const isOnePair = /^\s*[+-]?\d+,[+-]?\d+\s*$/.test(plain);
-  const pointed = plain.includes(".") || isOnePair ? plain : plain.replace(/(\d),(\d+)/g, "$1.$2");
+  // A comma is decimal after a whole number. After a fraction it parts two numbers: "60.5,15.2".
+  const pointed = plain.replace(/\d+(?:[.,]\d+)?/g, (number) => number.replace(",", "."));
   return pointed.replace(/[°º˚'’′´"”″,;:/()[\]=]/g, " ");
 }
 

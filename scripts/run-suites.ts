@@ -11,6 +11,7 @@ const env = {
   SERVER_IS_BUILT: "1",
   TEST_DATABASE_URL: postgres?.url,
   TEST_S3_URL: s3?.url,
+  TEST_REDIS: missing.includes("Redis") ? undefined : "1",
 };
 
 const suites: [name: string, command: string, settings?: Record<string, string>][] = [

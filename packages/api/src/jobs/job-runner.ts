@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import { afterCommit, inBackground, perServer, type Context } from "../context";
+import { takingTurns } from "../db/connection";
 
 /**
  * A sweep over work that the domain's own rows say is due. Nothing is lost with a crash, since the
@@ -40,7 +41,17 @@ export async function startJobs(ctx: Context): Promise<void> {
     deleteAfterHours: 1,
   });
   boss.on("error", (err) => ctx.log.warn({ err }, "the job queue failed"));
-  await boss.start();
+  const jobs = ctx.features.flatMap((feature) => feature.jobs ?? []);
+  const setUp = async (): Promise<void> => {
+    await boss.start();
+    for (const { name, cron } of jobs) {
+      // "short" keeps at most one run waiting, however often the job is woken.
+      await boss.createQueue(name, { name, policy: "short", retryLimit: 0 });
+      await boss.schedule(name, cron);
+    }
+  };
+  // Two servers that make the same queue at once deadlock.
+  await (ctx.settings.DATABASE_URL ? takingTurns(ctx.pool, setUp) : setUp());
   const runner = runnerOf(ctx);
   runner.boss = boss;
   const running = new Set<Promise<unknown>>();
@@ -50,10 +61,7 @@ export async function startJobs(ctx: Context): Promise<void> {
     await Promise.race([Promise.all(running), setTimeout(5000, undefined, { ref: false })]);
   });
 
-  for (const job of ctx.features.flatMap((feature) => feature.jobs ?? [])) {
-    // "short" keeps at most one run waiting, however often the job is woken.
-    await boss.createQueue(job.name, { name: job.name, policy: "short", retryLimit: 0 });
-    await boss.schedule(job.name, job.cron);
+  for (const job of jobs) {
     await boss.send(job.name, {});
     const worker = await boss.work(job.name, { pollingIntervalSeconds: POLL_SECONDS }, async () => {
       const run = job

@@ -1,7 +1,7 @@
 import { constants, cp, mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type pg from "pg";
 import { nowDate, type Context } from "../../context";
+import { withConnection } from "../../db/connection";
 import { openDatabase } from "../../db/open-database";
 import { openFileStore } from "../../gateways/file-store/open";
 import { SetupError } from "../../lib/setup-error";
@@ -9,15 +9,6 @@ import { flushFixes } from "../positions/fix-store";
 import { copyFiles, countFiles } from "./files";
 import { MANIFEST_FILE, readJournal, type Manifest } from "./manifest";
 import { dumpTables, type RowCounts } from "./tables";
-
-/** The connection is closed afterwards, with whatever a failure left open on it. */
-export async function withConnection<Result>(
-  pool: pg.Pool,
-  work: (client: pg.ClientBase) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  return work(client).finally(() => client.release(true));
-}
 
 /**
  * A dump would hold the embedded database's one connection for as long as it runs. Copying the

@@ -1,6 +1,7 @@
 import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { withConnection } from "../../db/connection";
 import { openDatabase, type OpenDatabase } from "../../db/open-database";
 import { users } from "../../db/schema/accounts";
 import { openFileStore } from "../../gateways/file-store/open";
@@ -8,7 +9,6 @@ import { createLogger } from "../../lib/logger";
 import { SetupError } from "../../lib/setup-error";
 import { MIGRATIONS_DIR } from "../../paths";
 import type { Settings } from "../../settings";
-import { withConnection } from "./back-up";
 import { copyFiles, countFiles } from "./files";
 import {
   JOURNAL_FILE,

@@ -36,7 +36,7 @@ export async function publishFixes(
   if (ctx.bus.forward)
     void forwarderOf(ctx).add(
       good.map((fix) => [huntId, fix]),
-      FORWARD_WITHIN_MS,
+      hurry ? 0 : FORWARD_WITHIN_MS,
     );
   return { accepted: good.length, stored: storeFixes(ctx, huntId, good, hurry) };
 }

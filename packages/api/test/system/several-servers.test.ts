@@ -1,0 +1,157 @@
+/** Two servers, as processes, on one real PostgreSQL, Redis and S3 store. */
+import { randomUUID } from "node:crypto";
+import { getMe, logOut } from "@hgm/shared/api/auth";
+import { getGround, updateGround } from "@hgm/shared/api/grounds";
+import { endHunt, getHunt, listPositions } from "@hgm/shared/api/hunts";
+import { removeMember } from "@hgm/shared/api/members";
+import { listNotices } from "@hgm/shared/api/notices";
+import pg from "pg";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { freshStorage } from "../support/data-dir";
+import { jpegOf } from "../support/media-files";
+import { fixAt, newTeam, personOf } from "../support/people";
+import { startRedis } from "../support/programs";
+import { spawnServer } from "../support/server-process";
+
+const { TEST_DATABASE_URL, TEST_S3_URL, TEST_REDIS } = process.env;
+
+describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers", () => {
+  let redis, storages, east, west;
+
+  beforeAll(async () => {
+    redis = await startRedis();
+    storages = [await freshStorage("postgres"), await freshStorage("embedded")];
+    const shared = {
+      DATABASE_URL: storages[0].env.DATABASE_URL,
+      REDIS_URL: redis.url,
+      S3_URL: `${TEST_S3_URL}/${randomUUID()}`,
+    };
+    // Together, on an empty database: both find it unmigrated and without secrets.
+    [east, west] = await Promise.all(
+      storages.map(({ env }) => spawnServer({ ...shared, DATA_DIR: env.DATA_DIR })),
+    );
+  });
+  afterAll(async () => {
+    await Promise.all([east?.stop(), west?.stop(), redis.remove()]);
+    await Promise.all(storages.map((storage) => storage.remove()));
+  });
+
+  /** The admin is on the east server, and the member on the west. */
+  async function splitHunt() {
+    const team = await newTeam(east);
+    const member = personOf(west, team.member);
+    const [atEast, atWest] = [await team.admin.join(team.hunt.id), await member.join(team.hunt.id)];
+    const sendFix = (socket, eastM = 0) =>
+      socket.emitWithAck("fix", { huntId: team.hunt.id, ...fixAt(eastM) });
+    return { ...team, member, atEast, atWest, sendFix };
+  }
+  const subjectsOf = (socket) =>
+    [...new Set(socket.fixes.map(({ subjectId }) => subjectId))].sort();
+
+  it("share a hunt's fixes, messages, ground and end", async () => {
+    const { admin, member, ground, hunt, atEast, atWest, sendFix } = await splitHunt();
+    await Promise.all([sendFix(atEast), sendFix(atWest)]);
+    for (const socket of [atEast, atWest])
+      await expect.poll(() => subjectsOf(socket)).toEqual([admin.id, member.id].sort());
+    await atEast.emitWithAck("message", {
+      id: randomUUID(),
+      huntId: hunt.id,
+      kind: "text",
+      text: "Moose!",
+    });
+    await expect.poll(() => atWest.heard("message")).toMatchObject([{ text: "Moose!" }]);
+
+    await member.call(getGround, { params: ground });
+    await admin.call(updateGround, { params: ground, body: { name: "Renamed" } });
+    await expect
+      .poll(async () => (await member.call(getGround, { params: ground })).name)
+      .toBe("Renamed");
+    await admin.call(endHunt, { params: hunt });
+    await expect.poll(() => atWest.heard("hunt:state").at(-1)?.status).toBe("finished");
+    expect(await sendFix(atWest)).toMatchObject({ error: "hunt_not_live" });
+  });
+
+  it("share files", async () => {
+    const { admin } = await newTeam(east);
+    const { key } = await (await admin.fetch("POST", "/media", await jpegOf(64, 48))).json();
+    const { url } = await (await personOf(west, admin).fetch("GET", `/media/${key}`)).json();
+    expect([url.startsWith(west.url), (await fetch(url)).headers.get("content-type")]).toEqual([
+      true,
+      "image/jpeg",
+    ]);
+  });
+
+  it("cut off a member who is removed, or signs out, on the other", async () => {
+    const { admin, member, ground, hunt, atEast, atWest, sendFix } = await splitHunt();
+    await admin.call(removeMember, { params: { id: ground.id, userId: member.id } });
+    await sendFix(atEast);
+    await expect.poll(() => atWest.connected).toBe(false);
+    expect(atWest.fixes).toEqual([]);
+    await expect(member.call(listPositions, { params: hunt })).rejects.toMatchObject({
+      status: 404,
+    });
+    await personOf(east, member).call(logOut, { body: member });
+    await expect.poll(() => member.call(getMe).catch(({ status }) => status)).toBe(401);
+  });
+
+  it("go on when one is killed mid-hunt", async () => {
+    const { admin, member, hunt, atEast, atWest, sendFix } = await splitHunt();
+    await sendFix(atWest, 100);
+    await west.kill();
+    await sendFix(atEast);
+    const moved = await personOf(east, member).join(hunt.id);
+    await expect.poll(() => subjectsOf(moved)).toEqual([admin.id, member.id].sort());
+    await west.start();
+    expect(subjectsOf(await member.join(hunt.id))).toEqual([admin.id, member.id].sort());
+  });
+
+  it("keep rights and positions true while Redis is away, and resume when it is back", async () => {
+    const [kept, broken] = [await splitHunt(), await splitHunt()];
+    await redis.kill();
+    await broken.admin.call(removeMember, {
+      params: { id: broken.ground.id, userId: broken.member.id },
+    });
+    await kept.sendFix(kept.atEast);
+    await expect.poll(() => broken.atWest.connected).toBe(false);
+    await expect.poll(() => subjectsOf(kept.atWest)).toEqual([kept.admin.id]);
+
+    await redis.start();
+    await expect.poll(() => [kept.atEast.connected, kept.atWest.connected]).toEqual([false, false]);
+    await expect
+      .poll(async () => {
+        const { atEast, atWest } = await splitHunt();
+        await atEast.timeout(2000).emitWithAck("message", {
+          id: randomUUID(),
+          huntId: atEast.state.hunt.id,
+          kind: "text",
+          text: "Back",
+        });
+        await atWest.timeout(2000).emitWithAck("leave", { groundId: randomUUID() });
+        return atWest.heard("message").length;
+      })
+      .toBe(1);
+  });
+
+  it("do a due job's work once, though both run it at their start", async () => {
+    const { member, hunt } = await newTeam(east);
+    await Promise.all([east.kill(), west.kill()]);
+    const database = new pg.Client(east.env.DATABASE_URL);
+    await database.connect();
+    await database.query(
+      "update hunts set started_at = now() - interval '13 hours' where id = $1",
+      [hunt.id],
+    );
+    await database.end();
+    await Promise.all([east.start(), west.start()]);
+    for (const server of [east, west]) {
+      await expect
+        .poll(async () => (await personOf(server, member).call(getHunt, { params: hunt })).status)
+        .toBe("finished");
+    }
+    await Promise.all([east.kill("SIGTERM"), west.kill("SIGTERM")]);
+    await east.start();
+    expect(
+      (await member.call(listNotices)).items.filter(({ kind }) => kind === "hunt_auto_ended"),
+    ).toHaveLength(1);
+  });
+});

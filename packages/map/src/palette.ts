@@ -26,10 +26,10 @@ export type MapPalette = typeof LIGHT;
 
 const DARK: MapPalette = {
   ...LIGHT,
-  land: "#161b17",
-  water: "#0b1620",
-  border: "#46514a",
-  grid: "#222923",
+  land: "#252d26",
+  water: "#14222e",
+  border: "#566259",
+  grid: "#2f3830",
   casing: "#0a0a0a",
   labelFill: "#171717",
   labelText: "#f5f5f5",

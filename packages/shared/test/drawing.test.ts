@@ -32,6 +32,12 @@ test("a whole drag is one step to undo", () => {
   expect(draw(dragged, { type: "undo" }).sketch).toEqual(after(...SQUARE).sketch);
 });
 
+test("a nudge corrects a corner without a step of its own", () => {
+  const nudge = (x): Gesture => ({ type: "nudge", from: at(x, 0), to: at(8, 1) });
+  expect(cornersAfter(tap(0, 0), tap(9, 0), nudge(9), nudge(5))).toEqual([[at(0, 0), at(8, 1)]]);
+  expect(cornersAfter(tap(0, 0), tap(9, 0), nudge(9), { type: "undo" })).toEqual([[at(0, 0)]]);
+});
+
 test("an enclave goes to the parcel round it, and a triangle goes with one of its corners", () => {
   const gestures: Gesture[] = [
     ...SQUARE,
@@ -57,13 +63,11 @@ test("any gestures leave closed loops whole, and undo leads back to the start", 
   const small = fc.integer({ min: 0, max: 4 });
   const gesture = fc.oneof(
     { weight: 5, arbitrary: fc.tuple(small, small).map(([x, y]) => tap(x, y)) },
-    fc
-      .tuple(small, small)
-      .map(([loop, index]): Gesture => ({
-        type: "drag",
-        corner: { loop, index },
-        at: at(index, loop),
-      })),
+    fc.tuple(small, small).map(([loop, index]): Gesture => ({
+      type: "drag",
+      corner: { loop, index },
+      at: at(index, loop),
+    })),
     fc.constantFrom<Gesture>(
       { type: "begin", role: "parcel" },
       { type: "begin", role: "enclave" },

@@ -15,7 +15,7 @@ import type { Pixel } from "../viewport";
 type Context = CanvasRenderingContext2D;
 
 export function fontOf(size: number): string {
-  return `600 ${size}px system-ui, -apple-system, "Segoe UI", Roboto, sans-serif`;
+  return `600 ${size}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`;
 }
 
 function paintOutlined(context: Context, path: Path2D, { fill, rim }: Badge): void {

@@ -20,6 +20,8 @@ export type Gesture =
   | { type: "place"; at: Position }
   | { type: "drag"; corner: CornerRef; at: Position }
   | { type: "drop" }
+  /** Corrects the corner that is exactly at `from`, as part of the step that put it there. */
+  | { type: "nudge"; from: Position; to: Position }
   | { type: "close" }
   | { type: "begin"; role: LoopRole }
   | { type: "removeCorner" }
@@ -100,6 +102,11 @@ function removeCorner(drawing: Drawing, corner: CornerRef): Drawing {
     : changed(drawing, spliced(drawing.sketch, corner, 1));
 }
 
+function nudged(sketch: Sketch, from: Position, to: Position): Sketch {
+  const { corner } = nearestTo(sketch, from);
+  return corner?.gapM === 0 ? spliced(sketch, corner, 1, to) : sketch;
+}
+
 /** The one place where an outline is edited, whatever the screen and the gesture. */
 export function draw(drawing: Drawing, gesture: Gesture): Drawing {
   const { sketch, selected, held, earlier } = drawing;
@@ -116,6 +123,8 @@ export function draw(drawing: Drawing, gesture: Gesture): Drawing {
         : drawing;
     case "drop":
       return held ? changed(drawing, spliced(sketch, held, 1, held.at)) : drawing;
+    case "nudge":
+      return { ...drawing, sketch: nudged(sketch, gesture.from, gesture.to) };
     case "close":
       return close(drawing);
     case "begin": {

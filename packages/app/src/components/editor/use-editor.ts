@@ -46,6 +46,8 @@ export function useEditor(ground: Ground | null): Editor {
       target: drawn.target,
       outline: drawn.outline,
       replace: (whole) => drawn.send({ type: "replace", outline: whole }),
+      nudge: (from, to) =>
+        drawn.send({ type: "nudge", from: toPosition(from), to: toPosition(to) }),
     },
   };
   const [borders, cameras] = [useLayersExtension(state), useCamerasExtension(state)];
@@ -56,37 +58,41 @@ export function useEditor(ground: Ground | null): Editor {
     [borders.layers, cameras.layers, taskLayers],
   );
 
-  function snapped({ point, metresPerPixel }: MapPress | MapDrag): number[] {
-    return toPosition(
-      extensions.reduce<LatLon>((at, { snap }) => snap?.(at, metresPerPixel) ?? at, point),
-    );
+  function snapped({ point, metresPerPixel }: MapPress | MapDrag): LatLon {
+    return extensions.reduce((at, { snap }) => snap?.(at, metresPerPixel) ?? at, point);
+  }
+
+  function announceCorner(corner: LatLon, metresPerPixel: number): void {
+    for (const extension of extensions) extension.onCornerPlaced?.(corner, metresPerPixel);
   }
 
   function onPress(press: MapPress): void {
-    if (pin.task)
-      return press.hit?.layerId === SECTOR_HANDLES_LAYER ? undefined : pin.task.moveTo(press.point);
-    if (extensions.map((extension) => extension.onPress?.(press)).includes(true))
-      return select(null);
-    const { point, metresPerPixel, hits } = press;
-    if (drawn)
-      return drawn.send({
+    const { point, metresPerPixel, hit, hits } = press;
+    if (pin.task) {
+      if (hit?.layerId !== SECTOR_HANDLES_LAYER) pin.task.moveTo(point);
+    } else if (extensions.map((extension) => extension.onPress?.(press)).includes(true)) {
+      select(null);
+    } else if (drawn) {
+      const corner = snapped(press);
+      drawn.send({
         type: "tap",
         at: toPosition(point),
-        snapped: snapped(press),
+        snapped: toPosition(corner),
         metresPerPixel,
       });
-    select(
-      hits.find(({ layerId }) => layerId === PINS_LAYER || layerId === AREAS_LAYER)?.id ?? null,
-    );
+      announceCorner(corner, metresPerPixel);
+    } else {
+      select(hits.find(({ layerId }) => [PINS_LAYER, AREAS_LAYER].includes(layerId))?.id ?? null);
+    }
   }
 
   function onDrag(drag: MapDrag): void {
-    pin.task?.drag(drag);
-    drawn?.send(
-      drag.phase === "end"
-        ? { type: "drop" }
-        : { type: "drag", corner: cornerOfHandle(drag.id), at: snapped(drag) },
-    );
+    if (!drawn) return pin.task?.drag(drag);
+    const corner = snapped(drag);
+    drawn.send({ type: "drag", corner: cornerOfHandle(drag.id), at: toPosition(corner) });
+    if (drag.phase !== "end") return;
+    drawn.send({ type: "drop" });
+    announceCorner(corner, drag.metresPerPixel);
   }
 
   const isSelected = ({ id }: MapObject): boolean => id === selectedId;

@@ -17,6 +17,8 @@ export interface EditorState {
     outline: Outline | null;
     /** The user can undo it. */
     replace(outline: Outline | null): void;
+    /** Moves the corner that is exactly at `from`, if there is one, with no step to undo. */
+    nudge(from: LatLon, to: LatLon): void;
   } | null;
 }
 
@@ -39,6 +41,8 @@ export interface EditorExtension {
   onPress?(press: MapPress): boolean;
   /** Moves a new or dragged corner onto something near it. */
   snap?(point: LatLon, metresPerPixel: number): LatLon;
+  /** After a tap while drawing and at the end of a drag, with the point as it was snapped. */
+  onCornerPlaced?(point: LatLon, metresPerPixel: number): void;
   /** A floating card at the bottom, while nothing is being drawn or placed. */
   card?: ReactNode;
   /** Chips in the drawing bar. */

@@ -19,7 +19,7 @@ export const QUIET_SETTINGS = {
 /** The built command as a process of its own, which a test can kill and a benchmark can measure. */
 export async function spawnServer(
   settings: Record<string, string> = {},
-  options: { storage?: "embedded" | "postgres"; command?: string } = {},
+  options: { storage?: "embedded" | "postgres"; command?: string; cli?: string } = {},
 ) {
   const storage = settings.DATA_DIR ? undefined : await freshStorage(options.storage);
   const agencies = await startAgencies();
@@ -33,7 +33,7 @@ export async function spawnServer(
   const output: string[] = [];
 
   async function launch() {
-    const child = spawn(process.execPath, [CLI, options.command ?? "serve"], {
+    const child = spawn(process.execPath, [options.cli ?? CLI, options.command ?? "serve"], {
       env,
       stdio: ["ignore", "pipe", "pipe"],
     });

@@ -1,0 +1,3 @@
+import type { LiveExtension } from "../extension";
+
+export const chatExtension: LiveExtension = {};

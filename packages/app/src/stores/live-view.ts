@@ -1,0 +1,71 @@
+import type { Hit } from "@hgm/map/contract";
+import type { LatLon } from "@hgm/shared/schemas/common";
+import { create } from "zustand";
+
+/** Something on the map. Hunters and dogs are in the layer `party`, by their subject id. */
+export interface Target extends Hit {
+  name: string;
+  /** Where it was when it was picked. Hunters and dogs are followed from there. */
+  point: LatLon;
+}
+
+export interface AimSetting {
+  bearingDeg: number;
+  source: "compass" | "map";
+  /** The compass was tilted or badly calibrated when it gave this bearing. */
+  compassUnsure: boolean;
+  /** Confirmed: the party sees it, and danger vibrates. */
+  held: boolean;
+}
+
+/** What the user is doing on the live map. */
+export interface LiveView {
+  selected: Target | null;
+  /** Where "Guide me" leads. */
+  goal: Target | null;
+  following: boolean;
+  /** Null while the Aim tool is closed. */
+  aim: AimSetting | null;
+  sheet: "party" | "menu" | "wind" | "end" | null;
+  /** A new value moves the camera to these points. */
+  shown: LatLon[];
+}
+
+export const IDLE_VIEW: LiveView = {
+  selected: null,
+  goal: null,
+  following: false,
+  aim: null,
+  sheet: null,
+  shown: [],
+};
+
+export const useLiveView = create<LiveView>(() => IDLE_VIEW);
+
+export const PARTY_LAYER = "party";
+
+export function openSheet(sheet: LiveView["sheet"]): void {
+  useLiveView.setState({ sheet });
+}
+
+export function closeSheet(): void {
+  openSheet(null);
+}
+
+export function showPoints(shown: LatLon[]): void {
+  useLiveView.setState({ shown, following: false, sheet: null });
+}
+
+/** Moves the map to something and opens its card. */
+export function showTarget(target: Target): void {
+  useLiveView.setState({ selected: target });
+  showPoints([target.point]);
+}
+
+export function guideTo(goal: Target): void {
+  useLiveView.setState({ goal, selected: null, sheet: null });
+}
+
+export function closeCard(): void {
+  useLiveView.setState({ selected: null });
+}

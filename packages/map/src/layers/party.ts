@@ -1,0 +1,45 @@
+import type { SubjectFix } from "@hgm/shared/schemas/fix";
+import type { Marker } from "../contract";
+import { ICONS } from "../icons";
+import type { MapPalette } from "../palette";
+
+/** Blaze orange, which hunters wear so as to be seen. Dark enough for white initials. */
+export const HUNTER_COLOUR = "#c2410c";
+export const DOG_COLOUR = "#0e7490";
+
+export interface PartyMember {
+  fix: SubjectFix;
+  name: string;
+  colour: string;
+  /** The fix's age, with "stale" or a dog's state. */
+  detail: string;
+  stale: boolean;
+  selected: boolean;
+}
+
+export function initialsOf(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? "").join("");
+}
+
+export function partyMarker(member: PartyMember, palette: MapPalette): Marker {
+  const { fix, name, stale, selected } = member;
+  const isDog = fix.subjectType === "dog";
+  const givesTongue = fix.state === "barking" || fix.state === "treed";
+  return {
+    id: fix.subjectId,
+    lat: fix.lat,
+    lon: fix.lon,
+    badge: {
+      shape: isDog ? "square" : "circle",
+      size: selected ? 38 : 30,
+      fill: stale ? palette.stale : member.colour,
+      ...(isDog ? { icon: ICONS.dog } : { text: initialsOf(name) }),
+    },
+    label: name,
+    detail: member.detail,
+    detailColour: stale ? palette.caution : undefined,
+    // In a crowd the labels that carry news are the last to give way.
+    priority: selected ? 90 : stale || givesTongue ? 70 : 60,
+  };
+}

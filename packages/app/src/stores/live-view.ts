@@ -1,4 +1,6 @@
 import type { Hit } from "@hgm/map/contract";
+import { normalBearing } from "@hgm/shared/geo/measure";
+import type { ShotVerdict } from "@hgm/shared/rules/shot-check";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { create } from "zustand";
 
@@ -26,6 +28,7 @@ export interface LiveView {
   following: boolean;
   /** Null while the Aim tool is closed. */
   aim: AimSetting | null;
+  aimLevel: ShotVerdict["level"];
   sheet: "party" | "menu" | "wind" | "end" | null;
   /** A new value moves the camera to these points. */
   shown: LatLon[];
@@ -36,6 +39,7 @@ export const IDLE_VIEW: LiveView = {
   goal: null,
   following: false,
   aim: null,
+  aimLevel: "cannotTell",
   sheet: null,
   shown: [],
 };
@@ -64,6 +68,15 @@ export function showTarget(target: Target): void {
 
 export function guideTo(goal: Target): void {
   useLiveView.setState({ goal, selected: null, sheet: null });
+}
+
+export function changeAim(change: Partial<AimSetting>): void {
+  useLiveView.setState(({ aim }) => ({ aim: aim && { ...aim, ...change } }));
+}
+
+/** A bearing set by hand takes over from the compass. */
+export function turnAim(degrees: number): void {
+  changeAim({ bearingDeg: normalBearing(Math.round(degrees)), source: "map", compassUnsure: false });
 }
 
 export function closeCard(): void {

@@ -1,21 +1,13 @@
 import type { MapLayer } from "@hgm/map/contract";
-import type { SubjectType } from "@hgm/shared/schemas/fix";
 import type { Ground } from "@hgm/shared/schemas/ground";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { ComponentType } from "react";
+import type { Subject } from "../../services/live/painters";
 import type { Target } from "../../stores/live-view";
 
 export interface LiveProps {
   hunt: Hunt;
   ground: Ground;
-}
-
-/** A hunter or a dog of the party, whether or not they have a position. */
-export interface Subject {
-  type: SubjectType;
-  id: string;
-  name: string;
-  colour: string;
 }
 
 export interface LiveSlots {

@@ -11,7 +11,7 @@ export interface Tracks {
 export const NO_TRACKS: Tracks = { fixes: {}, trails: {} };
 
 /** Fixes may come late, twice or in any order: the newest taken is the marker. */
-export function withFixes(tracks: Tracks, arrived: readonly SubjectFix[], now: number): Tracks {
+export function withFixes(tracks: Tracks, arrived: readonly SubjectFix[]): Tracks {
   const fixes = { ...tracks.fixes };
   const grown = new Map<string, SubjectFix[]>();
   for (const fix of arrived) {
@@ -26,10 +26,20 @@ export function withFixes(tracks: Tracks, arrived: readonly SubjectFix[], now: n
   for (const [id, trail] of grown) {
     const ordered = trail
       .sort((a, b) => a.at - b.at)
-      .filter((fix, index) => now - fix.at <= TRAIL_MS && fix.at !== trail[index + 1]?.at);
+      .filter((fix, index) => fix.at !== trail[index + 1]?.at);
     trails[id] = withoutSpikes(ordered);
   }
   return { fixes, trails };
+}
+
+/** Cuts trails to their 15 minutes, and keeps the same objects wherever nothing is cut. */
+export function trimTrails(trails: Tracks["trails"], now: number): Tracks["trails"] {
+  const isRecent = (fix: SubjectFix): boolean => now - fix.at <= TRAIL_MS;
+  let trimmed = trails;
+  for (const [id, trail] of Object.entries(trails)) {
+    if (trail[0] && !isRecent(trail[0])) trimmed = { ...trimmed, [id]: trail.filter(isRecent) };
+  }
+  return trimmed;
 }
 
 export function withoutSubject({ fixes, trails }: Tracks, subjectId: string): Tracks {

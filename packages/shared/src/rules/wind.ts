@@ -47,13 +47,18 @@ export function conditionsAt(forecast: Forecast, now: number): Conditions | null
   return forecast.hourly.find((hour) => covers(hour) && Date.parse(hour.ts) <= now) ?? null;
 }
 
+/** Null where the forecast lacks the speed, or the direction of a wind that blows. */
+export function windOf(conditions: Conditions): Pick<Wind, "fromDeg" | "speedMs"> | null {
+  const { windSpeedMs: speedMs, windFromDeg } = conditions;
+  if (speedMs === null || (windFromDeg === null && !isCalm({ speedMs }))) return null;
+  return { fromDeg: windFromDeg ?? 0, speedMs };
+}
+
 export function forecastWind(forecast: Forecast, now: number): Wind | null {
   const conditions = conditionsAt(forecast, now);
-  if (conditions?.windSpeedMs == null) return null;
-  const { windSpeedMs: speedMs, windFromDeg } = conditions;
-  if (windFromDeg === null && !isCalm({ speedMs })) return null;
+  const wind = conditions && windOf(conditions);
   const knownAt = Date.parse(forecast.fetchedAt);
-  return { fromDeg: windFromDeg ?? 0, speedMs, source: "forecast", knownAt, reporter: null };
+  return wind && { ...wind, source: "forecast", knownAt, reporter: null };
 }
 
 function reportedWind(reports: WindReport[], here: LatLon | null, now: number): Wind | null {

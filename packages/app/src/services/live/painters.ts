@@ -1,6 +1,7 @@
 /** Turns the stores into the map's feeds, outside React, so that a fix renders no screen. */
-import type { LayerContent } from "@hgm/map/contract";
+import type { LayerContent, Scheme } from "@hgm/map/contract";
 import { aimHandle, aimShapes, lineShape, scentShape } from "@hgm/map/layers/bearings";
+import { ownPositionContent } from "@hgm/map/layers/own-position";
 import { DOG_COLOUR, HUNTER_COLOUR, partyMarker } from "@hgm/map/layers/party";
 import { trailShapes } from "@hgm/map/layers/trails";
 import type { MapPalette } from "@hgm/map/palette";
@@ -33,6 +34,7 @@ export interface Scene {
   userId: string;
   subjects: ReadonlyMap<string, Subject>;
   weather: Pick<Weather, "forecast" | "reports">;
+  scheme: Scheme;
   palette: MapPalette;
 }
 
@@ -73,6 +75,15 @@ export function partyPainter(): Painter {
           return partyMarker({ fix, name, colour, detail: detailOf(fix, now), ...state }, palette);
         }),
     }),
+  };
+}
+
+export function ownPainter(): Painter {
+  const isOld = ({ own, party }: Scene): boolean => own !== null && isStale(own.at, party.now);
+  return {
+    inputs: (scene) => [scene.own, isOld(scene)],
+    paint: (scene) =>
+      ownPositionContent(scene.own && { ...scene.own, isStale: isOld(scene) }, scene.scheme),
   };
 }
 

@@ -86,6 +86,11 @@ export async function resendQueued(
   await withKeptFiles(files ?? {}, (refs) => outbox.resend(id, { payload, files: files && refs }));
 }
 
+/** Reads what waits on the device, without waiting for any of it to be sent. */
+export async function loadOutbox(): Promise<void> {
+  show((await currentOutbox()).items);
+}
+
 export async function dropQueued(id: string): Promise<void> {
   await (await currentOutbox()).drop(id);
 }

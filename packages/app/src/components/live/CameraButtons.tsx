@@ -1,0 +1,56 @@
+import type { MapHandle } from "@hgm/map/contract";
+import type { ReactElement, RefObject } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { showPoints, useLiveView } from "../../stores/live-view";
+import { useOwnPosition } from "../../stores/own-position";
+import { useParty } from "../../stores/party";
+import { space, target } from "../../theme/tokens";
+import { Column } from "../ui/Layout";
+import { RoundButton } from "../ui/RoundButton";
+
+interface CameraButtonsProps {
+  map: RefObject<MapHandle | null>;
+  bottom: number;
+  /** The height that is free for them. On a small phone the zoom buttons give way first. */
+  room: number;
+}
+
+function showEveryone(): void {
+  const { fix } = useOwnPosition.getState();
+  showPoints([...Object.values(useParty.getState().fixes), ...(fix ? [fix] : [])]);
+}
+
+export function CameraButtons({ map, bottom, room }: CameraButtonsProps): ReactElement | null {
+  const { t } = useTranslation(["live", "map"]);
+  const following = useLiveView((view) => view.following);
+  const aiming = useLiveView((view) => view.aim !== null);
+  const located = useOwnPosition((own) => own.fix !== null);
+  const fitting = Math.floor((room - space.md) / (target.normal + space.sm));
+  if (aiming || fitting < 2) return null;
+  return (
+    <Column gap="sm" style={[styles.buttons, { bottom: bottom + space.md }]}>
+      {fitting >= 4 && (
+        <>
+          <RoundButton icon="add" label={t("map:controls.zoomIn")} testID="zoom-in" onPress={() => map.current?.zoomBy(1)} />
+          <RoundButton icon="remove" label={t("map:controls.zoomOut")} testID="zoom-out" onPress={() => map.current?.zoomBy(-1)} />
+        </>
+      )}
+      <RoundButton icon="scan-outline" label={t("map.everyone")} testID="show-party" onPress={showEveryone} />
+      <RoundButton
+        role="switch"
+        aria-checked={following}
+        icon={following ? "navigate" : "navigate-outline"}
+        tone={following ? "green" : "neutral"}
+        label={t("map.follow")}
+        testID="follow"
+        disabled={!located}
+        onPress={() => useLiveView.setState({ following: !following })}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: "absolute", right: space.md, pointerEvents: "box-none" },
+});

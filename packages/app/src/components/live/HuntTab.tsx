@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import { useCurrentHunt } from "../../stores/live-hunts";
+import { BeforeTheHunt } from "./BeforeTheHunt";
+import { LiveHunt } from "./LiveHunt";
+
+export default function HuntTab(): ReactElement {
+  const hunt = useCurrentHunt();
+  return hunt ? <LiveHunt key={hunt.id} hunt={hunt} /> : <BeforeTheHunt />;
+}

@@ -1,0 +1,67 @@
+import { POOR_AGE_MS } from "@hgm/shared/rules/shot-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useSharing } from "../../services/live/sharing";
+import { useBackgroundSharing } from "../../stores/background-sharing";
+import { useConnection } from "../../stores/connection";
+import { useOwnPosition } from "../../stores/own-position";
+import { useParty } from "../../stores/party";
+import { Banner, type BannerProps } from "../ui/Banner";
+import { AimedAtAlert } from "./AimedAtAlert";
+import type { LiveProps } from "./extension";
+import { chooseSharing, mendLocationAccess } from "./sharing-choices";
+import { Slot } from "./Slot";
+
+export function LiveBanners(props: LiveProps): ReactElement {
+  const { t } = useTranslation("live");
+  const offline = useConnection((connection) => connection.state === "offline");
+  return (
+    <>
+      <AimedAtAlert />
+      <Slot name="Banners" props={props} />
+      {offline && <Strip icon="cloud-offline-outline" testID="offline" title={t("banner.offline")} />}
+      <VisibilityBanner {...props} />
+    </>
+  );
+}
+
+/** A banner from edge to edge, between the header and the map. */
+function Strip(props: BannerProps): ReactElement {
+  const style = { borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 };
+  return <Banner tone="amber" {...props} style={style} />;
+}
+
+/** The first reason, if any, why the party cannot see the user. */
+function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
+  const { t } = useTranslation("live");
+  const sharing = useSharing(hunt);
+  const access = useOwnPosition((own) => own.access);
+  const pocketFailed = useBackgroundSharing((setting) => setting.failed);
+  const takenAt = useOwnPosition((own) => own.fix?.at ?? 0);
+  const lost = useParty(({ now }) => now - takenAt > POOR_AGE_MS);
+
+  if (access === "unknown") return null;
+  if (access !== "granted") {
+    return (
+      <Strip
+        icon="eye-off-outline"
+        testID="location-denied"
+        message={t(`banner.${access === "unasked" ? "denied" : access}`)}
+        action={{ label: t("banner.allow"), onPress: mendLocationAccess }}
+      />
+    );
+  }
+  if (!sharing) {
+    const onPress = (): void => void chooseSharing(hunt.id, true);
+    return (
+      <Strip
+        icon="eye-off-outline"
+        testID="not-sharing"
+        message={t("sharing.ask")}
+        action={{ label: t("sharing.share"), onPress, testID: "share-position" }}
+      />
+    );
+  }
+  if (lost) return <Strip icon="navigate-outline" testID="no-fix" message={t("banner.noFix")} />;
+  return pocketFailed ? <Strip message={t("background.failed")} /> : null;
+}

@@ -1,0 +1,101 @@
+import { getGround } from "@hgm/shared/api/grounds";
+import { getHunt, listHunts } from "@hgm/shared/api/hunts";
+import { huntStateEvent } from "@hgm/shared/realtime/hunt";
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import { type ReactElement, useEffect, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { useNow } from "../../hooks/use-now";
+import { useLinkEvent } from "../../services/link/hooks";
+import { startBackgroundSharing, stopBackgroundSharing } from "../../services/live/background";
+import { followParty } from "../../services/live/follow-party";
+import { forgetLastKnown } from "../../services/live/last-known";
+import { keepLocating } from "../../services/live/locate";
+import { forgetOwnFix } from "../../services/live/own-fix";
+import { publishOwnFixes } from "../../services/live/publish";
+import { hasRunOut, isSharing } from "../../services/live/sharing";
+import { setApiData, useApi, useApiList } from "../../services/queries";
+import { invalidate } from "../../services/query-client";
+import { useBackgroundSharing } from "../../stores/background-sharing";
+import { dropHunt, takeHunt, takeHunts, useCurrentHunt, useLiveHunts } from "../../stores/live-hunts";
+import { IDLE_VIEW, useLiveView } from "../../stores/live-view";
+import { useOutbox } from "../../stores/outbox";
+import { canLocate, useOwnPosition } from "../../stores/own-position";
+import { useParty } from "../../stores/party";
+import { useUser } from "../../stores/session";
+import { useHuntWeather } from "../weather/use-hunt-weather";
+
+/** Keeps the user's live hunts running, whichever screen is open. */
+export function LiveRuntime(): ReactElement | null {
+  const hunt = useCurrentHunt();
+  const { data: listed, dataUpdatedAt } = useLiveHuntList();
+  useEffect(() => listed && takeHunts(listed), [listed, dataUpdatedAt]);
+  useLinkEvent(huntStateEvent, (news) => {
+    takeHunt(news.hunt);
+    setApiData(getHunt, { params: { id: news.id } }, news.hunt);
+    // A list that is already on its way may be older than this.
+    void invalidate("/hunts?");
+  });
+  return hunt ? <HuntRuntime key={hunt.id} hunt={hunt} /> : null;
+}
+
+/** Not kept offline: `useLiveHunts` is, and an old copy of the list must not overwrite it. */
+export function useLiveHuntList(): ReturnType<typeof useApiList<typeof listHunts>> {
+  return useApiList(listHunts, { query: { status: "live" } }, { offline: false });
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+function HuntRuntime({ hunt }: { hunt: Hunt }): null {
+  const { id: huntId } = hunt;
+  const { id: userId } = useUser();
+  const hunts = useLiveHunts((live) => live.hunts);
+  const sharing = useOutbox(({ items }) => hunts.some((one) => isSharing(one, userId, items)));
+  // The server takes fixes only once it too knows of the choice.
+  const accepted = hunts.some((one) => isSharing(one, userId, []));
+  const joined = useParty((party) => party.joined);
+  const allowed = useOwnPosition((own) => canLocate(own.access));
+  const inPocketToo = useBackgroundSharing((setting) => setting.enabled === true);
+  const inFront = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+
+  // Fetched now, so that they are on the device when coverage is gone.
+  useApi(getGround, { params: { id: hunt.groundId } });
+  useHuntWeather(huntId);
+
+  useEffect(() => followParty(huntId), [huntId]);
+  useEffect(() => (inFront ? keepLocating() : undefined), [inFront]);
+  useEffect(
+    () => (inFront && joined && sharing && accepted ? publishOwnFixes() : undefined),
+    [inFront, joined, sharing, accepted],
+  );
+
+  const wanted = sharing && inPocketToo;
+  useEffect(() => {
+    if (!wanted) void stopBackgroundSharing();
+    if (!wanted || !allowed || !inFront) return;
+    const note = (failed: boolean) => () => useBackgroundSharing.setState({ failed });
+    startBackgroundSharing().then(note(false), note(true));
+  }, [wanted, allowed, inFront]);
+
+  const minute = useNow(60_000);
+  useEffect(() => hunts.filter(hasRunOut).forEach(({ id }) => dropHunt(id)), [hunts, minute]);
+
+  // Android also unmounts the app when it is swiped away, and sharing is to go on then.
+  useEffect(
+    () => () => {
+      useLiveView.setState(IDLE_VIEW);
+      if (useLiveHunts.getState().hunts.length === 0) leaveTheField();
+    },
+    [],
+  );
+  return null;
+}
+
+/** Stops sharing, and leaves no one's position on the device. */
+export function leaveTheField(): void {
+  void stopBackgroundSharing();
+  forgetOwnFix();
+  forgetLastKnown();
+}

@@ -1,0 +1,62 @@
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useNow } from "../../hooks/use-now";
+import { formatDuration } from "../../i18n/format";
+import { useCurrentHunt } from "../../stores/live-hunts";
+import { makeStyles } from "../../theme/theme";
+import { space, target } from "../../theme/tokens";
+import { Icon } from "../ui/Icon";
+import { Tappable } from "../ui/Tappable";
+import { Text } from "../ui/Text";
+
+/** In whole minutes, so that it can rest between them. */
+export function useElapsed(hunt: Hunt): string {
+  const { t } = useTranslation();
+  const elapsedMs = useNow(30_000) - Date.parse(hunt.startedAt ?? hunt.startAt);
+  return elapsedMs < 60_000 ? t("duration.minutes", { minutes: 0 }) : formatDuration(elapsedMs);
+}
+
+/** Returns to the tabs where they are open, so that no second live map is stacked on the first. */
+export function openHuntTab(): void {
+  if (router.canDismiss()) router.dismissTo("/hunt");
+  else router.navigate("/hunt");
+}
+
+/** Leads back to the live map from every other screen. */
+export function RunningHuntBanner(): ReactElement | null {
+  const hunt = useCurrentHunt();
+  return hunt ? <Strip hunt={hunt} /> : null;
+}
+
+function Strip({ hunt }: { hunt: Hunt }): ReactElement {
+  const { t } = useTranslation("live");
+  const styles = useStyles();
+  const elapsed = useElapsed(hunt);
+  return (
+    <Tappable testID="running-hunt" style={styles.strip} onPress={openHuntTab}>
+      <Icon name="radio-outline" size={20} color="onAccent" />
+      <Text variant="small" color="onAccent" style={styles.title}>
+        {t("running", { title: hunt.title })}
+      </Text>
+      <Text variant="small" color="onAccent">
+        {elapsed}
+      </Text>
+      <Icon name="chevron-forward" size={18} color="onAccent" />
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  strip: {
+    minHeight: target.normal,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.green,
+  },
+  title: { flex: 1, fontWeight: "700" },
+}));

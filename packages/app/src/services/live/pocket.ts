@@ -1,0 +1,64 @@
+import { uploadFixes } from "@hgm/shared/api/hunts";
+import { BACKGROUND_INTERVAL_MS } from "@hgm/shared/rules/fix-age";
+import type { Placed } from "@hgm/shared/rules/fix-quality";
+import type { FixInput } from "@hgm/shared/schemas/fix";
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import type { LocationObject } from "expo-location";
+import { dropHunt, takeHunt, useLiveHunts } from "../../stores/live-hunts";
+import { api } from "../api";
+import { errorCode } from "../errors";
+import { deliverNotices } from "../notices/push-gateway";
+import { flushOutbox, loadOutbox } from "../outbox/outbox";
+import { currentSession } from "../session/held-session";
+import { batteryPct, fixInput, takeLocations } from "./own-fix";
+import { POCKET_LISTENERS } from "./pocket-hook";
+import { huntsSharedWith } from "./sharing";
+
+/**
+ * Sends fixes taken in the background, over HTTP, and raises the alerts in the reply. It needs no
+ * screen: the system may have started the app for this alone. False once there is no one to send to.
+ */
+export async function sendFromPocket(locations: readonly LocationObject[]): Promise<boolean> {
+  const session = await currentSession();
+  if (!session) return false;
+  if (!useLiveHunts.persist.hasHydrated()) await useLiveHunts.persist.rehydrate();
+  await loadOutbox();
+
+  const fixes = thin(takeLocations(locations));
+  const newest = fixes.at(-1);
+  const battery = await batteryPct();
+  const inputs = fixes.map((fix) => fixInput(fix, battery));
+  await Promise.allSettled([
+    flushOutbox(),
+    ...huntsSharedWith().flatMap((hunt) => [
+      upload(hunt, session.user.id, inputs),
+      ...(newest ? POCKET_LISTENERS.map((listen) => listen(hunt, newest)) : []),
+    ]),
+  ]);
+  return huntsSharedWith().length > 0;
+}
+
+/** iOS hands over a fix for each second. The newest always stays. */
+function thin(fixes: Placed[]): Placed[] {
+  return fixes.reduceRight<Placed[]>((kept, fix) => {
+    const gapMs = (kept[0]?.at ?? Infinity) - fix.at;
+    return gapMs >= BACKGROUND_INTERVAL_MS / 2 ? [fix, ...kept] : kept;
+  }, []);
+}
+
+/** Fixes that cannot be sent are dropped, never queued: the next is 30 s away. */
+async function upload(hunt: Hunt, userId: string, fixes: FixInput[]): Promise<void> {
+  try {
+    const receipt = await api.call(uploadFixes, { params: { id: hunt.id }, body: { fixes } });
+    await deliverNotices(receipt.notices);
+  } catch (error) {
+    const code = errorCode(error);
+    if (code === "hunt_not_live" || code === "not_found") dropHunt(hunt.id);
+    if (code === "not_sharing") {
+      const participants = hunt.participants.map((one) =>
+        one.userId === userId ? { ...one, sharing: false } : one,
+      );
+      takeHunt({ ...hunt, participants });
+    }
+  }
+}

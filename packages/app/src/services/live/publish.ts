@@ -1,0 +1,28 @@
+import { fixEvent } from "@hgm/shared/realtime/hunt";
+import { FOREGROUND_INTERVAL_MS } from "@hgm/shared/rules/fix-age";
+import { useOwnPosition } from "../../stores/own-position";
+import { link } from "../link/link";
+import { batteryPct, fixInput } from "./own-fix";
+import { huntsSharedWith } from "./sharing";
+
+/** A receiver's 5 s are never exact, and a fix just short of them must not wait for the next. */
+const LEAST_GAP_MS = FOREGROUND_INTERVAL_MS - 500;
+
+/**
+ * Sends the user's fixes over the socket until the returned function is called, starting with the
+ * present one. Each goes under the time it was taken, so an old one never passes for new.
+ */
+export function publishOwnFixes(): () => void {
+  let sentAt = -Infinity;
+
+  async function publish(): Promise<void> {
+    const { fix } = useOwnPosition.getState();
+    if (!fix || Math.abs(fix.at - sentAt) < LEAST_GAP_MS) return;
+    sentAt = fix.at;
+    const input = fixInput(fix, await batteryPct());
+    for (const hunt of huntsSharedWith()) link.emit(fixEvent, { huntId: hunt.id, ...input });
+  }
+
+  void publish();
+  return useOwnPosition.subscribe(publish);
+}

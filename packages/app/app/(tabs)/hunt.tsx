@@ -1,12 +1,1 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "../../src/components/ui/Screen";
-
-export default function HuntTab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t("tabs.hunt")} back={false}>
-      {null}
-    </Screen>
-  );
-}
+export { HuntTab as default } from "../../src/components/live/HuntTab";

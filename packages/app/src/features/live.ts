@@ -1,3 +1,37 @@
+import { lazy } from "react";
+import { AppState } from "react-native";
+import { leaveTheField, LiveRuntime } from "../components/live/LiveRuntime";
+import { LocationSettings } from "../components/live/LocationSettings";
+import { RunningHuntBanner } from "../components/live/RunningHuntBanner";
+import { i18n } from "../i18n/i18n";
+import { distanceText } from "../services/live/wording";
+import { UNASKED, useBackgroundSharing } from "../stores/background-sharing";
+import { NO_LIVE_HUNTS, useLiveHunts } from "../stores/live-hunts";
+import { useParty } from "../stores/party";
 import type { AppFeature } from "./feature";
 
-export const liveFeature: AppFeature = {};
+export const liveFeature: AppFeature = {
+  Runtime: LiveRuntime,
+  Banner: RunningHuntBanner,
+  AccountSection: LocationSettings,
+  HuntSection: lazy(async () => ({
+    default: (await import("../components/live/Readiness")).ReadinessIfPlanned,
+  })),
+  notices: {
+    aimed_at({ huntId, name, distanceM }) {
+      // With the hunt's feed on screen, the red banner has said so already.
+      const { joined, huntId: followed } = useParty.getState();
+      if (AppState.currentState === "active" && joined && followed === huntId) return null;
+      return {
+        title: i18n.t("live:banner.aimedAt", { name }),
+        body: i18n.t("live:banner.aimedFrom", { way: distanceText(Number(distanceM)) }),
+        href: `/hunts/${huntId}/live`,
+      };
+    },
+  },
+  clear() {
+    leaveTheField();
+    useLiveHunts.setState(NO_LIVE_HUNTS);
+    useBackgroundSharing.setState(UNASKED);
+  },
+};

@@ -32,7 +32,9 @@ export function useCurrentHunt(): Hunt | undefined {
 
 function isMine(hunt: Hunt): boolean {
   const userId = useSession.getState().session?.user.id;
-  return hunt.status === "live" && isInParty(hunt.participants.find((one) => one.userId === userId));
+  return (
+    hunt.status === "live" && isInParty(hunt.participants.find((one) => one.userId === userId))
+  );
 }
 
 /** Keeps the old object of a hunt that has not changed, so that nothing is drawn again for it. */

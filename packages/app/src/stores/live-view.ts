@@ -76,7 +76,11 @@ export function changeAim(change: Partial<AimSetting>): void {
 
 /** A bearing set by hand takes over from the compass. */
 export function turnAim(degrees: number): void {
-  changeAim({ bearingDeg: normalBearing(Math.round(degrees)), source: "map", compassUnsure: false });
+  changeAim({
+    bearingDeg: normalBearing(Math.round(degrees)),
+    source: "map",
+    compassUnsure: false,
+  });
 }
 
 export function closeCard(): void {

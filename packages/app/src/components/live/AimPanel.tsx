@@ -56,7 +56,13 @@ export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): R
         )}
       </Inline>
       {aim.held ? (
-        <Button large variant="secondary" label={t("aim.lower")} testID="aim-lower" onPress={close} />
+        <Button
+          large
+          variant="secondary"
+          label={t("aim.lower")}
+          testID="aim-lower"
+          onPress={close}
+        />
       ) : (
         <Inline align="stretch">
           <Button large variant="secondary" label={t("common:close")} onPress={close} />

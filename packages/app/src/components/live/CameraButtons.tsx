@@ -32,11 +32,26 @@ export function CameraButtons({ map, bottom, room }: CameraButtonsProps): ReactE
     <Column gap="sm" style={[styles.buttons, { bottom: bottom + space.md }]}>
       {fitting >= 4 && (
         <>
-          <RoundButton icon="add" label={t("map:controls.zoomIn")} testID="zoom-in" onPress={() => map.current?.zoomBy(1)} />
-          <RoundButton icon="remove" label={t("map:controls.zoomOut")} testID="zoom-out" onPress={() => map.current?.zoomBy(-1)} />
+          <RoundButton
+            icon="add"
+            label={t("map:controls.zoomIn")}
+            testID="zoom-in"
+            onPress={() => map.current?.zoomBy(1)}
+          />
+          <RoundButton
+            icon="remove"
+            label={t("map:controls.zoomOut")}
+            testID="zoom-out"
+            onPress={() => map.current?.zoomBy(-1)}
+          />
         </>
       )}
-      <RoundButton icon="scan-outline" label={t("map.everyone")} testID="show-party" onPress={showEveryone} />
+      <RoundButton
+        icon="scan-outline"
+        label={t("map.everyone")}
+        testID="show-party"
+        onPress={showEveryone}
+      />
       <RoundButton
         role="switch"
         aria-checked={following}

@@ -26,7 +26,13 @@ export function EndHuntSheet({ hunt, ground }: LiveProps): ReactElement {
       <Text>{t("end.message")}</Text>
       <Slot name="EndDetail" props={{ hunt, ground }} />
       <ErrorBanner error={end.error} />
-      <Button large label={t("end.action")} testID="end-confirm" busy={end.isPending} onPress={() => end.mutate({ params: { id: hunt.id } })} />
+      <Button
+        large
+        label={t("end.action")}
+        testID="end-confirm"
+        busy={end.isPending}
+        onPress={() => end.mutate({ params: { id: hunt.id } })}
+      />
       <Button large variant="secondary" label={t("end.keep")} onPress={closeSheet} />
     </Sheet>
   );

@@ -24,7 +24,8 @@ export function GuideCard({ goal }: { goal: Target }): ReactElement {
   const place = useParty((party) => placeOf(goal, party));
   const heading = useCompass();
   const arrived = own !== null && distanceM(own, place) <= ARRIVED_M;
-  const doubt = heading?.quality === "poor" || heading?.quality === "tilted" ? heading.quality : null;
+  const doubt =
+    heading?.quality === "poor" || heading?.quality === "tilted" ? heading.quality : null;
 
   return (
     <Card floating testID="guide-card">

@@ -17,7 +17,14 @@ export function EndHuntButton({ hunt, userId }: PartyProps): ReactElement | null
   const { t } = useTranslation("live");
   if (hunt.leaderId !== userId) return null;
   return (
-    <Button large variant="secondary" icon="stop-circle-outline" label={t("end.action")} testID="end-hunt" onPress={() => openSheet("end")} />
+    <Button
+      large
+      variant="secondary"
+      icon="stop-circle-outline"
+      label={t("end.action")}
+      testID="end-hunt"
+      onPress={() => openSheet("end")}
+    />
   );
 }
 
@@ -53,7 +60,12 @@ export function HuntMenu(props: PartyProps): ReactElement {
         <Section title={t("menu.other")}>
           <RowGroup>
             {others.map(({ id, title, groundName }) => (
-              <Row key={id} title={title} subtitle={groundName} onPress={() => useLiveHunts.setState({ chosenId: id })} />
+              <Row
+                key={id}
+                title={title}
+                subtitle={groundName}
+                onPress={() => useLiveHunts.setState({ chosenId: id })}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -3,7 +3,7 @@ import { useCurrentHunt } from "../../stores/live-hunts";
 import { BeforeTheHunt } from "./BeforeTheHunt";
 import { LiveHunt } from "./LiveHunt";
 
-export default function HuntTab(): ReactElement {
+export function HuntTab(): ReactElement {
   const hunt = useCurrentHunt();
   return hunt ? <LiveHunt key={hunt.id} hunt={hunt} /> : <BeforeTheHunt />;
 }

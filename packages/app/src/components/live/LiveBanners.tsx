@@ -19,7 +19,9 @@ export function LiveBanners(props: LiveProps): ReactElement {
     <>
       <AimedAtAlert />
       <Slot name="Banners" props={props} />
-      {offline && <Strip icon="cloud-offline-outline" testID="offline" title={t("banner.offline")} />}
+      {offline && (
+        <Strip icon="cloud-offline-outline" testID="offline" title={t("banner.offline")} />
+      )}
       <VisibilityBanner {...props} />
     </>
   );

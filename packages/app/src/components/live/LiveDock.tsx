@@ -60,10 +60,22 @@ export function LiveDock(props: PartyProps): ReactElement {
       )}
       <Inline gap="hair" align="flex-start" justify="space-around" style={styles.through}>
         {!wide && (
-          <RoundButton large icon="people-outline" label={t("party.title")} testID="party" onPress={() => openSheet("party")} />
+          <RoundButton
+            large
+            icon="people-outline"
+            label={t("party.title")}
+            testID="party"
+            onPress={() => openSheet("party")}
+          />
         )}
         <Slot name="Action" of={[reportsExtension]} props={live} />
-        <RoundButton large icon="locate-outline" label={t("aim.action")} testID="aim" onPress={startAiming} />
+        <RoundButton
+          large
+          icon="locate-outline"
+          label={t("aim.action")}
+          testID="aim"
+          onPress={startAiming}
+        />
         <Slot name="Action" of={[chatExtension]} props={live} />
         {alarm}
       </Inline>
@@ -74,7 +86,11 @@ export function LiveDock(props: PartyProps): ReactElement {
 /** With large text, a card can be taller than the map. */
 function Scrolling({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.shadowRoom}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.shadowRoom}
+    >
       {children}
     </ScrollView>
   );
@@ -82,7 +98,13 @@ function Scrolling({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   through: { pointerEvents: "box-none" },
-  alarm: { position: "absolute", bottom: "100%", right: space.md, paddingBottom: space.big, pointerEvents: "box-none" },
+  alarm: {
+    position: "absolute",
+    bottom: "100%",
+    right: space.md,
+    paddingBottom: space.big,
+    pointerEvents: "box-none",
+  },
   scroll: { flexGrow: 0, margin: -space.sm },
   shadowRoom: { padding: space.sm },
 });

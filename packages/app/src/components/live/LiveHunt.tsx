@@ -45,7 +45,12 @@ export function LiveHunt({ hunt }: { hunt: Hunt }): ReactElement {
       title={hunt.title}
       subtitle={`${elapsed} · ${hunt.groundName}`}
       actions={
-        <IconButton icon="ellipsis-vertical" label={t("menu.title")} testID="hunt-menu" onPress={() => openSheet("menu")} />
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t("menu.title")}
+          testID="hunt-menu"
+          onPress={() => openSheet("menu")}
+        />
       }
     >
       {body}

@@ -16,18 +16,30 @@ import { hasRunOut, isSharing } from "../../services/live/sharing";
 import { setApiData, useApi, useApiList } from "../../services/queries";
 import { invalidate } from "../../services/query-client";
 import { useBackgroundSharing } from "../../stores/background-sharing";
-import { dropHunt, takeHunt, takeHunts, useCurrentHunt, useLiveHunts } from "../../stores/live-hunts";
+import {
+  dropHunt,
+  takeHunt,
+  takeHunts,
+  useCurrentHunt,
+  useLiveHunts,
+} from "../../stores/live-hunts";
 import { IDLE_VIEW, useLiveView } from "../../stores/live-view";
 import { useOutbox } from "../../stores/outbox";
 import { canLocate, useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
 import { useHuntWeather } from "../weather/use-hunt-weather";
+import { AimedAtBuzz } from "./AimedAtAlert";
 
 /** Keeps the user's live hunts running, whichever screen is open. */
 export function LiveRuntime(): ReactElement | null {
   const hunt = useCurrentHunt();
-  const { data: listed, dataUpdatedAt } = useLiveHuntList();
+  // Not kept offline: the store is, and an old copy of the list must not overwrite it.
+  const { data: listed, dataUpdatedAt } = useApiList(
+    listHunts,
+    { query: { status: "live" } },
+    { offline: false },
+  );
   useEffect(() => listed && takeHunts(listed), [listed, dataUpdatedAt]);
   useLinkEvent(huntStateEvent, (news) => {
     takeHunt(news.hunt);
@@ -38,17 +50,12 @@ export function LiveRuntime(): ReactElement | null {
   return hunt ? <HuntRuntime key={hunt.id} hunt={hunt} /> : null;
 }
 
-/** Not kept offline: `useLiveHunts` is, and an old copy of the list must not overwrite it. */
-export function useLiveHuntList(): ReturnType<typeof useApiList<typeof listHunts>> {
-  return useApiList(listHunts, { query: { status: "live" } }, { offline: false });
-}
-
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }
 
-function HuntRuntime({ hunt }: { hunt: Hunt }): null {
+function HuntRuntime({ hunt }: { hunt: Hunt }): ReactElement {
   const { id: huntId } = hunt;
   const { id: userId } = useUser();
   const hunts = useLiveHunts((live) => live.hunts);
@@ -58,7 +65,10 @@ function HuntRuntime({ hunt }: { hunt: Hunt }): null {
   const joined = useParty((party) => party.joined);
   const allowed = useOwnPosition((own) => canLocate(own.access));
   const inPocketToo = useBackgroundSharing((setting) => setting.enabled === true);
-  const inFront = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+  const inFront = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== "background",
+  );
 
   // Fetched now, so that they are on the device when coverage is gone.
   useApi(getGround, { params: { id: hunt.groundId } });
@@ -90,7 +100,7 @@ function HuntRuntime({ hunt }: { hunt: Hunt }): null {
     },
     [],
   );
-  return null;
+  return <AimedAtBuzz />;
 }
 
 /** Stops sharing, and leaves no one's position on the device. */

@@ -8,7 +8,7 @@ import { FailedState, LoadingState } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
 
 /** A link to a hunt's live map. There is one such map, on the Hunt tab, so this leads there. */
-export default function OpenLiveHunt(): ReactElement {
+export function OpenLiveHunt(): ReactElement {
   const { t } = useTranslation("live");
   const { id } = useLocalSearchParams<{ id: string }>();
   const known = useLiveHunts(({ hunts }) => hunts.some((hunt) => hunt.id === id));

@@ -78,7 +78,11 @@ export function FixLine(props: { subjectId: string; silent: boolean }): ReactEle
       </Text>
       {percent !== undefined && (
         <Inline gap="hair" accessible role="img" aria-label={t("party.battery", { percent })}>
-          <Icon name={charge === "amber" ? "battery-dead" : "battery-half"} size={16} color={charge} />
+          <Icon
+            name={charge === "amber" ? "battery-dead" : "battery-half"}
+            size={16}
+            color={charge}
+          />
           <Text variant="small" color={charge}>
             {percent} %
           </Text>

@@ -20,6 +20,10 @@ async function inspectDevice(): Promise<{ percent: number | undefined; saver: bo
   return { percent: await batteryPct(), saver: await isLowPowerModeEnabledAsync() };
 }
 
+export function ReadinessIfPlanned({ hunt }: { hunt: Hunt }): ReactElement | null {
+  return hunt.status === "planned" ? <Readiness hunt={hunt} /> : null;
+}
+
 /** What is easy to put right at home, and hard in the forest. */
 export function Readiness({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation("live");
@@ -27,7 +31,8 @@ export function Readiness({ hunt }: { hunt: Hunt }): ReactElement {
   const { data } = useQuery({ queryKey: ["device"], queryFn: inspectDevice, staleTime: 0 });
   const { percent, saver } = data ?? {};
   const charge = saver ? "saver" : (percent ?? 0) < ENOUGH_BATTERY_PCT ? "low" : "level";
-  const location = access === "granted" || access === "coarse" || access === "off" ? access : "missing";
+  const location =
+    access === "granted" || access === "coarse" || access === "off" ? access : "missing";
   return (
     <Section title={t("ready.title")} testID="readiness">
       <RowGroup>
@@ -39,7 +44,12 @@ export function Readiness({ hunt }: { hunt: Hunt }): ReactElement {
           onPress={access === "granted" ? undefined : mendLocationAccess}
         />
         {percent !== undefined && (
-          <ReadinessRow testID="ready-battery" ready={charge === "level"} title={t("ready.battery")} subtitle={t(`ready.${charge}`, { percent })} />
+          <ReadinessRow
+            testID="ready-battery"
+            ready={charge === "level"}
+            title={t("ready.battery")}
+            subtitle={t(`ready.${charge}`, { percent })}
+          />
         )}
         <Slot name="Readiness" props={{ hunt }} />
       </RowGroup>

@@ -10,6 +10,7 @@ import { space, target } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { AimedAtAlert } from "./AimedAtAlert";
 
 /** In whole minutes, so that it can rest between them. */
 export function useElapsed(hunt: Hunt): string {
@@ -19,7 +20,7 @@ export function useElapsed(hunt: Hunt): string {
 }
 
 /** Returns to the tabs where they are open, so that no second live map is stacked on the first. */
-export function openHuntTab(): void {
+function openHuntTab(): void {
   if (router.canDismiss()) router.dismissTo("/hunt");
   else router.navigate("/hunt");
 }
@@ -27,7 +28,13 @@ export function openHuntTab(): void {
 /** Leads back to the live map from every other screen. */
 export function RunningHuntBanner(): ReactElement | null {
   const hunt = useCurrentHunt();
-  return hunt ? <Strip hunt={hunt} /> : null;
+  if (!hunt) return null;
+  return (
+    <>
+      <AimedAtAlert />
+      <Strip hunt={hunt} />
+    </>
+  );
 }
 
 function Strip({ hunt }: { hunt: Hunt }): ReactElement {

@@ -1,6 +1,10 @@
 import { useEffect, useState } from "react";
 import { watchCompass } from "../../services/live/compass";
-import { type CompassQuality, declinationDeg, trueBearing } from "../../services/live/compass-reading";
+import {
+  type CompassQuality,
+  declinationDeg,
+  trueBearing,
+} from "../../services/live/compass-reading";
 import { useOwnPosition } from "../../stores/own-position";
 
 export interface Heading {

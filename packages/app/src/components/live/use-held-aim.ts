@@ -13,7 +13,11 @@ const LEAST_GAP_MS = 500;
 const AWAKE_TAG = "aim";
 
 /** Shows a held aim to the party, as it turns and as the user moves, and withdraws it after. */
-export function useHeldAim(huntId: string, { held, bearingDeg }: AimSetting, sharing: boolean): void {
+export function useHeldAim(
+  huntId: string,
+  { held, bearingDeg }: AimSetting,
+  sharing: boolean,
+): void {
   const own = useOwnPosition((position) => position.fix);
   const joined = useParty((party) => party.joined);
   const sentAt = useRef(-Infinity);
@@ -33,7 +37,10 @@ export function useHeldAim(huntId: string, { held, bearingDeg }: AimSetting, sha
     return () => clearTimeout(timer);
   }, [shown, own, joined, huntId, bearingDeg]);
 
-  useEffect(() => (shown ? () => void link.emit(lowerAim, { huntId }) : undefined), [shown, huntId]);
+  useEffect(
+    () => (shown ? () => void link.emit(lowerAim, { huntId }) : undefined),
+    [shown, huntId],
+  );
 
   // A locked phone checks nothing. Browsers may refuse to stay awake.
   useEffect(() => {

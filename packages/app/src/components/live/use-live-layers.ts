@@ -27,9 +27,19 @@ export function useLiveLayers({ hunt, userId, subjects }: PartyProps): MapLayer[
     () =>
       [
         { id: "scent", painter: painters.scentPainter, styles: BEARING_STYLES, passive: true },
-        { id: "trails", painter: painters.trailPainter, styles: trailStyles(PALETTES[scheme]), passive: true },
+        {
+          id: "trails",
+          painter: painters.trailPainter,
+          styles: trailStyles(PALETTES[scheme]),
+          passive: true,
+        },
         { id: "guide", painter: painters.guidePainter, styles: BEARING_STYLES, passive: true },
-        { id: OWN_POSITION_LAYER, painter: painters.ownPainter, styles: ownPositionStyles(scheme), passive: true },
+        {
+          id: OWN_POSITION_LAYER,
+          painter: painters.ownPainter,
+          styles: ownPositionStyles(scheme),
+          passive: true,
+        },
         { id: PARTY_LAYER, painter: painters.partyPainter },
         { id: AIM_LAYER, painter: painters.aimPainter, styles: BEARING_STYLES },
       ].map((layer) => ({ ...layer, content: createFeed<LayerContent>({}) })),

@@ -14,7 +14,9 @@ export function usePermissionPrompts(hunt: Hunt): void {
   const granted = useOwnPosition((own) => own.access === "granted");
 
   useEffect(() => {
-    void checkLocationAccess().then((access) => access === "unasked" && askLocationAccess());
+    void checkLocationAccess().then((access) =>
+      access === "unasked" ? askLocationAccess() : access,
+    );
   }, []);
 
   useEffect(() => {

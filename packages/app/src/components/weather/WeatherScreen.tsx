@@ -22,7 +22,11 @@ export function WeatherScreen({ of }: { of: "ground" | "hunt" }): ReactElement {
   const hunt = useApi(getHunt, { params: { id } }, { enabled: of === "hunt" });
   const groundId = of === "hunt" ? hunt.data?.groundId : id;
   const ground = useApi(getGround, { params: { id: groundId ?? "" } }, { enabled: !!groundId });
-  const weather = useApi(of === "hunt" ? getHuntWeather : getGroundWeather, { params: { id } }, WEATHER_QUERY);
+  const weather = useApi(
+    of === "hunt" ? getHuntWeather : getGroundWeather,
+    { params: { id } },
+    WEATHER_QUERY,
+  );
   const place = weather.data?.centre ?? (ground.data && centreOf(ground.data.boundary));
 
   return (

@@ -66,7 +66,11 @@ export function WeatherView({ place, weather, now }: WeatherViewProps): ReactEle
   );
 }
 
-function CurrentWeather(props: { forecast: Forecast; place: LatLon; now: number }): ReactElement | null {
+function CurrentWeather(props: {
+  forecast: Forecast;
+  place: LatLon;
+  now: number;
+}): ReactElement | null {
   const { forecast, place, now } = props;
   const { t } = useTranslation("weather");
   const conditions = conditionsAt(forecast, now);

@@ -16,7 +16,10 @@ export function windText(wind: Pick<Wind, "fromDeg" | "speedMs"> | null): string
 }
 
 /** "Forecast · 12 min ago" or "Eva · just now". */
-export function sourceText(wind: Pick<Wind, "source" | "reporter" | "knownAt">, now: number): string {
+export function sourceText(
+  wind: Pick<Wind, "source" | "reporter" | "knownAt">,
+  now: number,
+): string {
   const source =
     wind.source === "forecast"
       ? i18n.t("weather:wind.forecast")

@@ -73,7 +73,8 @@ export function followParty(huntId: string): () => void {
       if (gone.huntId === huntId) advance(withoutSubject(useParty.getState(), gone.subjectId));
     }),
     link.on(aimEvent, (aim) => {
-      if (aim.huntId === huntId) advance({ aims: { ...useParty.getState().aims, [aim.userId]: aim } });
+      if (aim.huntId === huntId)
+        advance({ aims: { ...useParty.getState().aims, [aim.userId]: aim } });
     }),
     link.on(aimEndEvent, (ended) => {
       const { [ended.userId]: _lowered, ...aims } = useParty.getState().aims;

@@ -71,7 +71,10 @@ export function partyPainter(): Painter {
         .filter((fix) => fix.subjectId !== userId)
         .map((fix) => {
           const { name, colour } = subjectOf(fix, subjects);
-          const state = { stale: isStale(fix.at, now), selected: view.selected?.id === fix.subjectId };
+          const state = {
+            stale: isStale(fix.at, now),
+            selected: view.selected?.id === fix.subjectId,
+          };
           return partyMarker({ fix, name, colour, detail: detailOf(fix, now), ...state }, palette);
         }),
     }),
@@ -93,7 +96,8 @@ export function trailPainter(): Painter {
     inputs: ({ party }) => [party.trails],
     paint: ({ party, subjects }) => ({
       shapes: Object.entries(party.trails).flatMap(([id, trail]) => {
-        const shapes = drawn.get(trail) ?? trailShapes(trail, subjects.get(id)?.colour ?? DOG_COLOUR);
+        const shapes =
+          drawn.get(trail) ?? trailShapes(trail, subjects.get(id)?.colour ?? DOG_COLOUR);
         drawn.set(trail, shapes);
         return shapes;
       }),
@@ -144,7 +148,10 @@ export function aimPainter(): Painter {
       if (!aim || !own) return { shapes };
       const { danger, caution: cannotTell, stale: noneKnown } = palette;
       return {
-        shapes: [...shapes, ...aimShapes(own, aim.bearingDeg, { danger, cannotTell, noneKnown }[aimLevel])],
+        shapes: [
+          ...shapes,
+          ...aimShapes(own, aim.bearingDeg, { danger, cannotTell, noneKnown }[aimLevel]),
+        ],
         markers: [aimHandle(travel(own, aim.bearingDeg, HANDLE_AT_M), palette)],
       };
     },

@@ -12,7 +12,10 @@ export async function locateNow(): Promise<Location.LocationObject | null> {
 }
 
 /** A browser's own watch is silent while the device lies still, so this asks anew each time. */
-export function watchReceiver(onLocation: (location: Location.LocationObject) => void): () => void {
+export function watchReceiver(
+  onLocation: (location: Location.LocationObject) => void,
+  onFailure: () => void = () => {},
+): () => void {
   let stopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -22,6 +25,7 @@ export function watchReceiver(onLocation: (location: Location.LocationObject) =>
     if (stopped) return;
     timer = setTimeout(ask, Math.min(FOREGROUND_INTERVAL_MS, dueAt - Date.now()));
     if (location) onLocation(location);
+    else onFailure();
   }
 
   void ask();

@@ -38,10 +38,16 @@ export const windKind: OutboxKind<WindReportInput & { huntId: string }> = {
 const sharingEntry: QueueEntry<SharingChoice> = {
   kind: sharingKind,
   icon: "location-outline",
-  describe: ({ sharing }) => ({ title: i18n.t(sharing ? "live:sharing.share" : "live:sharing.stop") }),
+  describe: ({ sharing }) => ({
+    title: i18n.t(sharing ? "live:sharing.share" : "live:sharing.stop"),
+  }),
 };
 
 export const liveEntries: QueueEntry[] = [
   sharingEntry,
-  { kind: windKind, icon: "flag-outline", describe: () => ({ title: i18n.t("weather:wind.reported") }) },
+  {
+    kind: windKind,
+    icon: "flag-outline",
+    describe: () => ({ title: i18n.t("weather:wind.reported") }),
+  },
 ];

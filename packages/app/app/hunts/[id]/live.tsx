@@ -1,0 +1,1 @@
+export { OpenLiveHunt as default } from "../../../src/components/live/OpenLiveHunt";

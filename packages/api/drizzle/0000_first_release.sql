@@ -266,6 +266,36 @@ CREATE TABLE "position_fixes" (
 	CONSTRAINT "position_fixes_hunt_id_subject_id_ts_pk" PRIMARY KEY("hunt_id","subject_id","ts")
 );
 --> statement-breakpoint
+CREATE TABLE "aims" (
+	"hunt_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"accuracy_m" double precision NOT NULL,
+	"bearing_deg" double precision NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "aims_hunt_id_user_id_pk" PRIMARY KEY("hunt_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "starting_winds" (
+	"hunt_id" uuid PRIMARY KEY NOT NULL,
+	"from_deg" double precision NOT NULL,
+	"speed_ms" double precision NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wind_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hunt_id" uuid NOT NULL,
+	"user_id" uuid,
+	"from_deg" double precision NOT NULL,
+	"speed_ms" double precision NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"ts" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" text PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -326,6 +356,11 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "participants" ADD CONSTRAINT "participants_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_stand_id_pins_id_fk" FOREIGN KEY ("stand_id") REFERENCES "public"."pins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "aims" ADD CONSTRAINT "aims_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "aims" ADD CONSTRAINT "aims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "starting_winds" ADD CONSTRAINT "starting_winds_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wind_reports" ADD CONSTRAINT "wind_reports_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wind_reports" ADD CONSTRAINT "wind_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -355,5 +390,7 @@ CREATE INDEX "hunts_status_started_at_index" ON "hunts" USING btree ("status","s
 CREATE INDEX "invites_ground_id_index" ON "invites" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_stand_id_index" ON "participants" USING btree ("stand_id");--> statement-breakpoint
+CREATE INDEX "wind_reports_hunt_id_ts_index" ON "wind_reports" USING btree ("hunt_id","ts");--> statement-breakpoint
+CREATE INDEX "wind_reports_user_id_index" ON "wind_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_attached_index" ON "media" USING btree ("uploader_id","attached");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");

@@ -5,6 +5,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { MapView as OwnMapView } from "@hgm/map/MapView";
 import type { LayerContent } from "@hgm/map/contract";
+import { NativeModules } from "react-native";
 import { GroundMap, type GroundMapProps } from "../src/components/map/GroundMap";
 import { queryKeyOf } from "../src/services/queries";
 
@@ -49,6 +50,12 @@ async function show(mapboxToken: string | null, props: Partial<GroundMapProps> =
 const featuresOf = (id: string) =>
   screen.UNSAFE_getAllByType(ShapeSource).find((source) => source.props.id === id)!.props.shape
     .features;
+
+// The SDK's own mock lacks two of the events that its native modules declare.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  MapLoadingError: "MapLoadingError",
+  CameraChanged: "CameraChanged",
+});
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());

@@ -1,3 +1,15 @@
+import { reportsPart } from "@hgm/shared/realtime/reports";
+import { reports } from "../db/schema/reports";
+import { statePart } from "../realtime/handler";
+import { reportRoutes } from "../routes/reports";
+import { maySeeReportPhoto } from "../services/access/records";
+import { forgetReporter, reportsBy, reportsOnMap } from "../services/reports/read";
 import type { Feature } from "./feature";
 
-export const reportsFeature: Feature = {};
+export const reportsFeature: Feature = {
+  routes: reportRoutes,
+  huntState: [statePart(reportsPart, reportsOnMap)],
+  mediaOwners: [{ column: reports.photoKey, mayView: maySeeReportPhoto }],
+  exportUser: async (ctx, userId) => ({ reports: await reportsBy(ctx, userId) }),
+  eraseUser: forgetReporter,
+};

@@ -17,3 +17,11 @@ export function expiryState(expiresAt: string, today: string): "valid" | "expiri
 export function reminderOn(expiresAt: string, today: string): ReminderDays | undefined {
   return REMINDER_DAYS.find((days) => daysLeft(expiresAt, today) <= days);
 }
+
+/** Names one reminder, so that the server's notice and the phone's own are known as the same. */
+export function reminderKey(
+  document: { id: string; expiresAt: string },
+  days: ReminderDays,
+): string {
+  return `document:${document.id}:${document.expiresAt}:${days}`;
+}

@@ -93,7 +93,14 @@ export type TrackSummary = z.infer<typeof trackSummarySchema>;
 export const diaryEntrySchema = diaryItemSchema.extend({
   /** The boundary, the areas and the stands that the party manned. */
   ground: groundSchema,
-  party: z.array(z.object({ userId: uuid, displayName: z.string(), standId: uuid.nullable() })),
+  party: z.array(
+    z.object({
+      userId: uuid,
+      displayName: z.string(),
+      standId: uuid.nullable(),
+      attended: z.boolean(),
+    }),
+  ),
   winds: z.array(huntWindSchema),
   tracks: z.array(trackSummarySchema),
   events: z.array(reportSchema),

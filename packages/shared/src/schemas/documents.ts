@@ -3,6 +3,7 @@ import { nameText, uuid } from "./common";
 import { mediaKey } from "./media";
 
 export const DOCUMENT_TYPES = ["licence", "insurance", "other"] as const;
+export const MAX_DOCUMENTS_PER_GROUND = 2000;
 
 /** The last day on which a document is valid, the same in every time zone. */
 const expiryDay = z.iso

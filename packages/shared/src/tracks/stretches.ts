@@ -31,14 +31,19 @@ export function between(from: TimedPoint, to: TimedPoint, time: number): TimedPo
   return { at: time, lat: from.lat + (to.lat - from.lat) * share, lon: degreesEast(0, lon) };
 }
 
-/** The believable fixes of a track in time order, split wherever its marker went stale. */
-export function stretchesOf(track: Placed[]): Placed[][] {
-  const stretches: Placed[][] = [];
+/** A track in time order, split wherever its marker went stale. */
+export function splitAtGaps<Point extends TimedPoint>(track: Point[]): Point[][] {
+  const stretches: Point[][] = [];
   let before = -Infinity;
-  for (const fix of withoutSpikes(track.filter((fix) => fix.accuracyM <= USELESS_ACCURACY_M))) {
-    if (isStale(before, fix.at)) stretches.push([]);
-    stretches[stretches.length - 1]?.push(fix);
-    before = fix.at;
+  for (const point of track) {
+    if (isStale(before, point.at)) stretches.push([]);
+    stretches[stretches.length - 1]?.push(point);
+    before = point.at;
   }
   return stretches;
+}
+
+/** The believable fixes of a track, split at its gaps. */
+export function stretchesOf(track: Placed[]): Placed[][] {
+  return splitAtGaps(withoutSpikes(track.filter((fix) => fix.accuracyM <= USELESS_ACCURACY_M)));
 }

@@ -1,0 +1,78 @@
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import type { Report } from "@hgm/shared/schemas/reports";
+import { and, eq, isNull, type SQL } from "drizzle-orm";
+import type { Context } from "../../context";
+import { users } from "../../db/schema/accounts";
+import { reports } from "../../db/schema/reports";
+import { sharedCache } from "../../lib/shared-cache";
+import { requireGround, roleIn } from "../access/ground";
+import { requireHunt } from "../access/hunt";
+
+export const NOT_WITHDRAWN = eq(reports.withdrawn, false);
+
+/** Oldest first. Checks no rights. */
+export async function readReports(ctx: Context, ...conditions: SQL[]): Promise<Report[]> {
+  const rows = await ctx.db
+    .select({ report: reports, userName: users.displayName })
+    .from(reports)
+    .leftJoin(users, eq(users.id, reports.userId))
+    .where(and(...conditions))
+    .orderBy(reports.ts, reports.id);
+  return rows.map(({ report: { speciesKey, ts, ...report }, userName }) => ({
+    ...report,
+    userName,
+    ts: ts.toISOString(),
+  }));
+}
+
+export const huntReports = sharedCache(
+  "reports",
+  (ctx, huntId) => readReports(ctx, eq(reports.huntId, huntId), NOT_WITHDRAWN),
+  2000,
+);
+
+export const soughtAnimals = sharedCache("wounded", (ctx, groundId) =>
+  readReports(
+    ctx,
+    eq(reports.groundId, groundId),
+    eq(reports.outcome, "wounded"),
+    isNull(reports.searchResult),
+    NOT_WITHDRAWN,
+  ),
+);
+
+export async function reportsOf(ctx: Context, userId: string, huntId: string): Promise<Report[]> {
+  await requireHunt(ctx, userId, huntId, "viewer");
+  return huntReports.get(ctx, huntId);
+}
+
+export async function woundedOn(ctx: Context, userId: string, groundId: string): Promise<Report[]> {
+  await requireGround(ctx, userId, groundId, "member");
+  return soughtAnimals.get(ctx, groundId);
+}
+
+/** What belongs on a live hunt's map. A guest sees nothing of other hunts. */
+export async function reportsOnMap(ctx: Context, hunt: Hunt, userId: string): Promise<Report[]> {
+  const isMember = await roleIn(ctx, userId, hunt.groundId);
+  const sought = isMember ? await soughtAnimals.get(ctx, hunt.groundId) : [];
+  return [
+    ...sought.filter(({ huntId }) => huntId !== hunt.id),
+    ...(await huntReports.get(ctx, hunt.id)),
+  ];
+}
+
+export function reportsBy(ctx: Context, userId: string): Promise<Report[]> {
+  return readReports(ctx, eq(reports.userId, userId), NOT_WITHDRAWN);
+}
+
+/** Drops the cached copies that carry a hunter's name. */
+export async function forgetReporter(ctx: Context, userId: string): Promise<void> {
+  const { huntId, groundId } = reports;
+  for (const row of await ctx.db
+    .selectDistinct({ huntId, groundId })
+    .from(reports)
+    .where(eq(reports.userId, userId))) {
+    huntReports.forget(ctx, row.huntId);
+    soughtAnimals.forget(ctx, row.groundId);
+  }
+}

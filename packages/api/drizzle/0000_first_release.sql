@@ -181,6 +181,39 @@ CREATE TABLE "chat_threads" (
 	"last_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diary_entries" (
+	"hunt_id" uuid PRIMARY KEY NOT NULL,
+	"attendee_ids" uuid[] NOT NULL,
+	"notes" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hunt_tracks" (
+	"hunt_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"subject_type" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"dog_name" text,
+	"archive" "bytea" NOT NULL,
+	"film_path" text NOT NULL,
+	"fix_count" integer NOT NULL,
+	"distance_m" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"erased" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "hunt_tracks_hunt_id_subject_id_pk" PRIMARY KEY("hunt_id","subject_id")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ground_id" uuid NOT NULL,
+	"added_by" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"file_key" text NOT NULL,
+	"expires_at" date NOT NULL,
+	"reminded30" boolean DEFAULT false NOT NULL,
+	"reminded7" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ground_id" uuid NOT NULL,
@@ -323,6 +356,30 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_userId_key_unique" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hunt_id" uuid NOT NULL,
+	"ground_id" uuid NOT NULL,
+	"user_id" uuid,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"type" text NOT NULL,
+	"species" text NOT NULL,
+	"species_key" text NOT NULL,
+	"count" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"photo_key" text,
+	"note" text,
+	"sex" text,
+	"age_class" text,
+	"weight_kg" double precision,
+	"outcome" text,
+	"heading_deg" double precision,
+	"search_result" text,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "camera_bursts" ADD CONSTRAINT "camera_bursts_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "camera_corrections" ADD CONSTRAINT "camera_corrections_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +399,12 @@ ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_ground_id_grounds_id_fk"
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_first_user_id_users_id_fk" FOREIGN KEY ("first_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_second_user_id_users_id_fk" FOREIGN KEY ("second_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hunt_tracks" ADD CONSTRAINT "hunt_tracks_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hunt_tracks" ADD CONSTRAINT "hunt_tracks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_key_media_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grounds" ADD CONSTRAINT "grounds_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -363,6 +426,10 @@ ALTER TABLE "wind_reports" ADD CONSTRAINT "wind_reports_hunt_id_hunts_id_fk" FOR
 ALTER TABLE "wind_reports" ADD CONSTRAINT "wind_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "camera_bursts_ground_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("ground_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
 CREATE INDEX "camera_bursts_camera_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("camera_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
@@ -382,6 +449,10 @@ CREATE INDEX "messages_audio_key_index" ON "messages" USING btree ("audio_key") 
 CREATE INDEX "chat_marks_user_id_index" ON "chat_marks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_ground_id_hunt_id_index" ON "chat_threads" USING btree ("ground_id","hunt_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_hunt_id_index" ON "chat_threads" USING btree ("hunt_id");--> statement-breakpoint
+CREATE INDEX "hunt_tracks_owner_id_index" ON "hunt_tracks" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "documents_ground_id_index" ON "documents" USING btree ("ground_id");--> statement-breakpoint
+CREATE INDEX "documents_added_by_index" ON "documents" USING btree ("added_by");--> statement-breakpoint
+CREATE INDEX "documents_file_key_index" ON "documents" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "areas_ground_id_index" ON "areas" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pins_ground_id_index" ON "pins" USING btree ("ground_id");--> statement-breakpoint
@@ -393,4 +464,8 @@ CREATE INDEX "participants_stand_id_index" ON "participants" USING btree ("stand
 CREATE INDEX "wind_reports_hunt_id_ts_index" ON "wind_reports" USING btree ("hunt_id","ts");--> statement-breakpoint
 CREATE INDEX "wind_reports_user_id_index" ON "wind_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_attached_index" ON "media" USING btree ("uploader_id","attached");--> statement-breakpoint
-CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");
+CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_hunt_id_ts_index" ON "reports" USING btree ("hunt_id","ts");--> statement-breakpoint
+CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_photo_key_index" ON "reports" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "reports_ground_id_index" ON "reports" USING btree ("ground_id") WHERE outcome = 'wounded' and search_result is null;

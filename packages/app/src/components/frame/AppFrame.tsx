@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Fragment, type ReactElement, type ReactNode, useEffect } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "../../services/query-client";
@@ -30,7 +30,7 @@ const SIGNED_IN_SLOTS: FrameSlots = {
 /** Sign in takes a screen's place and keeps its address, so a link still leads where it should. */
 function SignedInOnly({ children }: { children: ReactNode }): ReactNode {
   const userId = useSession((state) => state.session?.user.id);
-  return userId ? children : <SignInScreen />;
+  return userId ? <Fragment key={userId}>{children}</Fragment> : <SignInScreen />;
 }
 
 export function AppFrame(): ReactElement {

@@ -1,11 +1,12 @@
 import dayjs from "dayjs";
 import { type ReactElement, useState } from "react";
+import { formatDate, formatDateTime } from "../../i18n/format";
 import { useTheme } from "../../theme/theme";
 import { radius, space, target, typeScale } from "../../theme/tokens";
 import { type DateTimeFieldProps, dateTimeValue } from "./date-time-value";
 import { FieldFrame } from "./FieldFrame";
 
-/** The browser's own date input. */
+/** The browser's own date input. It may put the month first, so the date is spelled out below it. */
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   const { mode = "datetime", value, onChange, ...frame } = props;
   const { colors, dark } = useTheme();
@@ -15,7 +16,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   const shown =
     dateTimeValue(typed, mode) === value ? typed : value && dayjs(value).format(pattern);
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame hint={value && (mode === "date" ? formatDate : formatDateTime)(value)} {...frame}>
       <input
         type={mode === "date" ? "date" : "datetime-local"}
         aria-label={frame.label}

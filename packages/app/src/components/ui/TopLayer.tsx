@@ -47,10 +47,10 @@ export function TopLayer({ root }: { root?: boolean }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the Back button, and of the controls at the bottom of a map.
+  // Over the header, clear of a map's warnings and controls.
   toasts: {
     position: "absolute",
-    left: 56,
+    left: space.sm,
     right: space.sm,
     alignItems: "center",
     gap: space.sm,

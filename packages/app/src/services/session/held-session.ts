@@ -32,6 +32,11 @@ export async function holdUser(user: User): Promise<void> {
   if (session?.user.id === user.id) await holdSession({ ...session, user });
 }
 
+/** Signing in or out in one browser tab does so in all of them. */
 export function followOtherWindows(): void {
-  vault.watch(VAULT_KEY, rereadSession);
+  vault.watch(VAULT_KEY, async () => {
+    const userId = useSession.getState().session?.user.id;
+    // What this window holds in memory is the last user's.
+    if ((await rereadSession())?.user.id !== userId) window.location.reload();
+  });
 }

@@ -1,0 +1,80 @@
+import { and, eq, inArray } from "drizzle-orm";
+import { type Context, inTransaction, nowDate } from "../../context";
+import { users } from "../../db/schema/accounts";
+import { grounds, memberships } from "../../db/schema/grounds";
+import { hunts, participants } from "../../db/schema/hunts";
+import { Refusal } from "../../lib/refusal";
+import { memberIdsOf } from "../access/ground";
+import { lockGround } from "../grounds/ground-map";
+import { removeGround } from "../grounds/grounds";
+import { dismissMember } from "../grounds/members";
+import { requirePassword } from "./password-change";
+import { closeSessionsOf } from "./sessions";
+import { readUser } from "./users";
+
+/** One JSON document, written a section at a time so that years of tracks never sit in one string. */
+export async function* exportOwnData(ctx: Context, userId: string): AsyncGenerator<Uint8Array> {
+  const head = { exportedAt: nowDate(ctx), account: await readUser(ctx, userId) };
+  yield Buffer.from(JSON.stringify(head).slice(0, -1));
+  for (const feature of ctx.features) {
+    for (const [name, section] of Object.entries((await feature.exportUser?.(ctx, userId)) ?? {})) {
+      yield Buffer.from(`,\n${JSON.stringify(name)}:${JSON.stringify(section ?? null)}`);
+    }
+  }
+  yield Buffer.from("}\n");
+}
+
+/** Those of which they are a member or a present guest, in one order for everyone who locks them. */
+function groundsWith({ db }: Context, userId: string): Promise<{ id: string; name: string }[]> {
+  const asMember = db
+    .select({ id: memberships.groundId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const asHunter = db
+    .select({ id: hunts.groundId })
+    .from(participants)
+    .innerJoin(hunts, eq(hunts.id, participants.huntId))
+    .where(and(eq(participants.userId, userId), inArray(hunts.status, ["planned", "live"])));
+  return db
+    .select({ id: grounds.id, name: grounds.name })
+    .from(grounds)
+    .where(inArray(grounds.id, asMember.union(asHunter)))
+    .orderBy(grounds.id);
+}
+
+async function leaveGround(
+  ctx: Context,
+  userId: string,
+  ground: { id: string; name: string },
+): Promise<void> {
+  await lockGround(ctx, ground.id);
+  const alone = (await memberIdsOf(ctx, ground.id)).every((id) => id === userId);
+  try {
+    await (alone
+      ? removeGround(ctx, userId, ground.id)
+      : dismissMember(ctx, userId, ground.id, userId));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    // A guest who has declined no longer sees the ground, and has nothing to leave.
+    if (error.status === 404) return;
+    const details = [{ field: "ground", message: ground.name }];
+    throw new Refusal(error.status, error.code, `${ground.name}: ${error.message}`, details);
+  }
+}
+
+/** All or nothing: a ground that would be left without an admin keeps the whole account in place. */
+export async function deleteOwnAccount(
+  ctx: Context,
+  userId: string,
+  password: string,
+): Promise<void> {
+  await requirePassword(ctx, userId, password);
+  await inTransaction(ctx, async (ctx) => {
+    // Holds off a ground being made or joined meanwhile.
+    await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
+    for (const ground of await groundsWith(ctx, userId)) await leaveGround(ctx, userId, ground);
+    for (const feature of ctx.features) await feature.eraseUser?.(ctx, userId);
+    await closeSessionsOf(ctx, userId);
+    await ctx.db.delete(users).where(eq(users.id, userId));
+  });
+}

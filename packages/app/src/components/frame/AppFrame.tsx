@@ -69,7 +69,7 @@ export function AppFrame(): ReactElement {
                 }
               />
             </View>
-            <TopLayer root />
+            <TopLayer />
             <QuestionHost />
           </GestureHandlerRootView>
         </FrameSlotsContext>

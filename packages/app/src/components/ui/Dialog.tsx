@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../theme/theme";
 import { lifted, radius, space, width } from "../../theme/tokens";
+import { useOpenWindow } from "./open-windows";
 import { TopLayer } from "./TopLayer";
 
 interface ModalProps {
@@ -13,12 +14,14 @@ interface ModalProps {
 /** A window over a dimmed screen. It holds the focus, and Escape or Back closes it. */
 export function ModalWindow({ label, onClose, children }: ModalProps): ReactElement {
   const { colors } = useTheme();
+  const { id, covered } = useOpenWindow();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <Pressable
@@ -28,7 +31,7 @@ export function ModalWindow({ label, onClose, children }: ModalProps): ReactElem
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       {children}
-      <TopLayer />
+      <TopLayer windowId={id} />
     </Modal>
   );
 }

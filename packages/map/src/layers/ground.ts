@@ -74,7 +74,7 @@ function areaStyles(scheme: Scheme): ShapeStyle[] {
 
 function nameMarker({ id, name }: AreaOnMap, outline: Outline): Marker {
   const largest = parcelsOf(outline).reduce((a, b) => (areaM2([b]) > areaM2([a]) ? b : a));
-  return { id, ...toLatLon(pointInside(largest)), label: name, quiet: true, labelMinZoom: 11 };
+  return { id, ...toLatLon(pointInside(largest)), label: name, quiet: true, labelMinZoom: 10 };
 }
 
 /** Subareas and out-of-bounds zones. Smaller ones lie on top, where they can be tapped. */

@@ -15,6 +15,8 @@ export type PinOnMap = Pick<Pin, "id" | "kind" | "name" | "lat" | "lon"> &
 const SECTOR_M = 120;
 export const CHOSEN_SECTOR_M = 300;
 const SECTORS_FROM_ZOOM = 12.5;
+/** Each number is an image of its own, so beyond this many pins they share one badge. */
+const MAX_NUMBERED = 300;
 
 export function pinBadge(kind: PinKind, scheme: Scheme, size = 26): Badge {
   const { stand, pin } = PALETTES[scheme];
@@ -45,20 +47,27 @@ export function pinsLayer(
   { id = PINS_LAYER, selectedId, movable }: PinsOptions = {},
 ): MapLayer {
   const badges = { stand: pinBadge("stand", scheme), pin: pinBadge("pin", scheme) };
-  const markers = pins.map(({ id, kind, name: label, lat, lon }): Marker =>
-    id === selectedId
-      ? { id, lat, lon, label, badge: pinBadge(kind, scheme, 38), draggable: movable, priority: -1 }
-      : {
-          id,
-          lat,
-          lon,
-          label,
-          badge: badges[kind],
-          quiet: true,
-          labelMinZoom: 11,
-          priority: kind === "stand" ? 2 : 1,
-        },
-  );
+  const markers = pins.map(({ id, kind, name, lat, lon }): Marker => {
+    if (id === selectedId) {
+      const badge = pinBadge(kind, scheme, 38);
+      return { id, lat, lon, label: name, badge, draggable: movable, priority: -1 };
+    }
+    // A numbered stand wears its number, which then shows however crowded the map is.
+    if (kind === "stand" && name.length <= 3 && pins.length <= MAX_NUMBERED) {
+      return { id, lat, lon, badge: { ...badges.stand, text: name }, quiet: true };
+    }
+    const priority = kind === "stand" ? 2 : 1;
+    return {
+      id,
+      lat,
+      lon,
+      label: name,
+      badge: badges[kind],
+      quiet: true,
+      labelMinZoom: 10,
+      priority,
+    };
+  });
   const { danger } = PALETTES[scheme];
   return {
     id,

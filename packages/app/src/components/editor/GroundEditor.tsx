@@ -140,6 +140,7 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
           actions={
             canEdit &&
             !isBusy &&
+            !editor.selected &&
             !isWide && (
               <RoundButton
                 large

@@ -3,7 +3,7 @@ import type { OwnPosition } from "@hgm/map/layers/own-position";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { type RefObject, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useOwnPosition } from "../../services/map/use-own-position";
+import { useLocator } from "../../services/map/use-locator";
 import { toast } from "../ui/toast";
 import type { Locating } from "./PositionTools";
 
@@ -16,7 +16,7 @@ export function useLocating(
   opensOnUser: boolean,
 ): Locating & { position: OwnPosition | null; noteUse(): void } {
   const { t } = useTranslation("map");
-  const { position, locate } = useOwnPosition();
+  const { position, locate } = useLocator();
   const isInUse = useRef(false);
 
   useEffect(() => {

@@ -4,14 +4,14 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { watchReceiver } from "../live/receiver";
 
-export interface OwnPositionWatch {
+export interface Locator {
   position: OwnPosition | null;
   /** Resolves to the position, or to null where it is refused or cannot be had. */
   locate(): Promise<OwnPosition | null>;
 }
 
 /** The user's position outside a hunt: from when it is first asked for, and sent to nobody. */
-export function useOwnPosition(): OwnPositionWatch {
+export function useLocator(): Locator {
   const [position, setPosition] = useState<OwnPosition | null>(null);
   const [isWatching, setWatching] = useState(false);
   const latest = useRef<OwnPosition | null>(null);

@@ -2,7 +2,13 @@ import { z } from "zod";
 import { latitude, longitude, nameText, noteText, uuid } from "./common";
 import { outlineSchema } from "./geometry";
 
-export const GROUND_LIMITS = { groundsPerUser: 200, members: 1000, areas: 1000, pins: 50_000 };
+export const GROUND_LIMITS = {
+  groundsPerUser: 200,
+  members: 1000,
+  areas: 1000,
+  pins: 50_000,
+  mapMegabytes: 16,
+};
 
 export const roleSchema = z.enum(["member", "admin"]);
 export type Role = z.infer<typeof roleSchema>;

@@ -14,6 +14,9 @@ export const byName = (a: { name: string }, b: { name: string }): number =>
 /** Stand 2 comes before stand 10, and Å, Ä and Ö after Z. */
 const collator = new Intl.Collator("sv", { numeric: true });
 
+/** Counted as JSON. It is thousands of usual grounds, and about three times as many bytes of memory. */
+const CACHED_MAP_CHARACTERS = 48_000_000;
+
 const maps = sharedCache(
   "ground",
   async ({ db }, id): Promise<GroundMap> => {
@@ -26,7 +29,8 @@ const maps = sharedCache(
       pins: (await db.select().from(pins).where(eq(pins.groundId, id))).sort(byName),
     };
   },
-  1000,
+  CACHED_MAP_CHARACTERS,
+  (map) => JSON.stringify(map).length,
 );
 
 /** A ground with its areas and pins, shared between callers: do not change it. Checks no rights. */

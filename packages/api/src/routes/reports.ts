@@ -5,7 +5,6 @@ import {
   listWounded,
   withdrawReport,
 } from "@hgm/shared/api/reports";
-import { DONE } from "@hgm/shared/schemas/common";
 import { route } from "../http/route";
 import { pageOfAll } from "../lib/paging";
 import { reportsOf, woundedOn } from "../services/reports/read";
@@ -17,9 +16,7 @@ export const reportRoutes = [
   ),
   route(addReport, ({ ctx, userId, params, body }) => saveReport(ctx, userId, params.id, body)),
   route(changeReport, ({ ctx, userId, params, body }) => correctReport(ctx, userId, params, body)),
-  route(withdrawReport, ({ ctx, userId, params }) =>
-    takeBackReport(ctx, userId, params).then(() => DONE),
-  ),
+  route(withdrawReport, ({ ctx, userId, params }) => takeBackReport(ctx, userId, params)),
   route(listWounded, async ({ ctx, userId, params, query }) =>
     pageOfAll(query, await woundedOn(ctx, userId, params.id)),
   ),

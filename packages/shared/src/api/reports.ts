@@ -1,4 +1,4 @@
-import { doneSchema, pageOf, pageQuery } from "../schemas/common";
+import { pageOf, pageQuery } from "../schemas/common";
 import { reportChangeSchema, reportInputSchema, reportSchema } from "../schemas/reports";
 import { endpoint } from "./endpoint";
 
@@ -31,7 +31,7 @@ export const withdrawReport = endpoint({
   method: "delete",
   path: "/hunts/:id/events/:eventId",
   summary: "Withdraw a report that was made by mistake",
-  reply: doneSchema,
+  reply: reportSchema,
 });
 
 export const listWounded = endpoint({

@@ -56,7 +56,7 @@ export const reportSchema = reportInputSchema.extend({
   searchResult: z.enum(SEARCH_RESULTS).nullable(),
   /** Rises with each change, so that a late copy never replaces a newer one. */
   revision: z.number(),
-  /** True only in the `event` that tells of a withdrawal. */
+  /** Lists leave such a report out. */
   withdrawn: z.boolean(),
 });
 export type Report = z.infer<typeof reportSchema>;

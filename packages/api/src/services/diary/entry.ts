@@ -9,6 +9,7 @@ import { notFound } from "../../lib/refusal";
 import { roleIn } from "../access/ground";
 import { readGroundMap } from "../grounds/ground-map";
 import { huntReports } from "../reports/read";
+import { windsOfHunt } from "../weather/hunt-wind";
 import { announceEntry, requireFinished, requireTracks } from "./finished-hunt";
 import { findHeadings } from "./seasons";
 import { trackSummaries } from "./tracks";
@@ -56,7 +57,7 @@ export async function diaryEntry(
     events,
     eventCount: events.length,
     totals: totalsOf(events),
-    winds: [],
+    winds: await windsOfHunt(ctx, huntId),
     tracks: await trackSummaries(ctx, userId, hunt),
     notes: entry.notes,
   };

@@ -151,12 +151,12 @@ export function correctReport(
   });
 }
 
-export async function takeBackReport(
+export function takeBackReport(
   ctx: Context,
   userId: string,
   params: { id: string; eventId: string },
-): Promise<void> {
-  await revise(ctx, userId, params, async (ctx, hunt, before) => {
+): Promise<Report> {
+  return revise(ctx, userId, params, async (ctx, hunt, before) => {
     await requireReportEditor(ctx, userId, hunt, before.userId);
     return { withdrawn: true, photoKey: null, note: null };
   });

@@ -1,0 +1,88 @@
+import { REPORTS_LAYER } from "@hgm/map/layers/reports";
+import type { DiaryEntry, Film } from "@hgm/shared/schemas/diary";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { createPlayer, reelOf } from "../../services/diary/player";
+import { useActors, useDiaryEntry, useFilm } from "../../services/diary/queries";
+import { EntryEvents } from "../diary/EntryParts";
+import { GroundMap } from "../map/GroundMap";
+import { useReportsLayer } from "../reports/use-reports-layer";
+import { Loaded } from "../ui/Loaded";
+import { Screen } from "../ui/Screen";
+import { Sheet } from "../ui/Sheet";
+import { WithSidePanel } from "../ui/SidePanel";
+import { FilmCaption } from "./FilmCaption";
+import { FilmControls } from "./FilmControls";
+import { useActorLayer } from "./use-actor-layer";
+
+export function FilmScreen(): ReactElement {
+  const { t } = useTranslation("diary");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useDiaryEntry(id);
+  const film = useFilm(id);
+  return (
+    <Screen
+      title={entry.data?.title ?? t("play")}
+      subtitle={entry.data?.groundName}
+      back={`/diary/${id}`}
+      fill
+      testID="film"
+    >
+      <Loaded query={entry}>
+        {(loaded) => (
+          <Loaded query={film}>{(tracks) => <Theatre entry={loaded} film={tracks} />}</Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactElement {
+  const { t } = useTranslation("diary");
+  const { events, startedAt, endedAt } = entry;
+  const actors = useActors(film);
+  const player = useMemo(
+    () => createPlayer(reelOf({ events, startedAt, endedAt }, actors)),
+    [events, startedAt, endedAt, actors],
+  );
+  const [listing, setListing] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      player.play();
+      return player.pause;
+    }, [player]),
+  );
+
+  // Only a new event renders this component. Everything that moves goes straight to the map.
+  const shown = useStore(player.store, (state) => state.shown);
+  const marks = useReportsLayer(
+    useMemo(() => events.slice(0, shown), [events, shown]),
+    events[shown - 1]?.id,
+  );
+  const cast = useActorLayer(player, actors);
+  const layers = useMemo(() => [marks, cast], [marks, cast]);
+
+  function jumpTo(eventId: string): void {
+    player.showEvent(events.findIndex(({ id }) => id === eventId));
+    setListing(false);
+  }
+  const list = <EntryEvents events={events} onOpen={jumpTo} />;
+
+  return (
+    <WithSidePanel panel={list}>
+      <GroundMap
+        ground={entry.ground}
+        layers={layers}
+        onPress={({ hit }) => hit?.layerId === REPORTS_LAYER && jumpTo(hit.id)}
+      >
+        <FilmCaption player={player} report={events[shown - 1]} />
+      </GroundMap>
+      <FilmControls player={player} events={events} onList={() => setListing(true)} />
+      <Sheet open={listing} title={t("film.jump")} onClose={() => setListing(false)}>
+        {list}
+      </Sheet>
+    </WithSidePanel>
+  );
+}

@@ -92,11 +92,11 @@ export function unreadCount(log: ThreadLog, userId: string): number {
   return Math.min(UNREAD_CAP, (holdsAll ? unread.length : newestSeq(log) - log.readSeq) - own);
 }
 
-/** Which of `others` have the message on a device of theirs. */
-export function whoReceived<Person extends { userId: string }>(
-  log: ThreadLog,
+/** Whether a device of this user's has the message. */
+export function hasReceived(
+  receipts: ThreadLog["receipts"],
+  userId: string,
   message: Message,
-  others: readonly Person[],
-): Person[] {
-  return others.filter((person) => (log.receipts[person.userId] ?? 0) >= message.seq);
+): boolean {
+  return (receipts[userId] ?? 0) >= message.seq;
 }

@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useNow } from "../../../hooks/use-now";
+import { formatDuration } from "../../../i18n/format";
+import { threadHref } from "../../../services/chat/routes";
+import { previewOf } from "../../../services/chat/wording";
+import { space, width } from "../../../theme/tokens";
+import type { LiveProps } from "../../live/extension";
+import { Card } from "../../ui/Card";
+import { IconButton } from "../../ui/IconButton";
+import { Tappable } from "../../ui/Tappable";
+import { Text } from "../../ui/Text";
+import { useNewestUnread } from "./use-hunt-messages";
+
+const MINUTE_MS = 60_000;
+
+/** Over the map until it is read or put away, with its age, since old news must look old. */
+export function NewestMessage({ hunt }: LiveProps): ReactElement | null {
+  const { t } = useTranslation(["chat", "common"]);
+  const message = useNewestUnread(hunt.id);
+  const [dismissedAt, setDismissedAt] = useState("");
+  const now = useNow(10_000);
+  if (!message || message.ts <= dismissedAt) return null;
+
+  const { senderName: name, recipientId, threadId, writtenAt } = message;
+  const ageMs = now - Date.parse(writtenAt);
+  const from = recipientId ? t("live.toYou", { name }) : name;
+  return (
+    <Card floating role="status" aria-live="polite" style={styles.card}>
+      <Tappable
+        testID="newest-message"
+        style={styles.words}
+        onPress={() => router.push(threadHref(threadId))}
+      >
+        <Text variant="caption" color="green">
+          {ageMs < MINUTE_MS ? from : `${from} · ${t("live.ago", { age: formatDuration(ageMs) })}`}
+        </Text>
+        <Text variant="strong" numberOfLines={3}>
+          {previewOf(message)}
+        </Text>
+      </Tappable>
+      <IconButton
+        icon="close"
+        label={t("common:close")}
+        testID="newest-dismiss"
+        onPress={() => setDismissedAt(message.ts)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { maxWidth: width.panel, flexDirection: "row", gap: 0, padding: 0 },
+  words: { flexShrink: 1, paddingLeft: space.md, paddingVertical: space.sm },
+});

@@ -116,7 +116,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
   const [view] = useState(() => createFeed<Viewport | null>(null));
   const config = useApi(getConfig);
   const mapboxToken = config.data?.mapboxToken ?? null;
-  const base = useBaseMap({ mapboxToken, ground, view });
+  const base = useBaseMap({ mapboxToken, view });
   const layers = useGroundLayers(props);
   const boundary = ground?.boundary;
   const whole = useMemo(() => boundary && { bounds: boundsOf(boundary) }, [boundary]);

@@ -57,8 +57,9 @@ export default defineConfig(
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
   {
-    // Jest's mock factories are hoisted above imports, so they can only require.
-    files: ["packages/app/test/**"],
+    // Jest's mock factories are hoisted above imports, so they can only require. Jest and Metro load
+    // their configuration as CommonJS.
+    files: ["packages/app/test/**", "packages/app/**/*.js"],
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Jest loads this file as CommonJS. */
 const preset = require("jest-expo/jest-preset");
 
 /** Published as source or as ES modules only, so Jest has to compile them. */

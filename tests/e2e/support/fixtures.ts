@@ -9,6 +9,7 @@ import {
 import { type Agencies, startAgencies } from "../../../packages/api/test/support/agencies/server";
 import { startWire, type Wire } from "./proxy";
 import { type Server, type Settings, startServer } from "./server";
+import { signedInStorage } from "./storage";
 import { createWorld, type Person, type World } from "./world";
 
 export { expect };
@@ -45,14 +46,6 @@ interface WorkerFixtures {
 
 export async function moveTo(page: Page, { lat, lon }: LatLon, accuracy = 8) {
   await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
-}
-
-function storageOf(person: Person, origin: string): BrowserContextOptions["storageState"] {
-  const localStorage = [
-    { name: "device:vault:session", value: JSON.stringify({ ...person.session, server: origin }) },
-    { name: "owner", value: `${person.id}@${origin}` },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -101,7 +94,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         locale: "en-GB",
         timezoneId: "Europe/Oslo",
         reducedMotion: "reduce",
-        storageState: person ? storageOf(person, origin) : undefined,
+        storageState: person ? signedInStorage(person.session, origin) : undefined,
         ...options,
         permissions: [...(at ? ["geolocation"] : []), ...(options.permissions ?? [])],
       });

@@ -5,13 +5,15 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { useSession } from "./session";
 
-interface LiveHunts {
+export interface LiveHunts {
   /** The live hunts in whose party the user is, as last heard. */
   hunts: Hunt[];
   chosenId: string | null;
+  /** By hunt: whether this device is the one that sends the position. Missing until settled. */
+  sendsHere: Record<string, boolean>;
 }
 
-export const NO_LIVE_HUNTS: LiveHunts = { hunts: [], chosenId: null };
+export const NO_LIVE_HUNTS: LiveHunts = { hunts: [], chosenId: null, sendsHere: {} };
 
 /** Kept on the device: an offline start and the background task both begin from it. */
 export const useLiveHunts = create<LiveHunts>()(
@@ -22,7 +24,7 @@ export const useLiveHunts = create<LiveHunts>()(
 );
 
 /** The hunt on the Hunt tab: the one last opened, or else the first. */
-export function currentHunt({ hunts, chosenId }: LiveHunts): Hunt | undefined {
+export function currentHunt({ hunts, chosenId }: Omit<LiveHunts, "sendsHere">): Hunt | undefined {
   return hunts.find((hunt) => hunt.id === chosenId) ?? hunts[0];
 }
 

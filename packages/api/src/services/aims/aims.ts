@@ -6,7 +6,9 @@ import { isInSector } from "@hgm/shared/rules/shot-sector";
 import { AIM_LIFETIME_MS, type AimInput, type ShotAim } from "@hgm/shared/schemas/aim";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { and, eq } from "drizzle-orm";
-import type { Context } from "../../context";
+import { LRUCache } from "lru-cache";
+import pLimit, { type LimitFunction } from "p-limit";
+import { type Context, perServer } from "../../context";
 import { aims } from "../../db/schema/live";
 import { rateLimit } from "../../lib/rate-limit";
 import { badField } from "../../lib/refusal";
@@ -28,6 +30,21 @@ const storedAims = sharedCache("aims", async ({ db }, huntId): Promise<ShotAim[]
     expiresAt: row.expiresAt.toISOString(),
   }));
 });
+
+const queuesOf = perServer(
+  () => new LRUCache<string, LimitFunction>({ max: 20_000, memoMethod: () => pLimit(1) }),
+);
+
+/** One hunter's writes take turns, or an aim could be stored after its own withdrawal. */
+async function store(
+  ctx: Context,
+  huntId: string,
+  userId: string,
+  write: () => PromiseLike<unknown>,
+): Promise<void> {
+  await queuesOf(ctx).memo(userId)(write);
+  storedAims.forget(ctx, huntId);
+}
 
 export async function heldAims(ctx: Context, hunt: Hunt): Promise<ShotAim[]> {
   const party = new Set(partyOf(hunt).map(({ userId }) => userId));
@@ -56,11 +73,12 @@ export async function holdAim(ctx: Context, userId: string, input: AimInput): Pr
   // The party comes first: it must not wait for the disk.
   emit(ctx, { huntId: hunt.id }, aimEvent, aim);
   const row = { ...line, ...times };
-  await ctx.db
-    .insert(aims)
-    .values(row)
-    .onConflictDoUpdate({ target: [aims.huntId, aims.userId], set: row });
-  storedAims.forget(ctx, hunt.id);
+  await store(ctx, hunt.id, userId, () =>
+    ctx.db
+      .insert(aims)
+      .values(row)
+      .onConflictDoUpdate({ target: [aims.huntId, aims.userId], set: row }),
+  );
   await tellThoseInSector(ctx, hunt, aim);
 }
 
@@ -86,8 +104,9 @@ async function tellThoseInSector(ctx: Context, hunt: Hunt, aim: ShotAim): Promis
 export async function withdrawAim(ctx: Context, userId: string, huntId: string): Promise<void> {
   await requireHunt(ctx, userId, huntId, "party");
   emit(ctx, { huntId }, aimEndEvent, { huntId, userId });
-  await ctx.db.delete(aims).where(and(eq(aims.huntId, huntId), eq(aims.userId, userId)));
-  storedAims.forget(ctx, huntId);
+  await store(ctx, huntId, userId, () =>
+    ctx.db.delete(aims).where(and(eq(aims.huntId, huntId), eq(aims.userId, userId))),
+  );
 }
 
 export async function clearAims(ctx: Context, huntId: string): Promise<void> {

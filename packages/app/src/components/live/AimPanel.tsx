@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useSharing } from "../../services/live/sharing";
+import { useSentElsewhere, useSharing } from "../../services/live/sharing";
 import { type AimSetting, changeAim, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
@@ -32,7 +32,8 @@ export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): R
     changeAim({ bearingDeg, compassUnsure: quality !== "good" });
   }, [steering]);
   useEffect(() => useLiveView.setState({ aimLevel: verdict.level }), [verdict.level]);
-  useHeldAim(props.hunt.id, aim, useSharing(props.hunt));
+  const elsewhere = useSentElsewhere(props.hunt.id);
+  useHeldAim(props.hunt.id, aim, useSharing(props.hunt) && !elsewhere);
   useWarningBuzz(aim.held ? verdict.dangers.map(({ reason, name }) => `${reason} ${name}`) : []);
 
   const setting = steering ? t(`aim.quality.${steering.quality}`) : located && t("aim.hint");

@@ -1,7 +1,7 @@
 import { POOR_AGE_MS } from "@hgm/shared/rules/shot-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useSharing } from "../../services/live/sharing";
+import { useSentElsewhere, useSharing } from "../../services/live/sharing";
 import { useBackgroundSharing } from "../../stores/background-sharing";
 import { useConnection } from "../../stores/connection";
 import { useOwnPosition } from "../../stores/own-position";
@@ -37,11 +37,25 @@ function Strip(props: BannerProps): ReactElement {
 function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
   const { t } = useTranslation("live");
   const sharing = useSharing(hunt);
+  const elsewhere = useSentElsewhere(hunt.id);
   const access = useOwnPosition((own) => own.access);
   const pocketFailed = useBackgroundSharing((setting) => setting.failed);
   const takenAt = useOwnPosition((own) => own.fix?.at ?? 0);
   const lost = useParty(({ now }) => now - takenAt > POOR_AGE_MS);
 
+  const share = (): void => void chooseSharing(hunt.id, true);
+
+  if (sharing && elsewhere) {
+    return (
+      <Strip
+        tone="neutral"
+        icon="phone-portrait-outline"
+        testID="sent-elsewhere"
+        message={t("sharing.elsewhere")}
+        action={{ label: t("sharing.fromHere"), onPress: share, testID: "share-from-here" }}
+      />
+    );
+  }
   if (access === "unknown") return null;
   if (access !== "granted") {
     return (
@@ -54,13 +68,12 @@ function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
     );
   }
   if (!sharing) {
-    const onPress = (): void => void chooseSharing(hunt.id, true);
     return (
       <Strip
         icon="eye-off-outline"
         testID="not-sharing"
         message={t("sharing.ask")}
-        action={{ label: t("sharing.share"), onPress, testID: "share-position" }}
+        action={{ label: t("sharing.share"), onPress: share, testID: "share-position" }}
       />
     );
   }

@@ -2,7 +2,8 @@ import { getGround } from "@hgm/shared/api/grounds";
 import { getHunt, listHunts } from "@hgm/shared/api/hunts";
 import { huntStateEvent } from "@hgm/shared/realtime/hunt";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
-import { type ReactElement, useEffect, useSyncExternalStore } from "react";
+import { router, usePathname } from "expo-router";
+import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { useNow } from "../../hooks/use-now";
 import { useLinkEvent } from "../../services/link/hooks";
@@ -12,6 +13,7 @@ import { forgetLastKnown } from "../../services/live/last-known";
 import { keepLocating } from "../../services/live/locate";
 import { forgetOwnFix } from "../../services/live/own-fix";
 import { publishOwnFixes } from "../../services/live/publish";
+import { sendFromHere } from "../../services/live/sending-device";
 import { hasRunOut, isSharing } from "../../services/live/sharing";
 import { setApiData, useApi, useApiList } from "../../services/queries";
 import { invalidate } from "../../services/query-client";
@@ -41,6 +43,7 @@ export function LiveRuntime(): ReactElement | null {
     { offline: false },
   );
   useEffect(() => listed && takeHunts(listed), [listed, dataUpdatedAt]);
+  useOpenIntoLiveHunt();
   useLinkEvent(huntStateEvent, (news) => {
     takeHunt(news.hunt);
     setApiData(getHunt, { params: { id: news.id } }, news.hunt);
@@ -48,6 +51,21 @@ export function LiveRuntime(): ReactElement | null {
     void invalidate("/hunts?");
   });
   return hunt ? <HuntRuntime key={hunt.id} hunt={hunt} /> : null;
+}
+
+/** An app that is started during a hunt opens on its map, unless a link says otherwise. */
+function useOpenIntoLiveHunt(): void {
+  const path = usePathname();
+  const stored = useSyncExternalStore(
+    useLiveHunts.persist.onFinishHydration,
+    useLiveHunts.persist.hasHydrated,
+  );
+  const settled = useRef(false);
+  useEffect(() => {
+    if (!stored || settled.current) return;
+    settled.current = true;
+    if (path === "/" && useLiveHunts.getState().hunts.length > 0) router.navigate("/hunt");
+  }, [stored, path]);
 }
 
 function subscribeToAppState(listener: () => void): () => void {
@@ -80,6 +98,9 @@ function HuntRuntime({ hunt }: { hunt: Hunt }): ReactElement {
     () => (inFront && joined && sharing && accepted ? publishOwnFixes() : undefined),
     [inFront, joined, sharing, accepted],
   );
+
+  // From now on, only choosing to share on this very device makes a browser send.
+  useEffect(() => (sharing ? undefined : sendFromHere(huntId, false)), [sharing, huntId]);
 
   const wanted = sharing && inPocketToo;
   useEffect(() => {

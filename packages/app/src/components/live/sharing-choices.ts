@@ -4,6 +4,7 @@ import { i18n } from "../../i18n/i18n";
 import { errorText } from "../../services/errors";
 import { askBackgroundAccess } from "../../services/live/background";
 import { askLocationAccess } from "../../services/live/location-access";
+import { sendFromHere } from "../../services/live/sending-device";
 import { sharingKind } from "../../services/outbox/kinds/live";
 import { enqueue } from "../../services/outbox/outbox";
 import { useBackgroundSharing } from "../../stores/background-sharing";
@@ -11,6 +12,7 @@ import { confirm } from "../ui/confirm";
 import { toast } from "../ui/toast";
 
 export async function chooseSharing(huntId: string, sharing: boolean): Promise<void> {
+  sendFromHere(huntId, sharing);
   await enqueue(sharingKind, { huntId, sharing }).catch((error: unknown) =>
     toast(errorText(error), { tone: "amber" }),
   );

@@ -3,6 +3,7 @@ import { FOREGROUND_INTERVAL_MS } from "@hgm/shared/rules/fix-age";
 import { useOwnPosition } from "../../stores/own-position";
 import { link } from "../link/link";
 import { batteryPct, fixInput } from "./own-fix";
+import { settleSendingDevice } from "./sending-device";
 import { huntsSharedWith } from "./sharing";
 
 /** A receiver's 5 s are never exact, and a fix just short of them must not wait for the next. */
@@ -19,6 +20,7 @@ export function publishOwnFixes(): () => void {
     const { fix } = useOwnPosition.getState();
     if (!fix || Math.abs(fix.at - sentAt) < LEAST_GAP_MS) return;
     sentAt = fix.at;
+    settleSendingDevice(fix);
     const input = fixInput(fix, await batteryPct());
     for (const hunt of huntsSharedWith()) link.emit(fixEvent, { huntId: hunt.id, ...input });
   }

@@ -6,6 +6,7 @@ import { useOutbox } from "../../stores/outbox";
 import { useSession, useUser } from "../../stores/session";
 import { serverNow } from "../clock";
 import { type SharingChoice, sharingKind } from "../outbox/kinds/live";
+import { leavesItToAnother } from "./sending-device";
 
 /** A choice made offline holds at once, although the server hears of it later. */
 export function isSharing(hunt: Hunt, userId: string, queued: readonly OutboxItem[]): boolean {
@@ -31,6 +32,14 @@ export function hasRunOut(hunt: Hunt): boolean {
 export function huntsSharedWith(): Hunt[] {
   const userId = useSession.getState().session?.user.id;
   const { items } = useOutbox.getState();
-  const { hunts } = useLiveHunts.getState();
-  return userId ? hunts.filter((hunt) => !hasRunOut(hunt) && isSharing(hunt, userId, items)) : [];
+  const live = useLiveHunts.getState();
+  if (!userId) return [];
+  return live.hunts.filter(
+    (hunt) =>
+      !hasRunOut(hunt) && isSharing(hunt, userId, items) && !leavesItToAnother(live, hunt.id),
+  );
+}
+
+export function useSentElsewhere(huntId: string): boolean {
+  return useLiveHunts((live) => leavesItToAnother(live, huntId));
 }

@@ -162,9 +162,9 @@ test("after being offline for longer than its token lives, the app rejoins", asy
   await expect
     .poll(async () => (await fetch(`${server.url}/grounds`, { headers })).status)
     .toBe(401);
-  await sendFix(anna, hunt.id, away(0, 700));
+  await sendFix(anna, hunt.id, away(0, 1200));
 
   wire.mend();
-  await expect(rowOf(page, anna)).toContainText("700 m N");
+  await expect(rowOf(page, anna)).toContainText("1.2 km N");
   await server.restart();
 });

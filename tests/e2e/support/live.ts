@@ -13,7 +13,7 @@ interface Watched {
 
 /** The markers' colours in the light theme. */
 export const BADGE = {
-  hunter: "#c2410c",
+  hunter: "#ff9a2e",
   stale: "#64748b",
   own: "#1d4ed8",
   stand: "#78350f",
@@ -48,12 +48,16 @@ export function watchDevice(page: Page) {
     spy("fillText", ([text]) => watched.labels.push(String(text)));
     spy("drawImage", (args) => {
       const [image, left, top, side] = args as [HTMLCanvasElement, number, number, number];
-      // Above the initials, and inside the rim.
-      const pixel = image
-        .getContext("2d")!
-        .getImageData(image.width / 2, image.height * 0.29, 1, 1);
-      const colour = [...pixel.data.slice(0, 3)].map((byte) => byte.toString(16).padStart(2, "0"));
-      watched.badges.push({ x: left + side / 2, y: top + side / 2, colour: `#${colour.join("")}` });
+      const pixels = image.getContext("2d")!.getImageData(0, 0, image.width, image.height).data;
+      const counts = new Map<string, number>();
+      for (let at = 0; at < pixels.length; at += 4) {
+        const rgb = (pixels[at]! << 16) | (pixels[at + 1]! << 8) | pixels[at + 2]!;
+        const hex = `#${rgb.toString(16).padStart(6, "0")}`;
+        if (pixels[at + 3] === 255 && hex !== "#ffffff")
+          counts.set(hex, (counts.get(hex) ?? 0) + 1);
+      }
+      const [colour = ""] = [...counts].sort((a, b) => b[1] - a[1])[0] ?? [];
+      watched.badges.push({ x: left + side / 2, y: top + side / 2, colour });
     });
   });
 }

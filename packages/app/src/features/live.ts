@@ -24,7 +24,7 @@ export const liveFeature: AppFeature = {
       if (AppState.currentState === "active" && joined && followed === huntId) return null;
       return {
         title: i18n.t("live:banner.aimedAt", { name }),
-        body: i18n.t("live:banner.aimedFrom", { way: distanceText(Number(distanceM)) }),
+        body: i18n.t("live:banner.aimedAway", { distance: distanceText(Number(distanceM)) }),
         href: `/hunts/${huntId}/live`,
       };
     },

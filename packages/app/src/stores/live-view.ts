@@ -70,6 +70,10 @@ export function guideTo(goal: Target): void {
   useLiveView.setState({ goal, selected: null, sheet: null });
 }
 
+export function stopAiming(): void {
+  useLiveView.setState({ aim: null });
+}
+
 export function changeAim(change: Partial<AimSetting>): void {
   useLiveView.setState(({ aim }) => ({ aim: aim && { ...aim, ...change } }));
 }

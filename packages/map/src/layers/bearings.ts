@@ -52,7 +52,7 @@ export function aimHandle(at: LatLon, palette: MapPalette): Marker {
     id: "handle",
     lat: at.lat,
     lon: at.lon,
-    badge: { shape: "circle", size: 48, fill: palette.pin, icon: ICONS.move },
+    badge: { shape: "circle", size: 44, fill: palette.pin, icon: ICONS.move },
     draggable: true,
   };
 }

@@ -3,8 +3,9 @@ import type { Marker } from "../contract";
 import { ICONS } from "../icons";
 import type { MapPalette } from "../palette";
 
-/** Blaze orange, which hunters wear so as to be seen. Dark enough for white initials. */
-export const HUNTER_COLOUR = "#c2410c";
+/** Blaze orange, as hunters wear. It is light, so that no one takes it for red or for stale grey. */
+export const HUNTER_COLOUR = "#ff9a2e";
+const HUNTER_INK = "#000000";
 export const DOG_COLOUR = "#0e7490";
 
 export interface PartyMember {
@@ -34,7 +35,9 @@ export function partyMarker(member: PartyMember, palette: MapPalette): Marker {
       shape: isDog ? "square" : "circle",
       size: selected ? 38 : 30,
       fill: stale ? palette.stale : member.colour,
-      ...(isDog ? { icon: ICONS.dog } : { text: initialsOf(name) }),
+      ...(isDog
+        ? { icon: ICONS.dog }
+        : { text: initialsOf(name), ink: stale ? undefined : HUNTER_INK }),
     },
     label: name,
     detail: member.detail,

@@ -14,20 +14,6 @@ export function isStale(takenAt: number, now: number): boolean {
   return fixAgeMs(takenAt, now) > STALE_AFTER_MS;
 }
 
-export interface Age {
-  unit: "s" | "min" | "h" | "d";
-  count: number;
-}
-
-/** An age in the one unit that a label has room for. */
-export function roundAge(ageMs: number): Age {
-  const seconds = Math.floor(ageMs / 1000);
-  if (seconds < 60) return { unit: "s", count: seconds };
-  if (seconds < 3600) return { unit: "min", count: Math.floor(seconds / 60) };
-  if (seconds < 172_800) return { unit: "h", count: Math.floor(seconds / 3600) };
-  return { unit: "d", count: Math.floor(seconds / 86_400) };
-}
-
 const CLOCK_JITTER_MS = 2_000;
 
 /**

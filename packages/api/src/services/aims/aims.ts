@@ -94,7 +94,7 @@ async function tellThoseInSector(ctx: Context, hunt: Hunt, aim: ShotAim): Promis
       kind: "aimed_at",
       urgency: "alert",
       title: `You are in ${name}'s line of fire`,
-      body: `Distance to them: ${metres} m`,
+      body: `They are ${metres} m away.`,
       params: { huntId: hunt.id, name, distanceM: metres },
       staleAt: new Date(aim.expiresAt),
     });

@@ -1,9 +1,11 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSentElsewhere, useSharing } from "../../services/live/sharing";
-import { type AimSetting, changeAim, useLiveView } from "../../stores/live-view";
+import { type AimSetting, changeAim, stopAiming, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
+import { makeStyles } from "../../theme/theme";
+import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -18,7 +20,8 @@ import { useShotVerdict } from "./use-shot-verdict";
 import { useWarningBuzz } from "./use-warning-buzz";
 
 export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): ReactElement {
-  const { t } = useTranslation(["live", "common"]);
+  const { t } = useTranslation("live");
+  const styles = useStyles();
   const verdict = useShotVerdict(props, aim);
   const heading = useCompass();
   const located = useOwnPosition((own) => own.fix !== null);
@@ -38,14 +41,25 @@ export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): R
 
   const setting = steering ? t(`aim.quality.${steering.quality}`) : located && t("aim.hint");
   const status = aim.held ? t(seen ? "aim.held" : "aim.heldAlone") : setting;
-  const close = (): void => useLiveView.setState({ aim: null });
 
   return (
     <Card floating testID="aim-panel">
       <ShotBanner verdict={verdict} />
-      <BearingField bearingDeg={aim.bearingDeg} />
+      <Inline wrap>
+        <BearingField bearingDeg={aim.bearingDeg} />
+        {/* Not the green of other main actions: here green would read as leave to shoot. */}
+        <Button
+          large
+          grow
+          variant="secondary"
+          label={t(aim.held ? "aim.lower" : "aim.confirm")}
+          testID={aim.held ? "aim-lower" : "aim-confirm"}
+          onPress={aim.held ? stopAiming : () => changeAim({ held: true })}
+          style={styles.main}
+        />
+      </Inline>
       <Inline>
-        <Text variant="small" color="faint" style={{ flex: 1 }} testID="aim-status">
+        <Text variant="small" color="faint" style={styles.status} testID="aim-status">
           {[t("aim.advisory"), status].filter(Boolean).join(" ")}
         </Text>
         {heading && !steering && (
@@ -56,29 +70,11 @@ export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): R
           />
         )}
       </Inline>
-      {aim.held ? (
-        <Button
-          large
-          variant="secondary"
-          label={t("aim.lower")}
-          testID="aim-lower"
-          onPress={close}
-        />
-      ) : (
-        <Inline align="stretch">
-          <Button large variant="secondary" label={t("common:close")} onPress={close} />
-          {/* Not the green of other main actions: here green would read as leave to shoot. */}
-          <Button
-            large
-            grow
-            variant="secondary"
-            icon="locate"
-            label={t("aim.confirm")}
-            testID="aim-confirm"
-            onPress={() => changeAim({ held: true })}
-          />
-        </Inline>
-      )}
     </Card>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  main: { paddingHorizontal: space.sm, borderWidth: 2, borderColor: colors.text },
+  status: { flex: 1 },
+}));

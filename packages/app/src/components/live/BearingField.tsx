@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
-import { directionText } from "../../services/live/wording";
 import { turnAim } from "../../stores/live-view";
 import { makeStyles } from "../../theme/theme";
 import { radius, space, target, typeScale } from "../../theme/tokens";
@@ -26,14 +25,14 @@ export function BearingField({ bearingDeg }: { bearingDeg: number }): ReactEleme
   }
 
   return (
-    <Inline>
+    <Inline gap="xs">
       <IconButton
         icon="arrow-undo-outline"
         label={t("aim.left")}
         onPress={() => turnAim(bearingDeg - STEP_DEG)}
         style={styles.step}
       />
-      <Inline grow justify="center" gap="xs">
+      <Inline gap="hair">
         <TextInput
           aria-label={t("aim.bearing")}
           testID="aim-bearing"
@@ -47,7 +46,7 @@ export function BearingField({ bearingDeg }: { bearingDeg: number }): ReactEleme
           style={styles.figure}
         />
         <Text variant="title" maxFontSizeMultiplier={1.2}>
-          ° {directionText(bearingDeg)}
+          °
         </Text>
       </Inline>
       <IconButton
@@ -61,11 +60,11 @@ export function BearingField({ bearingDeg }: { bearingDeg: number }): ReactEleme
 }
 
 const useStyles = makeStyles((colors) => ({
-  step: { width: target.glove, height: target.glove, backgroundColor: colors.muted },
+  step: { height: target.glove, borderRadius: radius.button, backgroundColor: colors.muted },
   figure: {
     ...typeScale.title,
-    width: 72,
-    minHeight: target.normal,
+    width: 62,
+    minHeight: target.glove,
     paddingHorizontal: space.xs,
     paddingVertical: 0,
     textAlign: "center",

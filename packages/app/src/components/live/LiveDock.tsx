@@ -23,7 +23,8 @@ function startAiming(): void {
   const { fix } = useOwnPosition.getState();
   const aim = { bearingDeg: 0, source: "compass", compassUnsure: false, held: false } as const;
   useLiveView.setState({ aim, selected: null });
-  if (fix) showPoints([0, 90, 180, 270].map((bearing) => travel(fix, bearing, DANGER_RANGE_M)));
+  if (fix)
+    showPoints([0, 90, 180, 270].map((bearing) => travel(fix, bearing, DANGER_RANGE_M * 1.05)));
 }
 
 /** The foot of the map: the Aim tool, or a card over the row of buttons. */
@@ -34,19 +35,12 @@ export function LiveDock(props: PartyProps): ReactElement {
   const selected = useLiveView((view) => view.selected);
   const goal = useLiveView((view) => view.goal);
   const live = { hunt: props.hunt, ground: props.ground };
-  // The call for a cease-fire or for help is never put away.
-  const alarm = <Slot name="Action" of={[leadingExtension]} props={live} />;
 
   if (aim) {
     return (
-      <>
-        <Inline justify="flex-end" style={styles.alarm}>
-          {alarm}
-        </Inline>
-        <Scrolling>
-          <AimPanel {...props} aim={aim} />
-        </Scrolling>
-      </>
+      <Scrolling>
+        <AimPanel {...props} aim={aim} />
+      </Scrolling>
     );
   }
   return (
@@ -77,7 +71,7 @@ export function LiveDock(props: PartyProps): ReactElement {
           onPress={startAiming}
         />
         <Slot name="Action" of={[chatExtension]} props={live} />
-        {alarm}
+        <Slot name="Action" of={[leadingExtension]} props={live} />
       </Inline>
     </>
   );
@@ -98,13 +92,6 @@ function Scrolling({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   through: { pointerEvents: "box-none" },
-  alarm: {
-    position: "absolute",
-    bottom: "100%",
-    right: space.md,
-    paddingBottom: space.big,
-    pointerEvents: "box-none",
-  },
   scroll: { flexGrow: 0, margin: -space.sm },
   shadowRoom: { padding: space.sm },
 });

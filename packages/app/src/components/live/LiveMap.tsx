@@ -2,14 +2,18 @@ import type { MapHandle, MapLayer, MapPress } from "@hgm/map/contract";
 import { bearingDeg } from "@hgm/shared/geo/measure";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { type ReactElement, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { turnAim, useLiveView } from "../../stores/live-view";
+import { stopAiming, turnAim, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { space, target, width } from "../../theme/tokens";
 import { GroundMap } from "../map/GroundMap";
+import { Inline } from "../ui/Layout";
+import { RoundButton } from "../ui/RoundButton";
 import { WindChip } from "../weather/WindChip";
 import { CameraButtons } from "./CameraButtons";
+import { leadingExtension } from "./extensions/leading";
 import { LiveDock } from "./LiveDock";
 import { EXTENSIONS, Slot } from "./Slot";
 import { StandChip } from "./StandChip";
@@ -18,6 +22,9 @@ import { tappedObject, tappedSpot } from "./tapped-target";
 import { useCamera } from "./use-camera";
 import { useLiveLayers } from "./use-live-layers";
 
+/** Until it has been measured, so that the map opens on the part that stays free. */
+const BUTTON_ROW_PX = 86;
+
 function aimAt(point: LatLon): void {
   const { fix } = useOwnPosition.getState();
   if (fix) turnAim(bearingDeg(fix, point));
@@ -25,14 +32,15 @@ function aimAt(point: LatLon): void {
 
 export function LiveMap(props: PartyProps): ReactElement {
   const { hunt, ground } = props;
+  const { t } = useTranslation("live");
   const map = useRef<MapHandle>(null);
-  const [dockHeight, setDockHeight] = useState(0);
+  const [dockHeight, setDockHeight] = useState(BUTTON_ROW_PX);
   const [mapHeight, setMapHeight] = useState(0);
   const selectedId = useLiveView((view) => view.selected?.id);
   const aiming = useLiveView((view) => view.aim !== null);
   const padding = useMemo(
-    () => ({ top: target.normal + space.md, bottom: dockHeight }),
-    [dockHeight],
+    () => ({ top: aiming ? 0 : target.normal + space.md, bottom: dockHeight }),
+    [aiming, dockHeight],
   );
 
   const added = EXTENSIONS.flatMap((extension) => extension.useLayers?.({ hunt, ground }) ?? []);
@@ -57,7 +65,18 @@ export function LiveMap(props: PartyProps): ReactElement {
         onDrag={({ point }) => aimAt(point)}
         onUserMove={() => useLiveView.setState({ following: false })}
       >
-        {!aiming && (
+        {aiming ? (
+          <Inline align="flex-start" justify="space-between" style={styles.corners}>
+            <RoundButton
+              icon="close"
+              label={t("aim.close")}
+              testID="aim-close"
+              onPress={stopAiming}
+            />
+            {/* The call for a cease-fire or for help is never put away. */}
+            <Slot name="Action" of={[leadingExtension]} props={{ hunt, ground }} />
+          </Inline>
+        ) : (
           <View style={styles.chips}>
             <WindChip huntId={hunt.id} />
             <StandChip {...props} />
@@ -80,6 +99,13 @@ export function LiveMap(props: PartyProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  corners: {
+    position: "absolute",
+    top: space.md,
+    left: space.md,
+    right: space.md,
+    pointerEvents: "box-none",
+  },
   chips: {
     position: "absolute",
     top: space.md,

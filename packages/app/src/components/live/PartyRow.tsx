@@ -18,7 +18,7 @@ import type { LiveProps } from "./extension";
 import { Slot } from "./Slot";
 import { SubjectDisc } from "./SubjectDisc";
 
-export const LOW_BATTERY_PCT = 20;
+const LOW_BATTERY_PCT = 20;
 
 interface PartyRowProps extends LiveProps {
   subject: Subject;

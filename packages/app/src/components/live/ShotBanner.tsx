@@ -20,7 +20,7 @@ export function ShotBanner({ verdict }: { verdict: ShotVerdict }): ReactElement 
       key={level}
       {...LOOKS[level]}
       title={t(`aim.${level}`)}
-      message={lines.join("\n")}
+      message={lines.map((line) => (lines.length > 1 ? `• ${line}` : line)).join("\n")}
       testID={`shot-${level}`}
     />
   );

@@ -16,11 +16,11 @@ export function SubjectDisc(props: { subject: Subject; fresh: boolean }): ReactE
     borderRadius: isDog ? radius.card : radius.round,
   };
   return (
-    <View aria-hidden testID={fresh ? "disc-fresh" : "disc-grey"} style={[styles.disc, look]}>
+    <View aria-hidden style={[styles.disc, look]}>
       {isDog ? (
         <Icon name="paw" size={20} color="white" />
       ) : (
-        <Text variant="strong" color="white" allowFontScaling={false}>
+        <Text variant="strong" color={fresh ? "black" : "white"} allowFontScaling={false}>
           {initialsOf(subject.name)}
         </Text>
       )}

@@ -15,8 +15,6 @@ import { useScheme } from "../map/use-scheme";
 import { useHuntWeather } from "../weather/use-hunt-weather";
 import type { PartyProps } from "./subjects";
 
-export const AIM_LAYER = "aim";
-
 /** The layers that move. Each is a feed, which the stores repaint without a React render. */
 export function useLiveLayers({ hunt, userId, subjects }: PartyProps): MapLayer[] {
   const scheme = useScheme();
@@ -40,8 +38,9 @@ export function useLiveLayers({ hunt, userId, subjects }: PartyProps): MapLayer[
           styles: ownPositionStyles(scheme),
           passive: true,
         },
+        { id: "aim", painter: painters.aimPainter, styles: BEARING_STYLES },
+        // On top: nothing may hide a person.
         { id: PARTY_LAYER, painter: painters.partyPainter },
-        { id: AIM_LAYER, painter: painters.aimPainter, styles: BEARING_STYLES },
       ].map((layer) => ({ ...layer, content: createFeed<LayerContent>({}) })),
     [scheme],
   );
@@ -58,7 +57,10 @@ export function useLiveLayers({ hunt, userId, subjects }: PartyProps): MapLayer[
         own: useOwnPosition.getState().fix,
         view: useLiveView.getState(),
         palette: PALETTES[scheme],
-        ...{ userId, subjects, weather, scheme },
+        userId,
+        subjects,
+        weather,
+        scheme,
       };
       for (const job of jobs) {
         const inputs = job.inputs(scene);

@@ -16,6 +16,7 @@ import { Row } from "../ui/Row";
 import { Section } from "../ui/Section";
 import { Segments } from "../ui/Segments";
 import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
 import { ForecastCredit } from "./ForecastCredit";
 import { useHuntWeather, useWind } from "./use-hunt-weather";
 import { sourceText, speedText, windText } from "./wind-text";
@@ -42,7 +43,7 @@ export function WindSheet({ huntId }: { huntId: string }): ReactElement {
   const weather = useHuntWeather(huntId);
   const wind = useWind(weather);
   const [origin, setOrigin] = useState<WindOrigin>();
-  const [speedMs, setSpeedMs] = useState<number>(3);
+  const [speedMs, setSpeedMs] = useState<(typeof STRENGTHS)[number]>(3);
   const send = useMutation({
     mutationFn: (from: WindOrigin) => report(huntId, from, speedMs),
     onSuccess: closeSheet,
@@ -68,14 +69,17 @@ export function WindSheet({ huntId }: { huntId: string }): ReactElement {
         <WindRose value={origin} onChange={setOrigin} />
       </Section>
       {origin !== "calm" && (
-        <Section title={`${t("report.strength")} · ${speedText(speedMs)}`}>
+        <Section title={t("report.strength")}>
           <Segments
             testID="wind-speed"
             label={t("report.strength")}
-            options={STRENGTHS.map((value) => ({ value, label: t(`report.strengths.${value}`) }))}
+            options={STRENGTHS.map((value) => ({ value, label: speedText(value) }))}
             value={speedMs}
             onChange={setSpeedMs}
           />
+          <Text variant="small" color="faint" center>
+            {t(`report.strengths.${speedMs}`)}
+          </Text>
         </Section>
       )}
       <ErrorBanner error={send.error} />

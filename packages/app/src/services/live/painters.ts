@@ -7,7 +7,7 @@ import { trailShapes } from "@hgm/map/layers/trails";
 import type { MapPalette } from "@hgm/map/palette";
 import { travel } from "@hgm/shared/geo/measure";
 import { isStale } from "@hgm/shared/rules/fix-age";
-import { isInSector } from "@hgm/shared/rules/shot-sector";
+import { DANGER_RANGE_M, isInSector } from "@hgm/shared/rules/shot-sector";
 import { chooseWind, scentCone } from "@hgm/shared/rules/wind";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { SubjectFix, SubjectType } from "@hgm/shared/schemas/fix";
@@ -132,9 +132,6 @@ export function guidePainter(): Painter {
   };
 }
 
-/** How far out the grip sits: the camera shows the whole sector when the tool opens. */
-const HANDLE_AT_M = 1100;
-
 export function aimPainter(): Painter {
   return {
     inputs: ({ own, party, view }) => [own, party.aims, view.aim, view.aimLevel],
@@ -152,7 +149,7 @@ export function aimPainter(): Painter {
           ...shapes,
           ...aimShapes(own, aim.bearingDeg, { danger, cannotTell, noneKnown }[aimLevel]),
         ],
-        markers: [aimHandle(travel(own, aim.bearingDeg, HANDLE_AT_M), palette)],
+        markers: [aimHandle(travel(own, aim.bearingDeg, DANGER_RANGE_M), palette)],
       };
     },
   };

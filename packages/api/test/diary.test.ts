@@ -126,6 +126,9 @@ test("fixes left over by a crash or a slow collar join the track once, and live 
   await server.restart();
   await expect.poll(() => looseRows(hunt.id), { timeout: 20_000 }).toBe(0);
   expect(await storedTracks(hunt.id)).toMatchObject([{ fixCount: 11 }]);
+  // The lone fix from long before the start is kept, but shown to nobody.
+  const { tracks } = await admin.call(getFilm, { params: { id: hunt.id } });
+  expect(decodeFilmPath(tracks[0]!.path)).toHaveLength(1);
   expect(await looseRows(live.id)).toBe(3);
 });
 

@@ -4,6 +4,7 @@ import { expiryState, reminderOn } from "../src/rules/documents";
 import { isSought, tallyOf, timingFault } from "../src/rules/reports";
 import { seasonFinder, seasonName } from "../src/rules/seasons";
 import { totalsOf } from "../src/rules/totals";
+import { typedNumber } from "../src/rules/typed-number";
 
 const at = (time: string) => new Date(`2026-10-${time}Z`);
 const finished = { startedAt: at("10T06:00:00"), endedAt: at("10T12:00:00") };
@@ -73,4 +74,16 @@ test("totals join spellings, and weigh only what was killed", () => {
     { species: "moose", killed: 2, wounded: 1, missed: 0, seen: 0, tracked: 0, weightKg: 240.3 },
     { species: "crow", killed: 0, wounded: 0, missed: 0, seen: 4, tracked: 0, weightKg: 0 },
   ]);
+});
+
+test.each([
+  [" 12,5 KG", 12.5],
+  ["1\u00a0200", 1200],
+  ["0,125", 0.125],
+  ["", null],
+  ["1,200", NaN],
+  ["1e3", NaN],
+  ["kg", NaN],
+])("a weight typed as %j is %s", (text, kilograms) => {
+  expect(typedNumber(text, "kg")).toBe(kilograms);
 });

@@ -1,3 +1,4 @@
+import { isStale } from "@hgm/shared/rules/fix-age";
 import type { DogState, SubjectType } from "@hgm/shared/schemas/fix";
 import { distanceOnFoot, FASTEST_ON_FOOT_MS } from "@hgm/shared/tracks/distance";
 import { encodeFilmPath } from "@hgm/shared/tracks/film-path";
@@ -19,6 +20,7 @@ export interface PackOrder {
   archive?: Uint8Array;
   /** JSON arrays of fix rows, left as text so that the main thread never parses them. */
   slices: string[];
+  startedAt: number;
 }
 
 export interface PackedTrack {
@@ -29,7 +31,12 @@ export interface PackedTrack {
 }
 
 /** Merges rows into a track by their time, so packing the same rows twice changes nothing. */
-export default function packTrack({ subjectType, archive, slices }: PackOrder): PackedTrack {
+export default function packTrack({
+  subjectType,
+  archive,
+  slices,
+  startedAt,
+}: PackOrder): PackedTrack {
   const byTime = new Map((archive ? readArchive(archive) : []).map((fix) => [fix.at, fix]));
   for (const slice of slices) {
     for (const [at, lat, lon, accuracyM, batteryPct, state] of JSON.parse(slice) as FixRow[]) {
@@ -44,7 +51,10 @@ export default function packTrack({ subjectType, archive, slices }: PackOrder): 
     }
   }
   const fixes = [...byTime.values()].sort((a, b) => a.at - b.at);
-  const stretches = stretchesOf(fixes);
+  // A receiver's last known position can be hours old, and is no part of the hunt.
+  const stretches = stretchesOf(fixes).filter(
+    ([first, second]) => second ?? (first && !isStale(first.at, startedAt)),
+  );
   return {
     archive: writeArchive(fixes),
     filmPath: encodeFilmPath(stretches),

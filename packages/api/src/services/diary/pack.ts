@@ -6,6 +6,7 @@ import { huntTracks } from "../../db/schema/diary";
 import type { Job } from "../../jobs/job-runner";
 import { inWorker } from "../../lib/in-worker";
 import type packTrack from "../../workers/pack-track.worker";
+import { findHunt } from "../hunts/read";
 import { clearSlices, nextUnpackedSubject, readSlices, unpackedHuntIds } from "./loose-fixes";
 
 interface Subject {
@@ -40,6 +41,7 @@ async function packSubject(ctx: Context, huntId: string, subject: Subject): Prom
   if (owner && !before?.erased && slices.length > 0) {
     const packed = await inWorker<typeof packTrack>(ctx, "pack-track", {
       subjectType: subject.type,
+      startedAt: Date.parse((await findHunt(ctx, huntId))?.startedAt ?? ""),
       archive: before?.archive,
       slices: slices.map(({ rows }) => rows),
     });

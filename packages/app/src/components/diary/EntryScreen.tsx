@@ -1,12 +1,13 @@
-import type { MapLayer } from "@hgm/map/contract";
+import type { MapHandle, MapLayer } from "@hgm/map/contract";
 import { TRACK_STYLES, wholeTracks } from "@hgm/map/layers/film";
 import { REPORTS_LAYER } from "@hgm/map/layers/reports";
 import type { DiaryEntry } from "@hgm/shared/schemas/diary";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useActors, useDiaryEntry, useFilm } from "../../services/diary/queries";
+import { sceneOf } from "../../services/diary/scene";
 import { useShownReports } from "../../services/reports/use-shown-reports";
 import { useUser } from "../../stores/session";
 import { useWide } from "../../theme/theme";
@@ -63,6 +64,12 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
   const marks = useReportsLayer(events, openId);
   const layers = useMemo(() => [tracks, marks], [tracks, marks]);
 
+  // The tracks may arrive after the map has opened. Later changes leave the user's view alone.
+  const view = useRef<MapHandle>(null);
+  const scene = useMemo(() => sceneOf(entry, actors), [entry, actors]);
+  const frameScene = useEffectEvent(() => scene && view.current?.show(scene));
+  useEffect(() => void frameScene(), [actors]);
+
   function pickTrack(subjectId: string): void {
     setTrackId(subjectId === trackId ? undefined : subjectId);
     if (subjectId !== trackId) scroll.current?.scrollTo({ y: 0 });
@@ -70,6 +77,8 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
 
   const map = (
     <GroundMap
+      ref={view}
+      initial={scene}
       ground={entry.ground}
       layers={layers}
       controls={wide}

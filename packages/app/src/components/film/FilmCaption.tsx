@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { formatTime } from "../../i18n/format";
 import type { Player } from "../../services/diary/player";
 import { animalsText, verdictText } from "../../services/reports/wording";
+import { useWide } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { MediaImage } from "../media/MediaImage";
 import { ReportMark } from "../reports/ReportRow";
@@ -14,6 +15,8 @@ import { Card } from "../ui/Card";
 import { Column, Inline } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
+/** The map keeps this much room free at its top, so that a caption covers nobody. */
+export const CAPTION_ROOM = { top: 130 };
 /** How long an event's caption stays once the film has moved on, in the viewer's time. */
 const LINGER_MS = 2000;
 
@@ -25,6 +28,7 @@ export function FilmCaption({
   player: Player;
   report?: Report;
 }): ReactElement | null {
+  const wide = useWide();
   const happened = report ? Date.parse(report.ts) : -Infinity;
   const isRecent = useStore(
     player.store,
@@ -34,30 +38,31 @@ export function FilmCaption({
   return (
     <Animated.View key={report.id} entering={FadeIn} aria-live="polite" style={styles.corner}>
       <Card floating testID="film-caption">
-        {report.photoKey && (
-          <MediaImage
-            mediaKey={report.photoKey}
-            label={animalsText(report)}
-            testID="film-photo"
-            style={styles.photo}
-          />
-        )}
-        <Inline>
-          <ReportMark tally={tallyOf(report)} size={32} />
+        <Inline gap="md">
+          {report.photoKey ? (
+            <MediaImage
+              mediaKey={report.photoKey}
+              label={animalsText(report)}
+              testID="film-photo"
+              style={[styles.photo, wide && styles.widePhoto]}
+            />
+          ) : (
+            <ReportMark tally={tallyOf(report)} />
+          )}
           <Column gap="hair" grow>
-            <Text variant="strong">{animalsText(report)}</Text>
+            <Text variant="heading">{animalsText(report)}</Text>
             <Text variant="small" color="faint">
               {[verdictText(report), formatTime(report.ts), report.userName]
                 .filter(Boolean)
                 .join(" · ")}
             </Text>
+            {report.note ? (
+              <Text variant="small" numberOfLines={2}>
+                {report.note}
+              </Text>
+            ) : null}
           </Column>
         </Inline>
-        {report.note ? (
-          <Text variant="small" numberOfLines={3}>
-            {report.note}
-          </Text>
-        ) : null}
       </Card>
     </Animated.View>
   );
@@ -68,9 +73,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: space.md,
     left: space.md,
-    width: "56%",
-    maxWidth: 320,
+    right: space.md,
+    maxWidth: 460,
     pointerEvents: "none",
   },
-  photo: { aspectRatio: 3 / 2, borderRadius: radius.button },
+  photo: { width: 136, height: 102, borderRadius: radius.button },
+  widePhoto: { width: 200, height: 150 },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { createPlayer, reelOf } from "../../services/diary/player";
 import { useActors, useDiaryEntry, useFilm } from "../../services/diary/queries";
+import { sceneOf } from "../../services/diary/scene";
 import { EntryEvents } from "../diary/EntryParts";
 import { GroundMap } from "../map/GroundMap";
 import { useReportsLayer } from "../reports/use-reports-layer";
@@ -13,7 +14,7 @@ import { Loaded } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
 import { Sheet } from "../ui/Sheet";
 import { WithSidePanel } from "../ui/SidePanel";
-import { FilmCaption } from "./FilmCaption";
+import { CAPTION_ROOM, FilmCaption } from "./FilmCaption";
 import { FilmControls } from "./FilmControls";
 import { useActorLayer } from "./use-actor-layer";
 
@@ -47,6 +48,7 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
     () => createPlayer(reelOf({ events, startedAt, endedAt }, actors)),
     [events, startedAt, endedAt, actors],
   );
+  const scene = useMemo(() => sceneOf(entry, actors), [entry, actors]);
   const [listing, setListing] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -75,6 +77,8 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
       <GroundMap
         ground={entry.ground}
         layers={layers}
+        initial={scene}
+        padding={CAPTION_ROOM}
         onPress={({ hit }) => hit?.layerId === REPORTS_LAYER && jumpTo(hit.id)}
       >
         <FilmCaption player={player} report={events[shown - 1]} />

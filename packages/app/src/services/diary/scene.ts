@@ -1,0 +1,21 @@
+import type { CameraTarget } from "@hgm/map/contract";
+import type { Actor } from "@hgm/map/layers/film";
+import { toPosition } from "@hgm/shared/geo/measure";
+import { boundsOf } from "@hgm/shared/geo/outline";
+import { boundsAround } from "@hgm/shared/geo/rings";
+import type { LatLon } from "@hgm/shared/schemas/common";
+import type { DiaryEntry } from "@hgm/shared/schemas/diary";
+
+const CLOSEST_ZOOM = 15;
+
+/** Where the hunt took place: its events, and its tracks but for the drive to and from the ground. */
+export function sceneOf({ ground, events }: DiaryEntry, actors: Actor[]): CameraTarget | undefined {
+  const [west, south, east, north] = boundsOf(ground.boundary);
+  const isOnGround = ({ lat, lon }: LatLon): boolean =>
+    lon >= west && lon <= east && lat >= south && lat <= north;
+  const tracks = actors.flatMap(({ stretches }) => stretches.flat());
+  const onGround = tracks.filter(isOnGround);
+  const points: LatLon[] = [...events, ...(onGround.length > 0 ? onGround : tracks)];
+  if (points.length === 0) return undefined;
+  return { bounds: boundsAround(points.map(toPosition)), maxZoom: CLOSEST_ZOOM };
+}

@@ -189,7 +189,7 @@ describe("bad input", () => {
       "not_media",
       "not_media",
       "too_many_pixels",
-      "too_large",
+      "media_too_large",
     ];
     expect(receipts.map(({ reason }) => reason)).toEqual([...reasons, undefined]);
     expect((await camera.log()).map(({ reason }) => reason).reverse()).toEqual([...reasons, null]);
@@ -235,14 +235,14 @@ describe("bad input", () => {
     const { admin, ground } = await newTeam(server);
     const camera = await newCamera(server, admin, ground.id);
     const first = await picture();
-    await server.restart({ CAMERA_STORAGE_GB: String((first.length + 100) / 1024 ** 3) });
+    await server.restart({ CAMERA_STORAGE_GB: String((first.length + 100) / 1e9) });
     await camera.send(first);
     await expect(camera.send(await picture())).rejects.toMatchObject({
       status: 413,
-      code: "storage_full",
+      code: "allowance_full",
     });
     expect(await camera.media()).toHaveLength(1);
-    expect((await camera.log())[0]).toMatchObject({ reason: "storage_full" });
+    expect((await camera.log())[0]).toMatchObject({ reason: "allowance_full" });
     await server.restart();
   });
 });

@@ -7,6 +7,7 @@ import { createInterface } from "node:readline";
 import * as api from "@hgm/shared/api/cameras";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import { MAX_CONNECTIONS_PER_ADDRESS } from "../src/gateways/camera-listeners/listener";
 import {
   cameraMail,
   certificateIn,
@@ -134,7 +135,7 @@ describe("mail", () => {
     const mail = cameraMail({ "1.jpeg": await picture() });
     expect((await mailTo(camera, "someone@example.org", mail)).dialogue).toMatch(/550 .*relays no/);
     expect((await mailAs({ ...camera, user: `${camera.setup.login}:wrong` }, mail)).ok).toBe(false);
-    expect(await reasonsOf(camera)).toEqual(["wrong_password"]);
+    expect(await reasonsOf(camera)).toEqual(["camera_login"]);
   });
 
   it("is refused when oversized, announced or not, and when cut off", async () => {
@@ -251,3 +252,16 @@ describe("FTP", () => {
     expect(await (await talkTo(setup.ftp.port)).say("A".repeat(5000))).toMatch(/^500/);
   });
 });
+
+it.each(["smtp", "ftp"] as const)(
+  "gives one address only its share of %s connections",
+  async (way) => {
+    await server.restart();
+    const { port } = (await aCamera()).setup[way];
+    const callers = await Promise.all(
+      Array.from({ length: MAX_CONNECTIONS_PER_ADDRESS + 1 }, () => talkTo(port)),
+    );
+    const replies = await Promise.all(callers.map(({ say }) => say("NOOP")));
+    expect(replies.filter((reply) => reply === "closed")).toHaveLength(1);
+  },
+);

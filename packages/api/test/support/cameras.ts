@@ -98,7 +98,7 @@ export function cameraMail(files: Record<string, Buffer>, text = "", headers: st
 
 export async function newCamera(
   { url }: { url: string },
-  admin: Person,
+  admin: Pick<Person, "call">,
   groundId: string,
   input: Partial<CameraInput> = {},
 ) {

@@ -88,7 +88,8 @@ export const galleryQuery = pageQuery.extend({
 });
 export type GalleryQuery = z.output<typeof galleryQuery>;
 
-const ids = z.array(uuid).max(200).default([]);
+export const MAX_SELECTION = 200;
+const ids = z.array(uuid).max(MAX_SELECTION).default([]);
 
 /** Whole bursts, single frames or both. */
 export const selectionSchema = z

@@ -118,13 +118,13 @@ export const REFUSAL_REASONS = [
   "not_media",
   "damaged",
   "too_many_pixels",
-  "too_long",
-  "too_large",
+  "video_too_long",
+  "media_too_large",
   "mail_too_large",
   "too_many_files",
-  "storage_full",
+  "allowance_full",
   "unencrypted",
-  "wrong_password",
+  "camera_login",
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 

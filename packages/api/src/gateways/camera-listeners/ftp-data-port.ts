@@ -37,7 +37,6 @@ export async function openDataPort(control: Socket, range: PortRange): Promise<D
     return socket;
   };
 
-  let giveUp: NodeJS.Timeout | undefined;
   let settle: (socket: Socket | undefined) => void;
   const connected = new Promise<Socket | undefined>((resolve) => (settle = resolve));
   const close = () => {
@@ -56,7 +55,7 @@ export async function openDataPort(control: Socket, range: PortRange): Promise<D
   });
 
   await listenWithin(server, control.localAddress ?? "127.0.0.1", range);
-  giveUp = setTimeout(close, IDLE_MS);
+  const giveUp = setTimeout(close, IDLE_MS);
   return {
     port: (server.address() as AddressInfo).port,
     close,

@@ -1,3 +1,4 @@
+import type { Server, Socket } from "node:net";
 import type { Readable } from "node:stream";
 import type { SecureContextOptions } from "node:tls";
 
@@ -40,8 +41,23 @@ export interface Listener {
   close(): Promise<void>;
 }
 
-export const MAX_CONNECTIONS = 200;
 /** Cameras on one bar of signal stall for long, and then go on. */
 export const IDLE_MS = 120_000;
 export const MAX_FAILED_LOGINS = 3;
 export const TRY_LATER = "The server could not store this just now. Try again later.";
+
+const MAX_CONNECTIONS = 500;
+/** A mobile network puts many cameras behind one address, but one client must not take every place. */
+export const MAX_CONNECTIONS_PER_ADDRESS = 50;
+
+/** Limits a server's connections, and returns the set of those that are open. */
+export function limitConnections(server: Server): ReadonlySet<Socket> {
+  const open = new Set<Socket>();
+  server.maxConnections = MAX_CONNECTIONS;
+  server.on("connection", (socket) => {
+    const alike = [...open].filter(({ remoteAddress }) => remoteAddress === socket.remoteAddress);
+    if (alike.length >= MAX_CONNECTIONS_PER_ADDRESS) socket.destroy();
+    else open.add(socket.on("close", () => open.delete(socket)));
+  });
+  return open;
+}

@@ -7,7 +7,7 @@ import {
   IDLE_MS,
   type Listener,
   type ListenerOptions,
-  MAX_CONNECTIONS,
+  limitConnections,
   type Sender,
   TRY_LATER,
 } from "./listener";
@@ -25,7 +25,7 @@ export async function listenForMail(
     if (!(error instanceof Refusal)) onFault(error);
     let responseCode = final ? (error.status === 413 ? 552 : finalCode) : 451;
     // A mail server that is told so keeps the mail for days, in which an admin can make room.
-    if (final && error.code === "storage_full") responseCode = 452;
+    if (final && error.code === "allowance_full") responseCode = 452;
     return Object.assign(new Error(final ? error.message : TRY_LATER), { responseCode });
   };
 
@@ -58,7 +58,7 @@ export async function listenForMail(
     hideSize: true,
     lenientAddressParsing: true,
     disableReverseLookup: true,
-    maxClients: MAX_CONNECTIONS,
+
     maxRecipients: 10,
     socketTimeout: IDLE_MS,
     closeTimeout: 2000,
@@ -95,6 +95,7 @@ export async function listenForMail(
   });
 
   const socketServer = server.listen(options.port, options.host);
+  limitConnections(socketServer);
   // Dropped links and failed handshakes are everyday events on a mobile network.
   server.on("error", () => undefined);
   await once(socketServer, "listening");

@@ -53,7 +53,7 @@ async function cameraWith(ctx: Context, key: "id" | "login" | "mailboxHash", val
 /** Anyone who knows a login can fail with it, so only a few failures reach the camera's log. */
 const loggedFailures = rateLimit({ burst: 5, perSecond: 1 / 600 });
 
-async function turnAway(ctx: Context, channel: Channel, reason: "wrong_password" | "unencrypted") {
+async function turnAway(ctx: Context, channel: Channel, reason: "camera_login" | "unencrypted") {
   const refusal = new DeliveryRefusal(reason);
   if (loggedFailures.allows(ctx, channel.camera.id)) {
     await logDelivery(ctx, channel.camera, channel.door, refusedAs(refusal));
@@ -64,7 +64,7 @@ async function turnAway(ctx: Context, channel: Channel, reason: "wrong_password"
 export async function channelForToken(ctx: Context, id: string, token = ""): Promise<Channel> {
   const camera = await cameraWith(ctx, "id", id);
   if (camera?.tokenHash === hashOf(token)) return { camera, door: "http" };
-  if (camera) await turnAway(ctx, { camera, door: "http" }, "wrong_password");
+  if (camera) await turnAway(ctx, { camera, door: "http" }, "camera_login");
   throw new Refusal(401, "unauthorized", "Send the camera's ingest token as bearer.");
 }
 
@@ -73,7 +73,7 @@ async function admit(ctx: Context, signedIn: Channel, encrypted: boolean): Promi
   async function check(isEncrypted: boolean): Promise<Channel> {
     const camera = await cameraWith(ctx, "id", signedIn.camera.id);
     if (camera?.passwordHash !== signedIn.camera.passwordHash) {
-      throw new DeliveryRefusal("wrong_password");
+      throw new DeliveryRefusal("camera_login");
     }
     const channel = { ...signedIn, camera };
     if (!isEncrypted && !camera.allowUnencrypted) throw await turnAway(ctx, channel, "unencrypted");
@@ -95,9 +95,9 @@ export function receptionOf(ctx: Context): Reception {
   return {
     async signIn({ door, login, password, encrypted }) {
       const camera = await cameraWith(ctx, "login", localPartOf(login));
-      if (!camera) throw new DeliveryRefusal("wrong_password");
+      if (!camera) throw new DeliveryRefusal("camera_login");
       if (camera.passwordHash !== hashOf(asTyped(password))) {
-        throw await turnAway(ctx, { camera, door }, "wrong_password");
+        throw await turnAway(ctx, { camera, door }, "camera_login");
       }
       return admit(ctx, { camera, door }, encrypted);
     },

@@ -57,7 +57,7 @@ export async function takeUpload(
 ): Promise<Page<Receipt>> {
   const isForm = /^multipart\/form-data/i.test(request.headers["content-type"] ?? "");
   if (!isForm && Number(request.headers["content-length"]) > CAMERA_LIMITS.videoBytes) {
-    await refuse(ctx, channel, new DeliveryRefusal("too_large"), name);
+    await refuse(ctx, channel, new DeliveryRefusal("media_too_large"), name);
   }
   const items = isForm
     ? await takeForm(ctx, channel, request)

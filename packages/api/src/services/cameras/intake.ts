@@ -68,7 +68,7 @@ async function receive(content: Readable, path: string) {
       format = await formatOf(head);
     }
     if (!format && size > HEAD_BYTES) throw new DeliveryRefusal("not_media");
-    if (format && size > format.maxBytes) throw new DeliveryRefusal("too_large");
+    if (format && size > format.maxBytes) throw new DeliveryRefusal("media_too_large");
     hash.update(chunk);
   });
   if (bytes === 0) throw new DeliveryRefusal("cut_off");

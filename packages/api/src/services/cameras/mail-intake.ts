@@ -91,8 +91,8 @@ export async function takeMail(ctx: Context, channel: Channel, message: Readable
       throw error;
     });
   // The sender may try again once there is room, and what did fit is then a harmless repeat.
-  if (receipts.some(({ reason }) => reason === "storage_full")) {
-    throw new DeliveryRefusal("storage_full");
+  if (receipts.some(({ reason }) => reason === "allowance_full")) {
+    throw new DeliveryRefusal("allowance_full");
   }
   requireSomeTaken(receipts);
 }

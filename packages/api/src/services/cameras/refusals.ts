@@ -12,16 +12,16 @@ const REFUSALS = {
     413,
     `A picture may have ${imagePixels / 1e6} megapixels (${wholeImagePixels / 1e6} if progressive or WebP), and a video 4K.`,
   ],
-  too_long: [413, `A video may be ${CAMERA_LIMITS.videoSeconds / 60} minutes long.`],
-  too_large: [
+  video_too_long: [413, `A video may be ${CAMERA_LIMITS.videoSeconds / 60} minutes long.`],
+  media_too_large: [
     413,
     `A picture may be ${megabytes(imageBytes)}, and a video ${megabytes(videoBytes)}.`,
   ],
   mail_too_large: [413, `A mail may be ${megabytes(mailBytes)}.`],
   too_many_files: [413, `One delivery may hold ${CAMERA_LIMITS.filesPerDelivery} files.`],
-  storage_full: [413, "The ground's storage for camera pictures is full. Nothing was deleted."],
+  allowance_full: [413, "The ground's storage for camera pictures is full. Nothing was deleted."],
   unencrypted: [403, "This camera must use TLS, unless an admin allows it to send unencrypted."],
-  wrong_password: [401, "Wrong login or password."],
+  camera_login: [401, "Wrong login or password."],
 } as const satisfies Record<RefusalReason, [number, string]>;
 
 /** A refusal that goes into the camera's delivery log. */

@@ -37,7 +37,7 @@ export const cameraSettings = featureSettings(
 );
 
 export function allowanceBytes(ctx: Context): number {
-  return Math.round(cameraSettings(ctx).CAMERA_STORAGE_GB * 1024 ** 3);
+  return Math.round(cameraSettings(ctx).CAMERA_STORAGE_GB * 1e9);
 }
 
 /** The name at which cameras reach the mail and FTP listeners. */

@@ -52,7 +52,8 @@ export async function requireRoom(ctx: Context, groundId: string, bytes: number)
     .select({ bytes: sum(cameras.storedBytes) })
     .from(cameras)
     .where(eq(cameras.groundId, groundId));
-  if (Number(used?.bytes) + bytes > allowanceBytes(ctx)) throw new DeliveryRefusal("storage_full");
+  if (Number(used?.bytes) + bytes > allowanceBytes(ctx))
+    throw new DeliveryRefusal("allowance_full");
 }
 
 /** Whether today's card upload holds a reset picture from the month before this one. */

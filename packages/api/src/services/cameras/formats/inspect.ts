@@ -38,6 +38,7 @@ export async function inspect(path: string, format: Format, size: number): Promi
   if (facts.width * facts.height > CAMERA_LIMITS.videoPixels) {
     throw new DeliveryRefusal("too_many_pixels");
   }
-  if ((facts.durationS ?? 0) > CAMERA_LIMITS.videoSeconds) throw new DeliveryRefusal("too_long");
+  if ((facts.durationS ?? 0) > CAMERA_LIMITS.videoSeconds)
+    throw new DeliveryRefusal("video_too_long");
   return facts;
 }

@@ -53,7 +53,7 @@ export async function writeFullSizeCopy(path: string, target: string): Promise<v
 export function viewingCopyOf(source: string | Buffer): Promise<Buffer> {
   return open(source)
     .autoOrient()
-    .resize(VIEW_PX, VIEW_PX, { fit: "inside", withoutEnlargement: true })
+    .resize(VIEW_PX, VIEW_PX, { fit: "inside", withoutEnlargement: true, kernel: "cubic" })
     .jpeg({ quality: 80 })
     .toBuffer();
 }

@@ -16,6 +16,7 @@ import { partyIdsOf, type AlarmRow } from "./state";
 const CLOSING_WAITS_MS = 3_600_000;
 
 export const alarmKey = (id: string): string => `alarm:${id}`;
+export const closingKey = (id: string): string => `alarm-closed:${id}`;
 
 export async function tellOfAlarm(ctx: Context, hunt: Hunt, alarm: Alarm): Promise<void> {
   const { kind, callerName: name, position } = alarm;
@@ -46,7 +47,7 @@ export async function tellOfClosing(
   const { id, kind, callerName: name } = closed[0]!;
   await notify(ctx, partyIdsOf(hunt, closerId), {
     kind: CLOSING_NOTICES[kind],
-    key: `alarm-closed:${id}`,
+    key: closingKey(id),
     title: kind === "help" ? `${name} no longer needs help` : "The cease-fire is lifted",
     body: hunt.title,
     params: { huntId: hunt.id, name, alarmIds: closed.map((one) => one.id).join(",") },

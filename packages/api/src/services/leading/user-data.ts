@@ -1,9 +1,10 @@
-import { and, eq } from "drizzle-orm";
+import { ALARM_NOTICES } from "@hgm/shared/rules/alarms";
+import { and, eq, inArray, ne, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { alarmReceipts, alarms, rollEntries } from "../../db/schema/leading";
 import { notices } from "../../db/schema/notices";
 import { findHunt } from "../hunts/read";
-import { alarmKey } from "./alarm-notices";
+import { alarmKey, closingKey } from "./alarm-notices";
 import { closeWhere } from "./close";
 import { leadingStates } from "./state";
 
@@ -31,6 +32,12 @@ export async function forgetCaller(ctx: Context, userId: string): Promise<void> 
     if (hunt) await closeWhere(ctx, hunt, and(own, eq(alarms.kind, "help")));
     leadingStates.forget(ctx, huntId);
   }
-  for (const { id, kind } of rows)
-    if (kind === "help") await ctx.db.delete(notices).where(eq(notices.key, alarmKey(id)));
+  const keys = rows.flatMap(({ id }) => [alarmKey(id), closingKey(id)]);
+  const about = inArray(notices.key, keys);
+  // A standing cease-fire must still reach those who have not answered it.
+  await ctx.db.delete(notices).where(and(about, ne(notices.kind, ALARM_NOTICES.ceaseFire)));
+  await ctx.db
+    .update(notices)
+    .set({ body: "", params: sql`(${notices.params}::jsonb || '{"name": ""}')::json` })
+    .where(about);
 }

@@ -299,6 +299,41 @@ CREATE TABLE "position_fixes" (
 	CONSTRAINT "position_fixes_hunt_id_subject_id_ts_pk" PRIMARY KEY("hunt_id","subject_id","ts")
 );
 --> statement-breakpoint
+CREATE TABLE "alarm_receipts" (
+	"alarm_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	"acknowledged_at" timestamp (3) with time zone,
+	CONSTRAINT "alarm_receipts_alarm_id_user_id_pk" PRIMARY KEY("alarm_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alarms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hunt_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"caller_id" uuid,
+	"caller_name" text NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"position" json,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "continuations" (
+	"hunt_id" uuid PRIMARY KEY NOT NULL,
+	"next_id" uuid NOT NULL,
+	CONSTRAINT "continuations_nextId_unique" UNIQUE("next_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_entries" (
+	"hunt_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"stand_id" uuid,
+	"ts" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "roll_entries_hunt_id_user_id_pk" PRIMARY KEY("hunt_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "aims" (
 	"hunt_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -419,6 +454,14 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY (
 ALTER TABLE "participants" ADD CONSTRAINT "participants_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_stand_id_pins_id_fk" FOREIGN KEY ("stand_id") REFERENCES "public"."pins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_receipts" ADD CONSTRAINT "alarm_receipts_alarm_id_alarms_id_fk" FOREIGN KEY ("alarm_id") REFERENCES "public"."alarms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarm_receipts" ADD CONSTRAINT "alarm_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarms" ADD CONSTRAINT "alarms_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alarms" ADD CONSTRAINT "alarms_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "continuations" ADD CONSTRAINT "continuations_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "continuations" ADD CONSTRAINT "continuations_next_id_hunts_id_fk" FOREIGN KEY ("next_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_entries" ADD CONSTRAINT "roll_entries_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_entries" ADD CONSTRAINT "roll_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "aims" ADD CONSTRAINT "aims_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "aims" ADD CONSTRAINT "aims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "starting_winds" ADD CONSTRAINT "starting_winds_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -461,6 +504,10 @@ CREATE INDEX "hunts_status_started_at_index" ON "hunts" USING btree ("status","s
 CREATE INDEX "invites_ground_id_index" ON "invites" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "participants_user_id_index" ON "participants" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "participants_stand_id_index" ON "participants" USING btree ("stand_id");--> statement-breakpoint
+CREATE INDEX "alarm_receipts_user_id_index" ON "alarm_receipts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alarms_hunt_id_index" ON "alarms" USING btree ("hunt_id");--> statement-breakpoint
+CREATE INDEX "alarms_caller_id_index" ON "alarms" USING btree ("caller_id");--> statement-breakpoint
+CREATE INDEX "roll_entries_user_id_index" ON "roll_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "wind_reports_hunt_id_ts_index" ON "wind_reports" USING btree ("hunt_id","ts");--> statement-breakpoint
 CREATE INDEX "wind_reports_user_id_index" ON "wind_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_attached_index" ON "media" USING btree ("uploader_id","attached");--> statement-breakpoint

@@ -2,7 +2,6 @@ import { partyOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Alarm, LeadingState, RollEntry } from "@hgm/shared/schemas/leading";
 import { eq, inArray } from "drizzle-orm";
-import type { Context } from "../../context";
 import { alarmReceipts, alarms, rollEntries } from "../../db/schema/leading";
 import { sharedCache } from "../../lib/shared-cache";
 import type { Audience } from "../../realtime/audience";

@@ -1,3 +1,4 @@
+import { billingRoutes } from "../routes/billing";
 import type { Feature } from "./feature";
 
-export const billingFeature: Feature = {};
+export const billingFeature: Feature = { routes: billingRoutes };

@@ -19,6 +19,6 @@ export const purchaseTier = endpoint({
 export const restorePurchases = endpoint({
   method: "post",
   path: "/billing/restore",
-  summary: "Set the caller's tier to that of their latest purchase",
+  summary: "Read the tier that the caller last bought, as on a new phone",
   reply: subscriptionSchema,
 });

@@ -36,7 +36,7 @@ export const watchFeedSchema = z.object({
   hunt: z.object({ id: uuid, title: z.string() }).nullable(),
   /** Where the wearer's phone last was, for a watch without a fix of its own. */
   own: fixSchema.nullable(),
-  /** The rest of the party and its dogs, and the wearer's own dogs. */
+  /** The rest of the party and its dogs, or outside a hunt the wearer's own dogs. */
   subjects: z.array(watchSubjectSchema),
   ceaseFire: z.object({ since: instant }).nullable(),
 });

@@ -2,6 +2,7 @@ import type { Reading } from "@hgm/shared/dogs/reading";
 import { isFuture } from "@hgm/shared/rules/fix-quality";
 import { readingSchema, type ReadingFault } from "@hgm/shared/schemas/trackers";
 
+export const MAX_BATCH_BYTES = 3 * 1024 * 1024;
 const MAX_FAULTS_LISTED = 20;
 
 /**

@@ -1,10 +1,10 @@
 import type { Reading, Spot } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
+import { badField, parseInput } from "../../lib/refusal";
 import {
   lenient,
   spotOf,
   timeOf,
-  TrackerFault,
   wholeBarks,
   percentage,
   type TrackerReport,
@@ -17,7 +17,7 @@ const LAST_UNIX_SECOND = 2_147_483_647;
 export function readOsmAndQuery(query: URLSearchParams, now: number): TrackerReport {
   const text = (name: string): string | undefined => query.get(name)?.trim() || undefined;
   const serial = text("id") ?? text("deviceid");
-  if (!serial) throw new TrackerFault("id", "The tracker's serial is missing");
+  if (!serial) throw badField("id", "The tracker's serial is missing");
 
   const [lat, lon] = text("location")?.split(",") ?? [text("lat"), text("lon")];
   const valid = ["true", "1"].includes(text("valid")?.toLowerCase() ?? "true");
@@ -56,7 +56,7 @@ const jsonForm = z.object({
 
 /** OsmAnd's JSON form, as Traccar Client sends it. What is unknown is -1 there. */
 export function readOsmAndJson(body: unknown, now: number): TrackerReport {
-  const { device_id: serial, location } = TrackerFault.parse(jsonForm, body);
+  const { device_id: serial, location } = parseInput(jsonForm, body);
   const { timestamp, coords, battery, extras } = location;
   const spot: Spot | null = spotOf(coords?.latitude, coords?.longitude, coords?.accuracy);
   const reading: Reading = {

@@ -2,29 +2,13 @@ import type { Reading, Spot } from "@hgm/shared/dogs/reading";
 import { instant, latLonSchema } from "@hgm/shared/schemas/common";
 import { readingSchema } from "@hgm/shared/schemas/trackers";
 import type { z } from "zod";
+import { badField } from "../../lib/refusal";
 
 /** What one request from a third-party tracker says. */
 export interface TrackerReport {
   serial: string;
   readings: Reading[];
   form: "osmand" | "traccar";
-}
-
-/** A request that cannot be read, with the field at fault. */
-export class TrackerFault extends Error {
-  constructor(
-    readonly field: string,
-    message: string,
-  ) {
-    super(message);
-  }
-
-  static parse<Schema extends z.ZodType>(schema: Schema, body: unknown): z.output<Schema> {
-    const result = schema.safeParse(body);
-    if (result.success) return result.data;
-    const [issue] = result.error.issues;
-    throw new TrackerFault(issue?.path.join(".") || "body", issue?.message ?? "Invalid");
-  }
 }
 
 /** A value that is missing or garbled is unknown, and costs nothing else in its message. */
@@ -42,7 +26,7 @@ export function timeOf(text: string, field: string): number {
   const [, date, time, sign, hours, minutes = "00"] = parts ?? [];
   const iso = `${date}T${time}${sign ? `${sign.trim() || "+"}${hours}:${minutes}` : "Z"}`;
   if (!instant.safeParse(iso).success) {
-    throw new TrackerFault(field, "Give Unix time, or a time such as 2026-10-03T07:15:20Z");
+    throw badField(field, "Give Unix time, or a time such as 2026-10-03T07:15:20Z");
   }
   return Date.parse(iso);
 }

@@ -1,11 +1,11 @@
 import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
+import { parseInput } from "../../lib/refusal";
 import {
   lenient,
   percentage,
   spotOf,
   timeOf,
-  TrackerFault,
   wholeBarks,
   type TrackerReport,
 } from "./report";
@@ -31,7 +31,7 @@ const forwarding = z.object({
  * `fixTime`, so the position and the rest are two readings, each at its own time.
  */
 export function readTraccarForwarding(body: unknown): TrackerReport {
-  const { device, position } = TrackerFault.parse(forwarding, body);
+  const { device, position } = parseInput(forwarding, body);
   const { fixTime, deviceTime, attributes } = position;
   const readings: Reading[] = [
     {

@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from "node:crypto";
+
+export function newDeviceSecret(): string {
+  return randomBytes(24).toString("hex");
+}
+
+/** A device's secret is random, not chosen, so a quick hash is enough. */
+export function hashOfSecret(secret: string): string {
+  return createHash("sha256").update(secret).digest("hex");
+}

@@ -1,0 +1,45 @@
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import { and, desc, eq, inArray } from "drizzle-orm";
+import type { Context } from "../../context";
+import { dogs, huntDogs, type DogRow } from "../../db/schema/dogs";
+import { hunts } from "../../db/schema/hunts";
+import { sharedCache } from "../../lib/shared-cache";
+import { findHunt } from "../hunts/read";
+
+export interface DogFacts extends DogRow {
+  /** The hunts that it is signed up for and that were open when this was read, latest first. */
+  outings: { huntId: string; broughtAt: Date }[];
+}
+
+/** What each of a collar's reports needs to know of its dog. */
+export const dogFacts = sharedCache("dog", async (ctx, dogId): Promise<DogFacts | undefined> => {
+  const [dog] = await ctx.db.select().from(dogs).where(eq(dogs.id, dogId));
+  if (!dog) return undefined;
+  const outings = await ctx.db
+    .select({ huntId: huntDogs.huntId, broughtAt: huntDogs.broughtAt })
+    .from(huntDogs)
+    .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
+    .where(and(eq(huntDogs.dogId, dogId), inArray(hunts.status, ["planned", "live"])))
+    .orderBy(desc(huntDogs.broughtAt));
+  return { ...dog, outings };
+});
+
+export interface LiveOuting {
+  hunt: Hunt;
+  /** From when the party may see the dog's track. */
+  since: number;
+}
+
+export async function liveOutingsOf(ctx: Context, dog: DogFacts): Promise<LiveOuting[]> {
+  const live: LiveOuting[] = [];
+  for (const { huntId, broughtAt } of dog.outings) {
+    const hunt = await findHunt(ctx, huntId);
+    if (hunt?.status !== "live" || !hunt.startedAt) continue;
+    live.push({ hunt, since: Math.max(broughtAt.getTime(), Date.parse(hunt.startedAt)) });
+  }
+  return live;
+}
+
+export function isFollowed(ctx: Context, dog: DogFacts): boolean {
+  return (dog.followedUntil?.getTime() ?? 0) > ctx.clock.now();
+}

@@ -1,0 +1,110 @@
+import type { Told } from "@hgm/shared/dogs/alerts";
+import type { Reading } from "@hgm/shared/dogs/reading";
+import type { DogStatus } from "@hgm/shared/schemas/dogs";
+import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
+import { perServer, type Context } from "../../context";
+import { trackerReadings } from "../../db/schema/dogs";
+import { groupCommit } from "../../lib/group-commit";
+
+/** How long a report waits for others to share its statement. */
+const SHARE_WITHIN_MS = 50;
+/** A backlog is written in pieces, between which live reports get their turn. */
+const BACKLOG_PIECE = 1000;
+
+/** One collar's readings, in time order and with no time twice. */
+export interface Readings {
+  dogId: string;
+  serial: string;
+  readings: Reading[];
+}
+
+export interface StatusWrite extends Readings {
+  /** The revision that the new status was worked out from. */
+  revision: number;
+  status: DogStatus;
+  told: Told;
+  lostAt: number;
+}
+
+function rowsOf(batches: Readings[]): string {
+  return JSON.stringify(
+    batches.flatMap(({ dogId, serial, readings }) =>
+      readings.map(({ at, spot, batteryPct, barks }) => ({ dogId, serial, at, ...spot, batteryPct, barks })),
+    ),
+  );
+}
+
+/** A repeat fills in what the stored reading lacks, as `inOrder` does. */
+const insertReadings = (rows: string, dogIds: SQL): SQL => sql`
+  insert into tracker_readings as old (dog_id, ts, serial, lat, lon, accuracy_m, battery_pct, barks)
+  select "dogId", to_timestamp(at / 1000), serial, lat, lon, "accuracyM", "batteryPct", barks
+  from json_to_recordset(${rows}::text::json) as sent("dogId" uuid, at float8, serial text,
+    lat float8, lon float8, "accuracyM" real, "batteryPct" smallint, barks smallint)
+  where "dogId" in (${dogIds})
+  on conflict (dog_id, ts) do update set
+    lat = coalesce(old.lat, excluded.lat),
+    lon = coalesce(old.lon, excluded.lon),
+    accuracy_m = case when old.lat is null then excluded.accuracy_m else old.accuracy_m end,
+    battery_pct = coalesce(old.battery_pct, excluded.battery_pct),
+    barks = coalesce(old.barks, excluded.barks)
+  where old.lat is null or old.battery_pct is null or old.barks is null`;
+
+const writerOf = perServer((ctx) =>
+  groupCommit<{ write: StatusWrite; stored: boolean }>(async (entries) => {
+    const writes = entries.map(({ write }) => write);
+    const statuses = JSON.stringify(writes.map(({ readings, serial, ...status }) => status));
+    const { rows } = await ctx.db.execute<{ dog_id: string }>(sql`
+      with updated as (
+        update dog_statuses as old set revision = old.revision + 1, status = next.status,
+          told = next.told, lost_at = to_timestamp(next."lostAt" / 1000)
+        from json_to_recordset(${statuses}::text::json)
+          as next("dogId" uuid, revision int, status jsonb, told jsonb, "lostAt" float8)
+        where old.dog_id = next."dogId" and old.revision = next.revision
+        returning old.dog_id
+      ), inserted as (${insertReadings(rowsOf(writes), sql`select dog_id from updated`)})
+      select dog_id from updated`);
+    const updated = new Set(rows.map((row) => row.dog_id));
+    for (const entry of entries) entry.stored = updated.has(entry.write.dogId);
+  }),
+);
+
+/** Stores readings with the status that they lead to. False, and nothing stored, if that had changed. */
+export async function storeReport(ctx: Context, write: StatusWrite): Promise<boolean> {
+  const entry = { write, stored: false };
+  await writerOf(ctx).add([entry], SHARE_WITHIN_MS);
+  return entry.stored;
+}
+
+export async function storeBacklog(ctx: Context, backlog: Readings): Promise<void> {
+  const dog = sql`select id from dogs where id = ${backlog.dogId} for key share`;
+  for (let start = 0; start < backlog.readings.length; start += BACKLOG_PIECE) {
+    const readings = backlog.readings.slice(start, start + BACKLOG_PIECE);
+    await ctx.db.execute(insertReadings(rowsOf([{ ...backlog, readings }]), dog));
+  }
+}
+
+export type StoredReading = Reading & { serial: string };
+
+/** The first or the last of a dog's readings that match, in time order either way. */
+export async function loadReadings(
+  ctx: Context,
+  dogId: string,
+  where: SQL | undefined,
+  take: { first: number } | { last: number },
+): Promise<StoredReading[]> {
+  const { ts, lat, lon, accuracyM, batteryPct, barks, serial } = trackerReadings;
+  const rows = await ctx.db
+    .select({ ts, lat, lon, accuracyM, batteryPct, barks, serial })
+    .from(trackerReadings)
+    .where(and(eq(trackerReadings.dogId, dogId), where))
+    .orderBy("first" in take ? asc(ts) : desc(ts))
+    .limit("first" in take ? take.first : take.last);
+  if ("last" in take) rows.reverse();
+  return rows.map(({ ts, lat, lon, accuracyM, batteryPct, barks, serial }) => ({
+    at: ts.getTime(),
+    spot: lat === null || lon === null ? null : { lat, lon, accuracyM },
+    batteryPct,
+    barks,
+    serial,
+  }));
+}

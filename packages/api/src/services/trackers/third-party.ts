@@ -1,0 +1,47 @@
+import type { IncomingMessage } from "node:http";
+import type { Context } from "../../context";
+import type { TrackerRow } from "../../db/schema/dogs";
+import { readBody, readJson } from "../../http/read-body";
+import { notFound } from "../../lib/refusal";
+import { requireTier } from "../billing/tiers";
+import { handlerWithSecret } from "./ingest-keys";
+import { takeReadings } from "./intake";
+import { readOsmAndJson, readOsmAndQuery } from "./osmand";
+import { trackerKey, trackersByKey } from "./registry";
+import type { TrackerReport } from "./report";
+import { readTraccarForwarding } from "./traccar";
+
+const MAX_REPORT_BYTES = 64 * 1024;
+
+export const UNKNOWN_SERIAL = notFound("tracker among this handler's dogs");
+
+/** A serial counts only for the handler on one of whose dogs it is. */
+export async function thirdPartyTrackerOf(
+  ctx: Context,
+  userId: string,
+  serial: string,
+): Promise<TrackerRow | undefined> {
+  if (serial.includes("\0")) return undefined;
+  const tracker = await trackersByKey.get(ctx, trackerKey("thirdParty", serial));
+  return tracker?.dogId && tracker.lastOwnerId === userId ? tracker : undefined;
+}
+
+async function readReport(request: IncomingMessage, now: number): Promise<TrackerReport> {
+  if (request.headers["content-type"]?.toLowerCase().startsWith("application/json")) {
+    const body = await readJson(request, MAX_REPORT_BYTES);
+    const isForwarded = typeof body === "object" && body !== null && "position" in body;
+    return isForwarded ? readTraccarForwarding(body) : readOsmAndJson(body, now);
+  }
+  const query = request.url?.split(/\?(.*)/s)[1] || String(await readBody(request, MAX_REPORT_BYTES));
+  return readOsmAndQuery(new URLSearchParams(query), now);
+}
+
+export async function ingest(ctx: Context, secret: string, request: IncomingMessage): Promise<void> {
+  const userId = await handlerWithSecret(ctx, secret);
+  await requireTier(ctx, userId, "thirdPartyTracker");
+  const { serial, readings, form } = await readReport(request, ctx.clock.now());
+  const tracker = await thirdPartyTrackerOf(ctx, userId, serial);
+  if (tracker) await takeReadings(ctx, tracker, readings);
+  // Traccar forwards every device that it has, and would try a refused one again.
+  else if (form !== "traccar") throw UNKNOWN_SERIAL;
+}

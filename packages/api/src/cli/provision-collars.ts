@@ -37,10 +37,14 @@ export const provisionCollarsCommand: OperatorCommand = {
       throw new SetupError(`${folder} exists already. Name a new folder.`);
     }
     const collars = await provisionCollars(ctx, count);
-    const lines = collars.map(({ serial, pairingCode, secret }) => `${serial},${pairingCode},${secret}\n`);
+    const lines = collars.map(
+      ({ serial, pairingCode, secret }) => `${serial},${pairingCode},${secret}\n`,
+    );
     await writeFile(join(folder, "collars.csv"), ["serial,pairingCode,secret\n", ...lines]);
     await writeFile(join(folder, "labels.html"), await labelSheet(ctx.publicUrl, collars));
-    print(`Made ${count} collars. Their secrets are in ${join(folder, "collars.csv")} and nowhere else.`);
+    print(
+      `Made ${count} collars. Their secrets are in ${join(folder, "collars.csv")} and nowhere else.`,
+    );
     print(`Print the labels from ${join(folder, "labels.html")}.`);
   },
 };

@@ -10,15 +10,25 @@ import { exportTrack, listReadings, readTrack } from "../services/dogs/history";
 import { listPartyDogs } from "../services/dogs/party";
 
 export const dogRoutes = [
-  route(api.listDogs, async ({ ctx, userId, query }) => pageOfAll(query, await readDogs(ctx, userId))),
+  route(api.listDogs, async ({ ctx, userId, query }) =>
+    pageOfAll(query, await readDogs(ctx, userId)),
+  ),
   route(api.createDog, ({ ctx, userId, body }) => addDog(ctx, userId, body)),
   route(api.getDog, ({ ctx, userId, params }) => readDog(ctx, userId, params.id)),
   route(api.updateDog, ({ ctx, userId, params, body }) => changeDog(ctx, userId, params.id, body)),
-  route(api.deleteDog, ({ ctx, userId, params }) => removeDog(ctx, userId, params.id).then(() => DONE)),
+  route(api.deleteDog, ({ ctx, userId, params }) =>
+    removeDog(ctx, userId, params.id).then(() => DONE),
+  ),
   route(api.followDog, ({ ctx, userId, params }) => follow(ctx, userId, params.id)),
-  route(api.listDogReadings, ({ ctx, userId, params, query }) => listReadings(ctx, userId, params.id, query)),
-  route(api.listDogDays, ({ ctx, userId, params, query }) => listDays(ctx, userId, params.id, query)),
-  route(api.getDogTrack, ({ ctx, userId, params, query }) => readTrack(ctx, userId, params.id, query)),
+  route(api.listDogReadings, ({ ctx, userId, params, query }) =>
+    listReadings(ctx, userId, params.id, query),
+  ),
+  route(api.listDogDays, ({ ctx, userId, params, query }) =>
+    listDays(ctx, userId, params.id, query),
+  ),
+  route(api.getDogTrack, ({ ctx, userId, params, query }) =>
+    readTrack(ctx, userId, params.id, query),
+  ),
   route(api.exportDogTrack, async ({ ctx, userId, params, query }) => {
     const { gpx, fileName } = await exportTrack(ctx, userId, params.id, query);
     return fileReply(gpx, GPX_MEDIA_TYPE, fileName);

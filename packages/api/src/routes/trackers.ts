@@ -14,7 +14,8 @@ export const trackerRoutes = [
   route(api.claimPhoneCollar, ({ ctx, body }) => claimPhone(ctx, body.code), { attempt: true }),
   route(
     api.sendReadings,
-    async ({ ctx, bearer, body }) => takeBatch(ctx, await collarWithSecret(ctx, bearer), body.readings),
+    async ({ ctx, bearer, body }) =>
+      takeBatch(ctx, await collarWithSecret(ctx, bearer), body.readings),
     { maxBodyBytes: MAX_BATCH_BYTES },
   ),
   route(api.renewIngestUrl, ({ ctx, userId }) => replaceIngestUrl(ctx, userId)),

@@ -8,11 +8,17 @@ import { acceptOffer, makeOffer, revoke, watchesOf } from "../services/watch/wat
 export const watchRoutes = [
   route(api.offerWatch, ({ ctx }) => makeOffer(ctx), { attempt: true }),
   route(api.getWatchFeed, ({ ctx, bearer }) => readFeed(ctx, bearer)),
-  route(api.relayReadings, ({ ctx, bearer, body }) => relay(ctx, bearer, body), { maxBodyBytes: MAX_BATCH_BYTES }),
+  route(api.relayReadings, ({ ctx, bearer, body }) => relay(ctx, bearer, body), {
+    maxBodyBytes: MAX_BATCH_BYTES,
+  }),
   route(api.listWatches, async ({ ctx, userId }) => {
     const items = await watchesOf(ctx, userId);
     return { items, total: items.length };
   }),
-  route(api.pairWatch, ({ ctx, userId, body }) => acceptOffer(ctx, userId, body.code), { attempt: true }),
-  route(api.revokeWatch, ({ ctx, userId, params }) => revoke(ctx, userId, params.id).then(() => DONE)),
+  route(api.pairWatch, ({ ctx, userId, body }) => acceptOffer(ctx, userId, body.code), {
+    attempt: true,
+  }),
+  route(api.revokeWatch, ({ ctx, userId, params }) =>
+    revoke(ctx, userId, params.id).then(() => DONE),
+  ),
 ];

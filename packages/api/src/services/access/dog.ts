@@ -6,7 +6,11 @@ import { notFound } from "../../lib/refusal";
 import { dogFacts, type DogFacts } from "../dogs/facts";
 
 /** A dog, its collar and its history are the owner's alone. A party sees it through its hunt. */
-export async function requireOwnDog(ctx: Context, userId: string, dogId: string): Promise<DogFacts> {
+export async function requireOwnDog(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+): Promise<DogFacts> {
   const dog = await dogFacts.get(ctx, dogId);
   if (dog?.ownerId !== userId) throw notFound("dog");
   return dog;

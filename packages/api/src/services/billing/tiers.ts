@@ -27,7 +27,11 @@ export async function setTier(ctx: Context, userId: string, tier: Tier): Promise
   return { tier };
 }
 
-export async function requireTier(ctx: Context, userId: string, feature: PaidFeature): Promise<void> {
+export async function requireTier(
+  ctx: Context,
+  userId: string,
+  feature: PaidFeature,
+): Promise<void> {
   if (tierAllows(await tiers.get(ctx, userId), feature)) return;
   throw new Refusal(403, "tier_required", `This needs ${TIER_NAMES[TIER_NEEDED[feature]]}.`);
 }

@@ -43,7 +43,12 @@ export async function alertHandler(
     kind: `dog_${kind}`,
     title: `${dog.name} ${title}`,
     body,
-    params: { dogId: dog.id, name: dog.name, zone: zone?.name ?? "", battery: status.batteryPct ?? "" },
+    params: {
+      dogId: dog.id,
+      name: dog.name,
+      zone: zone?.name ?? "",
+      battery: status.batteryPct ?? "",
+    },
     urgency: atRest ? "quiet" : "alert",
     staleAt: new Date(ctx.clock.now() + WORTH_RAISING_MS),
   });

@@ -15,7 +15,12 @@ function knownZone(timeZone: string): string {
 }
 
 /** Hops from each day to the one before through the index, so years of readings are never scanned. */
-export async function listDays(ctx: Context, userId: string, dogId: string, query: DaysQuery): Promise<Page<DogDay>> {
+export async function listDays(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+  query: DaysQuery,
+): Promise<Page<DogDay>> {
   await requireOwnDog(ctx, userId, dogId);
   const zone = sql`${knownZone(query.timeZone)}::text`;
   const own = sql`from tracker_readings where dog_id = ${dogId}`;
@@ -35,5 +40,8 @@ export async function listDays(ctx: Context, userId: string, dogId: string, quer
       'lastAt', last
     ) as day
     from days where last is not null order by last desc`);
-  return pageOfAll(query, rows.map(({ day }) => day));
+  return pageOfAll(
+    query,
+    rows.map(({ day }) => day),
+  );
 }

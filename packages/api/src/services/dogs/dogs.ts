@@ -1,5 +1,10 @@
 import { nextDogColour } from "@hgm/shared/dogs/colours";
-import { MAX_DOGS_PER_HANDLER, type Dog, type DogChange, type NewDog } from "@hgm/shared/schemas/dogs";
+import {
+  MAX_DOGS_PER_HANDLER,
+  type Dog,
+  type DogChange,
+  type NewDog,
+} from "@hgm/shared/schemas/dogs";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
 import { dogs, dogStatuses, huntDogs, trackerReadings, trackers } from "../../db/schema/dogs";
@@ -39,13 +44,15 @@ export async function readDogs(ctx: Context, userId: string, only?: SQL): Promis
     .orderBy(dogs.name, dogs.id);
   const needsUrl = rows.some(({ kind }) => kind === "thirdParty");
   const ingestUrl = needsUrl ? await ingestUrlOf(ctx, userId) : undefined;
-  return rows.map(({ dog: { id, ownerId, name, colour, photoKey }, status, serial, kind, huntId }) => ({
-    ...{ id, ownerId, name, colour, photoKey, status, huntId },
-    trackerSerial: serial,
-    trackerType: kind && (kind === "thirdParty" ? kind : "own"),
-    phoneCollar: kind === "phone",
-    ingestUrl: kind === "thirdParty" ? ingestUrl : undefined,
-  }));
+  return rows.map(
+    ({ dog: { id, ownerId, name, colour, photoKey }, status, serial, kind, huntId }) => ({
+      ...{ id, ownerId, name, colour, photoKey, status, huntId },
+      trackerSerial: serial,
+      trackerType: kind && (kind === "thirdParty" ? kind : "own"),
+      phoneCollar: kind === "phone",
+      ingestUrl: kind === "thirdParty" ? ingestUrl : undefined,
+    }),
+  );
 }
 
 export async function readDog(ctx: Context, userId: string, dogId: string): Promise<Dog> {
@@ -66,22 +73,35 @@ async function attachPhoto(ctx: Context, userId: string, key?: string | null): P
 
 export function addDog(ctx: Context, userId: string, input: NewDog): Promise<Dog> {
   return inTransaction(ctx, async (ctx) => {
-    const own = await ctx.db.select({ colour: dogs.colour }).from(dogs).where(eq(dogs.ownerId, userId));
+    const own = await ctx.db
+      .select({ colour: dogs.colour })
+      .from(dogs)
+      .where(eq(dogs.ownerId, userId));
     if (own.length >= MAX_DOGS_PER_HANDLER) throw overLimit(MAX_DOGS_PER_HANDLER, "dogs");
     await attachPhoto(ctx, userId, input.photoKey);
     const id = crypto.randomUUID();
     const colour = input.colour ?? nextDogColour(own.map((dog) => dog.colour));
-    await ctx.db.insert(dogs).values({ ...input, id, colour, ownerId: userId, createdAt: nowDate(ctx) });
+    await ctx.db
+      .insert(dogs)
+      .values({ ...input, id, colour, ownerId: userId, createdAt: nowDate(ctx) });
     await ctx.db.insert(dogStatuses).values({ dogId: id });
     return changedDog(ctx, userId, id);
   });
 }
 
-export function changeDog(ctx: Context, userId: string, dogId: string, change: DogChange): Promise<Dog> {
+export function changeDog(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+  change: DogChange,
+): Promise<Dog> {
   return inTransaction(ctx, async (ctx) => {
     const dog = await requireOwnDog(ctx, userId, dogId);
     if (change.photoKey !== dog.photoKey) await attachPhoto(ctx, userId, change.photoKey);
-    await ctx.db.update(dogs).set({ name: dog.name, ...change }).where(eq(dogs.id, dogId));
+    await ctx.db
+      .update(dogs)
+      .set({ name: dog.name, ...change })
+      .where(eq(dogs.id, dogId));
     dogFacts.forget(ctx, dogId);
     for (const { huntId } of dog.outings) await announceDogs(ctx, huntId);
     return changedDog(ctx, userId, dogId);
@@ -104,7 +124,11 @@ export async function removeDogsOf(ctx: Context, userId: string): Promise<void> 
   for (const { id } of await readDogs(ctx, userId)) await removeDog(ctx, userId, id);
 }
 
-export async function follow(ctx: Context, userId: string, dogId: string): Promise<{ until: string }> {
+export async function follow(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+): Promise<{ until: string }> {
   await requireOwnDog(ctx, userId, dogId);
   const followedUntil = new Date(ctx.clock.now() + FOLLOW_MS);
   await ctx.db.update(dogs).set({ followedUntil }).where(eq(dogs.id, dogId));

@@ -1,4 +1,9 @@
-import { judgeReadings, MEMORY_MS, type DogMemory, type JudgedReading } from "@hgm/shared/dogs/state";
+import {
+  judgeReadings,
+  MEMORY_MS,
+  type DogMemory,
+  type JudgedReading,
+} from "@hgm/shared/dogs/state";
 import { buildTrack, TRACK_GAP_MS } from "@hgm/shared/dogs/track";
 import type { GpxPoint } from "@hgm/shared/gpx/write";
 import type { Page } from "@hgm/shared/schemas/common";
@@ -36,8 +41,12 @@ export async function listReadings(
   { from, to, cursor, limit }: ReadingsQuery,
 ): Promise<Page<TrackerReading>> {
   await requireOwnDog(ctx, userId, dogId);
-  if (cursor && !/^\d{1,14}$/.test(cursor)) throw badField("cursor", "Must be the nextCursor of the page before");
-  const span = and(from ? gte(ts, new Date(from)) : undefined, to ? lt(ts, new Date(to)) : undefined);
+  if (cursor && !/^\d{1,14}$/.test(cursor))
+    throw badField("cursor", "Must be the nextCursor of the page before");
+  const span = and(
+    from ? gte(ts, new Date(from)) : undefined,
+    to ? lt(ts, new Date(to)) : undefined,
+  );
   const after = cursor ? gt(ts, new Date(Number(cursor))) : undefined;
   const found = await loadReadings(ctx, dogId, and(span, after), { first: limit + 1 });
   const page = found.slice(0, limit);
@@ -78,7 +87,12 @@ async function forEachJudged(
   }
 }
 
-export async function readTrack(ctx: Context, userId: string, dogId: string, span: TrackQuery): Promise<DogTrack> {
+export async function readTrack(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+  span: TrackQuery,
+): Promise<DogTrack> {
   await requireOwnDog(ctx, userId, dogId);
   const track = buildTrack();
   await forEachJudged(ctx, dogId, span, track.add);
@@ -101,14 +115,14 @@ export async function exportTrack(
     segments.at(-1)?.push({ lat: fix.lat, lon: fix.lon, time: new Date(fix.at).toISOString() });
     lastAt = fix.at;
   });
-  const gpx = await inWorker<typeof writeDogGpx>("dog-gpx", { name, segments });
+  const gpx = await inWorker<typeof writeDogGpx>(ctx, "dog-gpx", { name, segments });
   return { gpx, fileName: `${name}.gpx` };
 }
 
 /** For "export my data": every reading, as it was sent. */
 export async function allReadings(ctx: Context, dogId: string): Promise<unknown[]> {
   const rows: unknown[] = [];
-  for (let next = 0, count = PIECE; count === PIECE; ) {
+  for (let next = 0, count = PIECE; count === PIECE;) {
     const piece = await loadReadings(ctx, dogId, gte(ts, new Date(next)), { first: PIECE });
     for (const { at, spot, batteryPct, barks } of piece) {
       rows.push({ ts: new Date(at).toISOString(), ...spot, batteryPct, barks });

@@ -61,7 +61,11 @@ export async function bringDogs(
 }
 
 /** A status shows only while the hunt is live, and holds no fix from before the dog was in it. */
-export async function listPartyDogs(ctx: Context, userId: string, huntId: string): Promise<HuntDog[]> {
+export async function listPartyDogs(
+  ctx: Context,
+  userId: string,
+  huntId: string,
+): Promise<HuntDog[]> {
   const hunt = await requireHunt(ctx, userId, huntId, "party");
   const party = await dogsOfHunt.get(ctx, huntId);
   if (hunt.status !== "live" || party.length === 0) return party;
@@ -75,6 +79,9 @@ export async function listPartyDogs(ctx: Context, userId: string, huntId: string
     if (!row?.status) return dog;
     const since = Math.max(row.broughtAt.getTime(), Date.parse(hunt.startedAt ?? ""));
     const { fix } = row.status;
-    return { ...dog, status: { ...row.status, fix: fix && Date.parse(fix.ts) >= since ? fix : null } };
+    return {
+      ...dog,
+      status: { ...row.status, fix: fix && Date.parse(fix.ts) >= since ? fix : null },
+    };
   });
 }

@@ -1,6 +1,11 @@
 import type { Told } from "@hgm/shared/dogs/alerts";
 import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
-import { judgeReadings, MEMORY_MS, type DogMemory, type JudgedReading } from "@hgm/shared/dogs/state";
+import {
+  judgeReadings,
+  MEMORY_MS,
+  type DogMemory,
+  type JudgedReading,
+} from "@hgm/shared/dogs/state";
 import { recall } from "@hgm/shared/dogs/status";
 import type { DogStatus } from "@hgm/shared/schemas/dogs";
 import { and, eq, gte } from "drizzle-orm";
@@ -27,7 +32,9 @@ interface Slot {
   turn: Promise<unknown>;
 }
 
-const slotsOf = perServer(() => new LRUCache<string, Slot>({ max: 10_000, ttl: MEMORY_MS, updateAgeOnGet: true }));
+const slotsOf = perServer(
+  () => new LRUCache<string, Slot>({ max: 10_000, ttl: MEMORY_MS, updateAgeOnGet: true }),
+);
 
 /** Runs `work` once the dog's earlier reports are done. It leaves in the slot what it has stored. */
 export function inTurn<Result>(

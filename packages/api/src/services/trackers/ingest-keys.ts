@@ -30,7 +30,10 @@ export async function ingestUrlOf(ctx: Context, userId: string): Promise<string>
   return ingestUrlOf(ctx, userId);
 }
 
-export async function replaceIngestUrl(ctx: Context, userId: string): Promise<{ ingestUrl: string }> {
+export async function replaceIngestUrl(
+  ctx: Context,
+  userId: string,
+): Promise<{ ingestUrl: string }> {
   const [old] = await ctx.db.delete(ingestKeys).where(eq(ingestKeys.userId, userId)).returning();
   if (old) handlers.forget(ctx, old.secretHash);
   const ingestUrl = await ingestUrlOf(ctx, userId);

@@ -36,7 +36,11 @@ interface Source {
 }
 
 /** The own collar's batch, which a watch may also relay for a radio collar. */
-export async function takeBatch(ctx: Context, tracker: TrackerRow, sent: unknown[]): Promise<ReadingReceipt> {
+export async function takeBatch(
+  ctx: Context,
+  tracker: TrackerRow,
+  sent: unknown[],
+): Promise<ReadingReceipt> {
   const { readings, faults } = readBatch(sent, ctx.clock.now());
   const intervalS = await takeReadings(ctx, tracker, readings);
   const now = new Date(ctx.clock.now()).toISOString();
@@ -44,7 +48,11 @@ export async function takeBatch(ctx: Context, tracker: TrackerRow, sent: unknown
 }
 
 /** The one way in for every kind of tracker. Resolves, once all is stored, to the next interval. */
-export async function takeReadings(ctx: Context, tracker: TrackerRow, sent: Reading[]): Promise<number> {
+export async function takeReadings(
+  ctx: Context,
+  tracker: TrackerRow,
+  sent: Reading[],
+): Promise<number> {
   reportsByTracker.take(ctx, tracker.key);
   const dog = tracker.dogId ? await dogFacts.get(ctx, tracker.dogId) : undefined;
   if (!dog) throw NOT_PAIRED;
@@ -55,12 +63,16 @@ export async function takeReadings(ctx: Context, tracker: TrackerRow, sent: Read
   const readings = inOrder(
     sent
       .filter(({ at }) => at >= from && !isFuture(at, now))
-      .map((reading) => (reading.spot && isNowhere(reading.spot) ? { ...reading, spot: null } : reading)),
+      .map((reading) =>
+        reading.spot && isNowhere(reading.spot) ? { ...reading, spot: null } : reading,
+      ),
   );
 
   // The present goes first, so that no backlog delays it.
   const present = readings.slice(-MAX_RECENT);
-  const { log, shown } = await inTurn(ctx, dog.id, (slot) => takePresent(ctx, source, slot, present));
+  const { log, shown } = await inTurn(ctx, dog.id, (slot) =>
+    takePresent(ctx, source, slot, present),
+  );
   const backlog = readings.slice(0, -MAX_RECENT);
   await storeBacklog(ctx, { dogId: dog.id, serial: tracker.serial, readings: backlog });
   if (outings.length > 0 && shown < readings.length) {
@@ -86,20 +98,31 @@ async function takePresent(
     const status = statusOf(memory, now);
     const { told, alerts } = raiseAlerts(log.told, memory, land, now);
     const intervalS =
-      tracker.kind === "thirdParty" ? usualGapS(recent) : reportIntervalS(wanted, memory.batteryPct);
-    const write = { dogId: dog.id, serial: tracker.serial, readings, revision: log.revision, status, told };
-    const stored = await storeReport(ctx, { ...write, lostAt: now + silenceLimitS(intervalS) * 1000 }).catch(
-      async (error: unknown) => {
-        // The party must see the dog even while nothing can be stored.
-        await showParty(ctx, source, judged);
-        throw error;
-      },
-    );
+      tracker.kind === "thirdParty"
+        ? usualGapS(recent)
+        : reportIntervalS(wanted, memory.batteryPct);
+    const write = {
+      dogId: dog.id,
+      serial: tracker.serial,
+      readings,
+      revision: log.revision,
+      status,
+      told,
+    };
+    const stored = await storeReport(ctx, {
+      ...write,
+      lostAt: now + silenceLimitS(intervalS) * 1000,
+    }).catch(async (error: unknown) => {
+      // The party must see the dog even while nothing can be stored.
+      await showParty(ctx, source, judged);
+      throw error;
+    });
     slot.log = stored ? { revision: log.revision + 1, recent, memory, status, told } : undefined;
     if (!slot.log) continue;
 
     await showParty(ctx, source, judged);
-    if (isFollowed(ctx, dog)) emit(ctx, { userIds: [dog.ownerId] }, dogStatusEvent, { dogId: dog.id, status });
+    if (isFollowed(ctx, dog))
+      emit(ctx, { userIds: [dog.ownerId] }, dogStatusEvent, { dogId: dog.id, status });
     for (const alert of alerts) await alertHandler(ctx, dog, alert, status);
     return { log: slot.log, shown: judged.length };
   }
@@ -113,13 +136,31 @@ function usualGapS(recent: Reading[]): number {
 }
 
 /** The party gets the track from when the dog joined them, and where it is now in any case. */
-async function showParty(ctx: Context, { dog, outings }: Source, judged: JudgedReading[]): Promise<void> {
+async function showParty(
+  ctx: Context,
+  { dog, outings }: Source,
+  judged: JudgedReading[],
+): Promise<void> {
   if (outings.length === 0) return;
   const fixes = judged.flatMap(({ fix, state, reading }): SubjectFix[] =>
-    fix ? [{ ...fix, subjectType: "dog", subjectId: dog.id, state, batteryPct: reading.batteryPct ?? undefined }] : [],
+    fix
+      ? [
+          {
+            ...fix,
+            subjectType: "dog",
+            subjectId: dog.id,
+            state,
+            batteryPct: reading.batteryPct ?? undefined,
+          },
+        ]
+      : [],
   );
   const current = fixes.filter(({ at }) => !isStale(at, ctx.clock.now())).at(-1);
   for (const { hunt, since } of outings) {
-    await publishFixes(ctx, hunt.id, fixes.filter((fix) => fix.at >= since || fix === current));
+    await publishFixes(
+      ctx,
+      hunt.id,
+      fixes.filter((fix) => fix.at >= since || fix === current),
+    );
   }
 }

@@ -1,14 +1,7 @@
 import type { Reading, Spot } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
 import { badField, parseInput } from "../../lib/refusal";
-import {
-  lenient,
-  spotOf,
-  timeOf,
-  wholeBarks,
-  percentage,
-  type TrackerReport,
-} from "./report";
+import { lenient, spotOf, timeOf, wholeBarks, percentage, type TrackerReport } from "./report";
 
 /** Traccar's rule: a number below this is Unix seconds, and from there on milliseconds. */
 const LAST_UNIX_SECOND = 2_147_483_647;

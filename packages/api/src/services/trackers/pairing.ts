@@ -32,13 +32,23 @@ async function trackerToPair(ctx: Context, userId: string, pairing: Pairing): Pr
   } else codeGuesses.take(ctx, userId);
 
   const tracker = await lockTracker(ctx, key);
-  const codeFits = tracker?.kind === "collar" && tracker.codeHash === hashOfSecret(normaliseCode(pairingCode));
+  const codeFits =
+    tracker?.kind === "collar" && tracker.codeHash === hashOfSecret(normaliseCode(pairingCode));
   if (tracker && (tracker.kind === "thirdParty" || codeFits)) return tracker;
-  throw badField("pairingCode", "Does not go with this serial. Check both on the label", "wrong_pairing_code");
+  throw badField(
+    "pairingCode",
+    "Does not go with this serial. Check both on the label",
+    "wrong_pairing_code",
+  );
 }
 
 /** Puts a tracker on a dog in place of the one that it had, whose battery and sensors it does not share. */
-async function fit(ctx: Context, userId: string, dogId: string, tracker: TrackerRow): Promise<void> {
+async function fit(
+  ctx: Context,
+  userId: string,
+  dogId: string,
+  tracker: TrackerRow,
+): Promise<void> {
   const changesHands = tracker.lastOwnerId !== null && tracker.lastOwnerId !== userId;
   if (tracker.dogId && changesHands) {
     throw new Refusal(409, "collar_taken", TAKEN, [{ field: "trackerSerial", message: TAKEN }]);
@@ -48,7 +58,11 @@ async function fit(ctx: Context, userId: string, dogId: string, tracker: Tracker
   await releaseTracker(ctx, dogId);
   await ctx.db
     .update(trackers)
-    .set({ dogId, lastOwnerId: userId, countsFrom: changesHands ? nowDate(ctx) : tracker.countsFrom })
+    .set({
+      dogId,
+      lastOwnerId: userId,
+      countsFrom: changesHands ? nowDate(ctx) : tracker.countsFrom,
+    })
     .where(eq(trackers.key, tracker.key));
   await ctx.db
     .update(dogStatuses)
@@ -92,7 +106,13 @@ export function fitPhoneCollar(ctx: Context, userId: string, dogId: string): Pro
     for (const tracker of made) await fit(ctx, userId, dogId, tracker);
     await changedDog(ctx, userId, dogId);
     const link = `${ctx.publicUrl}/app/collar?code=${code}`;
-    return { trackerSerial: serial, secret, code, codeExpiresAt: codeExpiresAt.toISOString(), link };
+    return {
+      trackerSerial: serial,
+      secret,
+      code,
+      codeExpiresAt: codeExpiresAt.toISOString(),
+      link,
+    };
   });
 }
 
@@ -102,7 +122,9 @@ export function claimPhone(ctx: Context, code: string): Promise<{ secret: string
     const [tracker] = await ctx.db
       .select()
       .from(trackers)
-      .where(and(eq(trackers.codeHash, hashOfSecret(code)), gt(trackers.codeExpiresAt, nowDate(ctx))))
+      .where(
+        and(eq(trackers.codeHash, hashOfSecret(code)), gt(trackers.codeExpiresAt, nowDate(ctx))),
+      )
       .for("update");
     if (!tracker) throw badField("code", "Is wrong, used or expired", "wrong_device_code");
     const secret = newDeviceSecret();

@@ -29,7 +29,14 @@ export interface StatusWrite extends Readings {
 function rowsOf(batches: Readings[]): string {
   return JSON.stringify(
     batches.flatMap(({ dogId, serial, readings }) =>
-      readings.map(({ at, spot, batteryPct, barks }) => ({ dogId, serial, at, ...spot, batteryPct, barks })),
+      readings.map(({ at, spot, batteryPct, barks }) => ({
+        dogId,
+        serial,
+        at,
+        ...spot,
+        batteryPct,
+        barks,
+      })),
     ),
   );
 }

@@ -32,11 +32,16 @@ async function readReport(request: IncomingMessage, now: number): Promise<Tracke
     const isForwarded = typeof body === "object" && body !== null && "position" in body;
     return isForwarded ? readTraccarForwarding(body) : readOsmAndJson(body, now);
   }
-  const query = request.url?.split(/\?(.*)/s)[1] || String(await readBody(request, MAX_REPORT_BYTES));
+  const query =
+    request.url?.split(/\?(.*)/s)[1] || String(await readBody(request, MAX_REPORT_BYTES));
   return readOsmAndQuery(new URLSearchParams(query), now);
 }
 
-export async function ingest(ctx: Context, secret: string, request: IncomingMessage): Promise<void> {
+export async function ingest(
+  ctx: Context,
+  secret: string,
+  request: IncomingMessage,
+): Promise<void> {
   const userId = await handlerWithSecret(ctx, secret);
   await requireTier(ctx, userId, "thirdPartyTracker");
   const { serial, readings, form } = await readReport(request, ctx.clock.now());

@@ -1,14 +1,7 @@
 import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
 import { parseInput } from "../../lib/refusal";
-import {
-  lenient,
-  percentage,
-  spotOf,
-  timeOf,
-  wholeBarks,
-  type TrackerReport,
-} from "./report";
+import { lenient, percentage, spotOf, timeOf, wholeBarks, type TrackerReport } from "./report";
 
 const number = lenient(z.number());
 

@@ -25,11 +25,17 @@ async function partySubjects(ctx: Context, hunt: Hunt): Promise<WatchSubject[]> 
   const place = (subject: Omit<WatchSubject, "fix">): WatchSubject => {
     const fix = fixes.get(subject.id);
     if (!fix) return { ...subject, fix: null };
-    return { ...subject, state: fix.state, fix: { lat: fix.lat, lon: fix.lon, ts: new Date(fix.at).toISOString() } };
+    return {
+      ...subject,
+      state: fix.state,
+      fix: { lat: fix.lat, lon: fix.lon, ts: new Date(fix.at).toISOString() },
+    };
   };
   const dogs = await dogsOfHunt.get(ctx, hunt.id);
   return [
-    ...partyOf(hunt).map(({ userId, displayName }) => place({ id: userId, type: "user", name: displayName })),
+    ...partyOf(hunt).map(({ userId, displayName }) =>
+      place({ id: userId, type: "user", name: displayName }),
+    ),
     ...dogs.map(({ id, name, colour }) => place({ id, type: "dog", name, colour })),
   ];
 }

@@ -13,7 +13,9 @@ const CODE_LENGTH = 6;
 const lapsedBy = (ctx: Context): Date => new Date(ctx.clock.now() - OFFER_MS);
 
 export async function makeOffer(ctx: Context): Promise<WatchOffer> {
-  await ctx.db.delete(watches).where(and(isNull(watches.userId), lte(watches.offeredAt, lapsedBy(ctx))));
+  await ctx.db
+    .delete(watches)
+    .where(and(isNull(watches.userId), lte(watches.offeredAt, lapsedBy(ctx))));
   const [code, secret] = [randomCode(CODE_LENGTH), newDeviceSecret()];
   const made = await ctx.db
     .insert(watches)
@@ -24,8 +26,15 @@ export async function makeOffer(ctx: Context): Promise<WatchOffer> {
 }
 
 export async function watchesOf(ctx: Context, userId: string): Promise<Watch[]> {
-  const rows = await ctx.db.select().from(watches).where(eq(watches.userId, userId)).orderBy(watches.pairedAt);
-  return rows.map(({ id, pairedAt, offeredAt }) => ({ id, pairedAt: (pairedAt ?? offeredAt).toISOString() }));
+  const rows = await ctx.db
+    .select()
+    .from(watches)
+    .where(eq(watches.userId, userId))
+    .orderBy(watches.pairedAt);
+  return rows.map(({ id, pairedAt, offeredAt }) => ({
+    id,
+    pairedAt: (pairedAt ?? offeredAt).toISOString(),
+  }));
 }
 
 export async function acceptOffer(ctx: Context, userId: string, code: string): Promise<Watch> {
@@ -42,15 +51,24 @@ export async function acceptOffer(ctx: Context, userId: string, code: string): P
 }
 
 export async function revoke(ctx: Context, userId: string, id: string): Promise<void> {
-  const gone = await ctx.db.delete(watches).where(and(eq(watches.id, id), eq(watches.userId, userId)));
+  const gone = await ctx.db
+    .delete(watches)
+    .where(and(eq(watches.id, id), eq(watches.userId, userId)));
   if (!gone.rowCount) throw notFound("watch");
 }
 
 /** The wearer of the watch with this secret, who must have Pro. */
 export async function wearerOf(ctx: Context, secret = ""): Promise<string> {
-  const [watch] = await ctx.db.select().from(watches).where(eq(watches.secretHash, hashOfSecret(secret)));
+  const [watch] = await ctx.db
+    .select()
+    .from(watches)
+    .where(eq(watches.secretHash, hashOfSecret(secret)));
   if (!watch || (!watch.userId && watch.offeredAt <= lapsedBy(ctx))) {
-    throw new Refusal(401, "unauthorized", "Send the secret of a watch that is not revoked as bearer.");
+    throw new Refusal(
+      401,
+      "unauthorized",
+      "Send the secret of a watch that is not revoked as bearer.",
+    );
   }
   if (!watch.userId) throw new Refusal(409, "not_paired", "Type the watch's code on the phone.");
   await requireTier(ctx, watch.userId, "watch");

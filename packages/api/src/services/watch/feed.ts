@@ -7,6 +7,7 @@ import { requireTier } from "../billing/tiers";
 import { readDogs } from "../dogs/dogs";
 import { dogsOfHunt } from "../dogs/party";
 import { findHunt, liveHuntIdsOf } from "../hunts/read";
+import { leadingStates } from "../leading/state";
 import { newestFixes } from "../positions/positions";
 import { takeBatch } from "../trackers/intake";
 import { thirdPartyTrackerOf, UNKNOWN_SERIAL } from "../trackers/third-party";
@@ -49,12 +50,14 @@ export async function readFeed(ctx: Context, secret?: string): Promise<WatchFeed
     : (await readDogs(ctx, userId)).flatMap(({ id, name, colour, status }): WatchSubject[] =>
         status ? [{ id, type: "dog", name, colour, state: status.state, fix: status.fix }] : [],
       );
+  const alarms = hunt ? (await leadingStates.get(ctx, hunt.id)).alarms : [];
+  const ceaseFire = alarms.find(({ kind }) => kind === "ceaseFire");
   return {
     now: nowDate(ctx).toISOString(),
     hunt: hunt ? { id: hunt.id, title: hunt.title } : null,
     own: subjects.find(({ id }) => id === userId)?.fix ?? null,
     subjects: subjects.filter(({ id }) => id !== userId),
-    ceaseFire: null,
+    ceaseFire: ceaseFire ? { since: ceaseFire.ts } : null,
   };
 }
 

@@ -214,6 +214,65 @@ CREATE TABLE "documents" (
 	"reminded7" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dog_statuses" (
+	"dog_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"status" jsonb,
+	"told" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"lost_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "dogs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"colour" text NOT NULL,
+	"photo_key" text,
+	"followed_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hunt_dogs" (
+	"hunt_id" uuid NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"brought_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "hunt_dogs_hunt_id_dog_id_pk" PRIMARY KEY("hunt_id","dog_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ingest_keys" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	CONSTRAINT "ingest_keys_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_readings" (
+	"dog_id" uuid NOT NULL,
+	"ts" timestamp (3) with time zone NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"accuracy_m" real,
+	"battery_pct" smallint,
+	"barks" smallint,
+	"serial" text NOT NULL,
+	CONSTRAINT "tracker_readings_dog_id_ts_pk" PRIMARY KEY("dog_id","ts")
+);
+--> statement-breakpoint
+CREATE TABLE "trackers" (
+	"key" text PRIMARY KEY NOT NULL,
+	"serial" text NOT NULL,
+	"kind" text NOT NULL,
+	"secret_hash" text,
+	"code_hash" text,
+	"code_expires_at" timestamp (3) with time zone,
+	"dog_id" uuid,
+	"last_owner_id" uuid,
+	"counts_from" timestamp (3) with time zone,
+	CONSTRAINT "trackers_secretHash_unique" UNIQUE("secret_hash"),
+	CONSTRAINT "trackers_codeHash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "trackers_dogId_unique" UNIQUE("dog_id")
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"ground_id" uuid NOT NULL,
@@ -415,6 +474,17 @@ CREATE TABLE "reports" (
 	"withdrawn" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"secret_hash" text NOT NULL,
+	"code" text,
+	"offered_at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid,
+	"paired_at" timestamp (3) with time zone,
+	CONSTRAINT "watches_secretHash_unique" UNIQUE("secret_hash"),
+	CONSTRAINT "watches_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "camera_bursts" ADD CONSTRAINT "camera_bursts_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "camera_corrections" ADD CONSTRAINT "camera_corrections_camera_id_cameras_id_fk" FOREIGN KEY ("camera_id") REFERENCES "public"."cameras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +510,13 @@ ALTER TABLE "hunt_tracks" ADD CONSTRAINT "hunt_tracks_owner_id_users_id_fk" FORE
 ALTER TABLE "documents" ADD CONSTRAINT "documents_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_file_key_media_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dog_statuses" ADD CONSTRAINT "dog_statuses_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dogs" ADD CONSTRAINT "dogs_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hunt_dogs" ADD CONSTRAINT "hunt_dogs_hunt_id_hunts_id_fk" FOREIGN KEY ("hunt_id") REFERENCES "public"."hunts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hunt_dogs" ADD CONSTRAINT "hunt_dogs_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ingest_keys" ADD CONSTRAINT "ingest_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "areas" ADD CONSTRAINT "areas_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grounds" ADD CONSTRAINT "grounds_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -473,6 +550,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_hunt_id_hunts_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_ground_id_grounds_id_fk" FOREIGN KEY ("ground_id") REFERENCES "public"."grounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_photo_key_media_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "camera_bursts_ground_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("ground_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
 CREATE INDEX "camera_bursts_camera_id_empty_shown_at_taken_at_seq_index" ON "camera_bursts" USING btree ("camera_id","empty","shown_at","taken_at","seq");--> statement-breakpoint
@@ -496,6 +574,9 @@ CREATE INDEX "hunt_tracks_owner_id_index" ON "hunt_tracks" USING btree ("owner_i
 CREATE INDEX "documents_ground_id_index" ON "documents" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "documents_added_by_index" ON "documents" USING btree ("added_by");--> statement-breakpoint
 CREATE INDEX "documents_file_key_index" ON "documents" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "dogs_owner_id_index" ON "dogs" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "dogs_photo_key_index" ON "dogs" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "hunt_dogs_dog_id_index" ON "hunt_dogs" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "areas_ground_id_index" ON "areas" USING btree ("ground_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pins_ground_id_index" ON "pins" USING btree ("ground_id");--> statement-breakpoint
@@ -515,4 +596,5 @@ CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_
 CREATE INDEX "reports_hunt_id_ts_index" ON "reports" USING btree ("hunt_id","ts");--> statement-breakpoint
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_photo_key_index" ON "reports" USING btree ("photo_key");--> statement-breakpoint
-CREATE INDEX "reports_ground_id_index" ON "reports" USING btree ("ground_id") WHERE outcome = 'wounded' and search_result is null;
+CREATE INDEX "reports_ground_id_index" ON "reports" USING btree ("ground_id") WHERE outcome = 'wounded' and search_result is null;--> statement-breakpoint
+CREATE INDEX "watches_user_id_index" ON "watches" USING btree ("user_id");

@@ -18,7 +18,7 @@ const parcelRate = rateLimit({ burst: 100, perSecond: 3 });
 const printRate = rateLimit({ burst: 50, perSecond: 0.1 });
 
 export const layerRoutes = [
-  route(calls.listLayers, ({ ctx }) => describeLayers(ctx)),
+  route(calls.listLayers, ({ ctx, query }) => describeLayers(ctx, query)),
   route(calls.getCoverage, ({ ctx }) => gatewayOf(ctx).coverage()),
   route(calls.getLayerStatus, async ({ ctx, userId, params, query }) => ({
     up: await layerIsUp(ctx, userId, params.layerId, query),

@@ -4,7 +4,11 @@ import { join } from "node:path";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 import { AgencyFault } from "../../src/gateways/agencies/fault";
 import { fillUrl, lifetimeMs } from "../../src/gateways/agencies/request";
-import { agencyCap, serviceThrottle } from "../../src/gateways/agencies/throttle";
+import {
+  agencyCap,
+  MAX_WAITING_PER_SERVICE,
+  serviceThrottle,
+} from "../../src/gateways/agencies/throttle";
 import { openTileCache } from "../../src/gateways/tile-cache";
 import { layerSettingsSchema } from "../../src/services/layers/settings";
 import { setUpLayers } from "../../src/services/layers/setup";
@@ -54,6 +58,13 @@ describe("the throttle", () => {
     expect(rests).toEqual([2000, 4000, 8000, 16_000, 20_000, 20_000]);
   });
 
+  it("refuses at once when too many requests wait", async () => {
+    const { run } = serviceThrottle(agencyCap(1e6), Date.now, vi.fn());
+    const hanging = () => run(() => new Promise(() => {}));
+    for (let count = 0; count < MAX_WAITING_PER_SERVICE + 5; count++) hanging().catch(() => {});
+    await expect(hanging()).rejects.toMatchObject({ reason: "held_back" });
+  });
+
   it("spaces requests out once a second's worth has gone", async () => {
     const run = agencyCap(100);
     const started = performance.now();
@@ -96,6 +107,7 @@ describe("settings", () => {
   it.each([
     ["LAYER_URL_NO_TOPO", "cache.example/{z}"],
     ["LAYER_URL_NO_TOPO", "https://api.mapbox.com/v4/{z}/{x}/{y}"],
+    ["LAYER_URL_FI_TOPO", "https://user:word@tiles.example/{z}"],
     ["LAYER_KEY_SE", "only-a-user"],
     ["LAYER_ZOOMS_DK_TOPO", "18-12"],
     ["LAYER_TERMS_SE_TOPO", "everything"],

@@ -36,7 +36,8 @@ export function createRasterLayer(raster: RasterLayer, onError: () => void): Til
     opacity: raster.opacity,
     extent: bounds && transformExtent(bounds, "EPSG:4326", "EPSG:3857"),
     // Further out, OpenLayers would fill the view with thousands of tiles of the first level.
-    minZoom: minzoom + Math.log2(tileSize / 256) - 0.5,
+    // Its limit is exclusive, and a map often rests exactly half-way between two levels.
+    minZoom: minzoom + Math.log2(tileSize / 256) - 0.501,
     maxZoom: raster.hiddenFromZoom === undefined ? undefined : olZoom(raster.hiddenFromZoom),
   });
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pageOf } from "../schemas/common";
+import { pageOf, pageQuery } from "../schemas/common";
 import { coverageSchema, layerSchema, printQuery, tileSchema } from "../schemas/layers";
 import { parcelQuery, parcelSchema } from "../schemas/parcels";
 import { endpoint } from "./endpoint";
@@ -8,6 +8,7 @@ export const listLayers = endpoint({
   method: "get",
   path: "/layers",
   summary: "List the national map layers, with their zooms, credits and terms",
+  query: pageQuery,
   reply: pageOf(layerSchema),
 });
 

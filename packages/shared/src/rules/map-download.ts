@@ -4,7 +4,7 @@ import type { Country, Coverage, NationalLayer } from "../schemas/layers";
 import { highestAllowed, layersIn } from "./layers";
 
 /** Wounded game and dogs leave the ground, so the map goes on a little beyond it. */
-const MARGIN_M = 500;
+const MARGIN_M = 1000;
 const OVERVIEW_ZOOM = 8;
 /** About a metre to the pixel. Closer than that, tiles are enlarged. */
 const DETAIL_ZOOM = 16;

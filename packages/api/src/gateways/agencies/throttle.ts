@@ -5,7 +5,7 @@ import { AgencyFault } from "./fault";
 export const MAX_PARALLEL_PER_AGENCY = 8;
 /** Below the agency's cap, so that one hanging service leaves room for its others. */
 const MAX_PARALLEL_PER_SERVICE = 5;
-const MAX_WAITING_PER_SERVICE = 500;
+export const MAX_WAITING_PER_SERVICE = 500;
 const FAILURES_BEFORE_REST = 5;
 const FIRST_REST_MS = 2_000;
 const LONGEST_REST_MS = 20_000;

@@ -1,8 +1,9 @@
-import type { Page } from "@hgm/shared/schemas/common";
+import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import { layerSchema, type Coverage, type NationalLayer } from "@hgm/shared/schemas/layers";
 import { featureSettings, perServer, type Context } from "../../context";
 import { AgencyFault } from "../../gateways/agencies/fault";
 import { inWorker } from "../../lib/in-worker";
+import { pageOfAll } from "../../lib/paging";
 import { Refusal } from "../../lib/refusal";
 import type workOutCoverage from "../../workers/coverage.worker";
 import type { readParcels } from "../parcels/readers";
@@ -18,16 +19,20 @@ export const gatewayOf = perServer((ctx) => {
     now: () => ctx.clock.now(),
     onRest: (service, { message }) =>
       ctx.log.warn({ service, cause: message }, "A map service is failing; try check-layers"),
-    coverage: () => (coverage ??= inWorker<typeof workOutCoverage>(ctx, "coverage", undefined)),
+    coverage: () =>
+      (coverage ??= inWorker<typeof workOutCoverage>(ctx, "coverage", undefined).catch((error) => {
+        coverage = undefined;
+        throw error;
+      })),
     readParcels: (reply) => inWorker<typeof readParcels>(ctx, "parcels", reply),
     readFileTile: (wanted) => inWorker<typeof readFileTile>(ctx, "geopackage", wanted),
   });
 });
 
-export function describeLayers(ctx: Context): Page<NationalLayer> {
+export function describeLayers(ctx: Context, query: PageQuery): Page<NationalLayer> {
   // The schema lets only its own fields through, and so no address or key.
   const items = gatewayOf(ctx).layers.map((layer) => layerSchema.parse(layer));
-  return { items, total: items.length };
+  return pageOfAll(query, items);
 }
 
 export function notSetUp(id: string): Refusal {

@@ -15,7 +15,11 @@ const listOf = <Item extends z.ZodType<string, string>>(item: Item) =>
 const template = z
   .string()
   .refine((url) => /^https?:\/\//i.test(url) && URL.canParse(url), "Must be an http(s) address")
-  .refine((url) => !/^[^/]+\/\/[^/]*mapbox\./i.test(url), "Mapbox's terms forbid proxying it");
+  .refine((url) => !/^[^/]+\/\/[^/]*mapbox\./i.test(url), "Mapbox's terms forbid proxying it")
+  .refine(
+    (url) => !/^[^/]+\/\/[^/?]*@/.test(url),
+    "Must not hold a user name: use LAYER_KEY_* and {key}",
+  );
 const uses = listOf(z.enum(["cache", "download", "print", "none"]));
 const zooms = z
   .string()

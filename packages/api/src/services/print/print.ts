@@ -14,7 +14,7 @@ import { layOutSheet, type PrintedGround } from "./sheet";
 
 /** A print holds its tiles and its canvas in memory, so only a few are made at once. */
 const PRINTS_AT_A_TIME = 2;
-export const MAX_WAITING_PRINTS = 60;
+const MAX_WAITING_PRINTS = 60;
 /** Few enough that hunters who are looking at the same map get their turn in between. */
 const TILES_AT_A_TIME = 5;
 /** Within the minute after which proxies give up. What is fetched by then stays cached. */

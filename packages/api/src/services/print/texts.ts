@@ -23,8 +23,8 @@ export const PRINT_TEXTS: Record<PrintLanguage, PrintTexts> = {
   en,
   sv: {
     boundary: "Gräns",
-    subarea: "Delområde",
-    outOfBounds: "Förbjudet område",
+    subarea: "Såt",
+    outOfBounds: "Förbudsområde",
     stand: "Pass",
     pin: "Kartnål",
     north: "N",
@@ -40,7 +40,7 @@ export const PRINT_TEXTS: Record<PrintLanguage, PrintTexts> = {
   nb: {
     boundary: "Grense",
     subarea: "Delområde",
-    outOfBounds: "Forbudt område",
+    outOfBounds: "Forbudssone",
     stand: "Post",
     pin: "Kartnål",
     north: "N",
@@ -55,8 +55,8 @@ export const PRINT_TEXTS: Record<PrintLanguage, PrintTexts> = {
   },
   da: {
     boundary: "Grænse",
-    subarea: "Delområde",
-    outOfBounds: "Forbudt område",
+    subarea: "Såt",
+    outOfBounds: "Forbudszone",
     stand: "Post",
     pin: "Kortnål",
     north: "N",
@@ -72,7 +72,7 @@ export const PRINT_TEXTS: Record<PrintLanguage, PrintTexts> = {
   fi: {
     boundary: "Raja",
     subarea: "Osa-alue",
-    outOfBounds: "Kielletty alue",
+    outOfBounds: "Kieltoalue",
     stand: "Passi",
     pin: "Karttamerkki",
     north: "P",

@@ -4,13 +4,12 @@ import type { AreaKind, PinKind } from "@hgm/shared/schemas/ground";
 import type { ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 import { useTheme } from "../../theme/theme";
-import { useScheme } from "../map/use-scheme";
 
 const PLOT = "M5 9l11-5 12 7-3 16-17 1z";
 
 /** How a kind of object looks on the map, so that lists and cards double as its key. */
 export function ObjectIcon({ kind }: { kind: PinKind | AreaKind | "boundary" }): ReactElement {
-  const colour = PALETTES[useScheme()][kind];
+  const colour = PALETTES[useTheme().dark ? "dark" : "light"][kind];
   const { white } = useTheme().colors;
   return (
     <Svg

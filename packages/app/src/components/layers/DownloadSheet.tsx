@@ -117,7 +117,7 @@ function DownloadOffer({
           onPress={() => askToDelete(download)}
         />
       )}
-      <StorageMeter needed={plan.bytes - (download?.bytes ?? 0)} />
+      {state !== "impossible" && <StorageMeter needed={plan.bytes - (download?.bytes ?? 0)} />}
       <Text variant="small" color="faint">
         {t("download.alwaysKept")}
       </Text>

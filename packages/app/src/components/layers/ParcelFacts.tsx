@@ -35,7 +35,7 @@ export function ParcelFacts({ parcel, error, retry }: ParcelLookup): ReactElemen
         {t("parcel.size", { size: formatHectares(hectaresOf(parcel.outline), currentLocale()) })}
       </Text>
       <Text variant="small" color="faint">
-        {t("indicative")} {parcel.attribution}
+        {t("indicative")}
       </Text>
     </Column>
   );

@@ -22,10 +22,13 @@ export function StorageMeter({ needed = 0 }: { needed?: number }): ReactElement 
   const words = t("storage.meter", { used: formatBytes(used), free: formatBytes(free) });
   return (
     <Column gap="xs" testID="storage-meter">
+      <Text variant="label" color="faint">
+        {t("storage.device")}
+      </Text>
       <ProgressBar
         value={used / (used + free || 1)}
         tone={fits ? "green" : "amber"}
-        label={t("storage.title")}
+        label={t("storage.device")}
       />
       <Text variant="small" color={fits ? "faint" : "amber"}>
         {fits ? words : `${t("storage.tight")} ${words}`}

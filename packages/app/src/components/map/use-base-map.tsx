@@ -9,13 +9,20 @@ import { serverUrl } from "../../services/api";
 import { type Catalogue, useCatalogue } from "../../services/layers/catalogue";
 import { mapboxLoader } from "../../services/layers/live-tiles";
 import { rastersOf } from "../../services/layers/rasters";
-import { baseStyleUnder, type Kind, kindsOf, shownLayers } from "../../services/layers/selection";
+import {
+  baseStyleUnder,
+  type Kind,
+  kindOf,
+  kindsOf,
+  shownLayers,
+} from "../../services/layers/selection";
 import { useLayerHealth } from "../../services/layers/use-layer-health";
 import { useBaseMapChoice } from "../../stores/base-map";
 import { useOnline } from "../../stores/connection";
 import { useMapDownloads } from "../../stores/map-downloads";
 import { LayerChip } from "./LayerChip";
 import { LayerNotes } from "./LayerNotes";
+import { useHasBaseMap } from "./use-scheme";
 
 const MAPBOX_FAILURE_SHOWN_MS = 20_000;
 
@@ -103,6 +110,10 @@ export function useBaseMap({ mapboxToken, view }: BaseMapOptions): BaseMap {
       attempt,
     });
   }, [catalogue, choice, countries, downloads, online, down, attempt]);
+
+  const hasBaseMap =
+    mapboxToken !== null || (kindOf(choice.style) !== undefined && rasters.length > 0);
+  useEffect(() => useHasBaseMap.setState(hasBaseMap, true), [hasBaseMap]);
 
   const shared = { catalogue, view, hasToken: mapboxToken !== null, down: online ? down : [] };
   return {

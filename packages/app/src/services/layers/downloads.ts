@@ -1,6 +1,7 @@
 import { CallFailure } from "@hgm/shared/api/client";
 import { getTile } from "@hgm/shared/api/layers";
-import { tilesOf, type Tile } from "@hgm/shared/geo/tiles";
+import { tileKey, tilesOf, type Tile } from "@hgm/shared/geo/tiles";
+import { useConnection } from "../../stores/connection";
 import { changeDownload, forgetDownload, useMapDownloads } from "../../stores/map-downloads";
 import type { MapDownload } from "../../stores/map-downloads";
 import { api } from "../api";
@@ -40,11 +41,16 @@ async function keepTile(
 }
 
 /** Goes through the plan once. What is stored already is counted, and so a download resumes. */
-async function onePass(download: MapDownload, signal: AbortSignal): Promise<MapDownload["state"]> {
+async function onePass(
+  download: MapDownload,
+  sizes: Map<string, number | undefined>,
+  signal: AbortSignal,
+): Promise<MapDownload["state"]> {
   const { groundId, plan } = download;
   const progress = { done: 0, absent: 0, bytes: 0 };
   let isFull = false;
-  let reportedAt = 0;
+  let reportedAt = Date.now();
+  let breather: Promise<void> | undefined;
   const report = () => {
     reportedAt = Date.now();
     // The bar does not fall back while a resumed download counts what it has.
@@ -62,7 +68,9 @@ async function onePass(download: MapDownload, signal: AbortSignal): Promise<MapD
       for (let tile = waiting.pop(); tile; tile = waiting.pop()) {
         if (signal.aborted || isFull || failures >= FAILURES_BEFORE_WAITING) return;
         try {
-          const size = await keepTile({ groundId, layer }, tile, signal);
+          const key = `${layer}/${tileKey(tile)}`;
+          if (!sizes.has(key)) sizes.set(key, await keepTile({ groundId, layer }, tile, signal));
+          const size = sizes.get(key);
           progress.done++;
           progress.bytes += size ?? 0;
           if (size === undefined) progress.absent++;
@@ -71,12 +79,17 @@ async function onePass(download: MapDownload, signal: AbortSignal): Promise<MapD
           if (error instanceof CallFailure || signal.aborted) failures++;
           else isFull = true;
         }
-        if (Date.now() - reportedAt > REPORT_EVERY_MS) report();
+        if (Date.now() - reportedAt > REPORT_EVERY_MS) {
+          report();
+          // A phone checks its files without ever yielding, which would freeze the screen.
+          breather = pause(0, signal);
+        }
+        await breather;
       }
     };
     await Promise.all(Array.from({ length: TILES_AT_A_TIME }, work));
+    report();
   }
-  report();
   if (isFull) return "full";
   return progress.done === plan.tiles ? "done" : "waiting";
 }
@@ -95,13 +108,15 @@ function pause(milliseconds: number, signal: AbortSignal): Promise<void> {
 
 async function run(groundId: string, signal: AbortSignal): Promise<void> {
   changeDownload(groundId, { state: "running" });
+  const sizes = new Map<string, number | undefined>();
   for (;;) {
     const download = useMapDownloads.getState()[groundId];
     if (!download || signal.aborted) return;
-    const state = await onePass(download, signal);
+    const state = await onePass(download, sizes, signal);
     if (signal.aborted) return;
     changeDownload(groundId, { state });
-    if (state !== "waiting") return;
+    // Without a link, trying would only cost battery. `resumeUnfinished` follows its return.
+    if (state !== "waiting" || useConnection.getState().state === "offline") return;
     await pause(RETRY_MS, signal);
   }
 }

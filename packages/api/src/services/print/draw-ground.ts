@@ -45,21 +45,26 @@ function placeOfName(outline: Outline): LatLon {
 
 /** Writes names where they cover no symbol and no other name. */
 function nameWriter(pdf: Pdf, frame: Rectangle, taken: RBush<BBox>) {
-  return (name: string, [x, y]: [number, number], colour: string, centred = false): boolean => {
-    const text = oneLine(name);
-    const width = pdf.widthOfString(text);
+  function roomFor(width: number, [x, y]: [number, number], centred: boolean): BBox | undefined {
     for (const [across, down] of centred ? [[0, 0] as const, ...BESIDE] : BESIDE) {
       const minX = x - width / 2 + across * (width / 2 + POINT_RADIUS + 1);
       const minY = y - NAME_HEIGHT / 2 + down * (NAME_HEIGHT / 2 + POINT_RADIUS + 1);
       const box = { minX, minY, maxX: minX + width, maxY: minY + NAME_HEIGHT };
-      if (!within(frame, box) || taken.collides(box)) continue;
-      taken.insert(box);
-      pdf.save().fillOpacity(0.8);
-      pdf.roundedRect(minX - 1, minY, width + 2, NAME_HEIGHT, 2).fill(PAPER_WHITE);
-      pdf.restore().fillColor(colour).text(text, minX, minY, { lineBreak: false });
-      return true;
+      if (within(frame, box) && !taken.collides(box)) return box;
     }
-    return false;
+  }
+  return (name: string, at: [number, number], colour: string, centred = false): boolean => {
+    // Measuring text is slow, and in a crowd most names have no room at all.
+    if (!roomFor(0, at, centred)) return false;
+    const text = oneLine(name);
+    const width = pdf.widthOfString(text);
+    const box = roomFor(width, at, centred);
+    if (!box) return false;
+    taken.insert(box);
+    pdf.save().fillOpacity(0.8);
+    pdf.roundedRect(box.minX - 1, box.minY, width + 2, NAME_HEIGHT, 2).fill(PAPER_WHITE);
+    pdf.restore().fillColor(colour).text(text, box.minX, box.minY, { lineBreak: false });
+    return true;
   };
 }
 
@@ -79,7 +84,16 @@ export function drawGround(
     .map((pin) => {
       const [x, y] = onPaper(sheet, pin);
       const [minX, minY] = [x - POINT_RADIUS, y - POINT_RADIUS];
-      return { ...pin, x, y, minX, minY, maxX: x + POINT_RADIUS, maxY: y + POINT_RADIUS };
+      return {
+        kind: pin.kind,
+        name: pin.name,
+        x,
+        y,
+        minX,
+        minY,
+        maxX: x + POINT_RADIUS,
+        maxY: y + POINT_RADIUS,
+      };
     })
     .filter((point) => within(sheet.frame, point));
   const [stands, pins] = [

@@ -77,7 +77,11 @@ async function makePrint(
   const missing = layers.flatMap((layer) => layer.missing);
   const pdf = await queuesOf(ctx).drawing(() =>
     inWorker<typeof drawPdf>(ctx, "print", {
-      ground,
+      // Only what is drawn, since copying it to the worker holds up this thread.
+      ground: {
+        ...ground,
+        pins: ground.pins.map(({ kind, name, lat, lon }) => ({ kind, name, lat, lon })),
+      },
       sheet,
       date,
       missing,

@@ -4,7 +4,7 @@ import { boundsAround, type Bounds } from "@hgm/shared/geo/rings";
 import { boxesMeet, fromGrid, HALF_WORLD_M, toGrid, widenBox } from "@hgm/shared/geo/tiles";
 import type { Tile } from "@hgm/shared/geo/tiles";
 import type { LatLon } from "@hgm/shared/schemas/common";
-import type { Ground } from "@hgm/shared/schemas/ground";
+import type { Ground, Pin } from "@hgm/shared/schemas/ground";
 import type { Paper } from "@hgm/shared/schemas/layers";
 
 export const DPI = 300;
@@ -45,7 +45,9 @@ export interface Sheet {
   pointsPerWorld: number;
 }
 
-export type PrintedGround = Pick<Ground, "name" | "boundary" | "hectares" | "areas" | "pins">;
+export interface PrintedGround extends Pick<Ground, "name" | "boundary" | "hectares" | "areas"> {
+  pins: Pick<Pin, "kind" | "name" | "lat" | "lon">[];
+}
 
 function boundsToShow({ boundary, pins }: PrintedGround): Bounds {
   const bounds = boundsOf(boundary);

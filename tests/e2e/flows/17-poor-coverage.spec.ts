@@ -107,7 +107,13 @@ test("starts offline into the hunt, and learns on return that it has ended", asy
   await sendFix(anna, hunt.id, away(45, 600));
   const wire = await newWire();
   // A phone has the app installed. Here its files come from outside the wire that is cut.
-  const page = await open(bo, "/hunt", { at: CENTRE, wire, before, serviceWorkers: "block" });
+  const page = await open(bo, "/hunt", {
+    at: CENTRE,
+    wire,
+    before,
+    serviceWorkers: "block",
+    permissions: ["local-network-access"],
+  });
   await labelsOn(page).toContain("Anna Berg");
   await page.route("**/app/**", async (route) => {
     const url = route.request().url().replace(wire.url, server.url);

@@ -8,7 +8,7 @@ import { useCurrentHunt } from "../../stores/live-hunts";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
-import { Banner } from "../ui/Banner";
+import { Strip } from "./Strip";
 import { useWarningBuzz } from "./use-warning-buzz";
 
 /** The aims whose sector holds the user. */
@@ -35,7 +35,7 @@ export function AimedAtAlert(): ReactElement[] {
   return useAimsAtUser().map((aim) => {
     const name = party?.find((one) => one.userId === aim.userId)?.displayName ?? t("unnamed.user");
     return (
-      <Banner
+      <Strip
         key={aim.userId}
         solid
         tone="red"
@@ -43,7 +43,6 @@ export function AimedAtAlert(): ReactElement[] {
         testID="aimed-at"
         title={t("banner.aimedAt", { name })}
         message={own ? t("banner.aimedFrom", { way: wayText(own, aim) }) : undefined}
-        style={{ borderRadius: 0 }}
       />
     );
   });

@@ -24,10 +24,11 @@ function showEveryone(): void {
 export function CameraButtons({ map, bottom, room }: CameraButtonsProps): ReactElement | null {
   const { t } = useTranslation(["live", "map"]);
   const following = useLiveView((view) => view.following);
-  const aiming = useLiveView((view) => view.aim !== null);
+  // A card lifts them to the middle of the map, where they would hide what it tells of.
+  const aside = useLiveView((view) => view.aim !== null || view.selected !== null);
   const located = useOwnPosition((own) => own.fix !== null);
   const fitting = Math.floor((room - space.md) / (target.normal + space.sm));
-  if (aiming || fitting < 2) return null;
+  if (aside || fitting < 2) return null;
   return (
     <Column gap="sm" style={[styles.buttons, { bottom: bottom + space.md }]}>
       {fitting >= 4 && (

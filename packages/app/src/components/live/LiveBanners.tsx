@@ -6,11 +6,11 @@ import { useBackgroundSharing } from "../../stores/background-sharing";
 import { useConnection } from "../../stores/connection";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
-import { Banner, type BannerProps } from "../ui/Banner";
 import { AimedAtAlert } from "./AimedAtAlert";
 import type { LiveProps } from "./extension";
 import { chooseSharing, mendLocationAccess } from "./sharing-choices";
 import { Slot } from "./Slot";
+import { Strip } from "./Strip";
 
 export function LiveBanners(props: LiveProps): ReactElement {
   const { t } = useTranslation("live");
@@ -25,12 +25,6 @@ export function LiveBanners(props: LiveProps): ReactElement {
       <VisibilityBanner {...props} />
     </>
   );
-}
-
-/** A banner from edge to edge, between the header and the map. */
-function Strip(props: BannerProps): ReactElement {
-  const style = { borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 };
-  return <Banner tone="amber" {...props} style={style} />;
 }
 
 /** The first reason, if any, why the party cannot see the user. */

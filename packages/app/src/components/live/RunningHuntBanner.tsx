@@ -32,12 +32,12 @@ export function RunningHuntBanner(): ReactElement | null {
   return (
     <>
       <AimedAtAlert />
-      <Strip hunt={hunt} />
+      <WayBack hunt={hunt} />
     </>
   );
 }
 
-function Strip({ hunt }: { hunt: Hunt }): ReactElement {
+function WayBack({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation("live");
   const styles = useStyles();
   const elapsed = useElapsed(hunt);

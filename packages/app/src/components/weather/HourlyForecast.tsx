@@ -45,7 +45,7 @@ export function HourlyForecast({ hourly, place, now }: HourlyForecastProps): Rea
 
 function HourRow({ hour, place }: { hour: Conditions; place: LatLon }): ReactElement {
   const { t } = useTranslation("weather");
-  const sky = skyOf(hour.code, lightAt(place, new Date(hour.ts)) === "day");
+  const sky = skyOf(hour.code, lightAt(place, new Date(hour.ts)) !== "night");
   const wind = windOf(hour);
   return (
     <Inline gap="md" testID="hour" style={styles.row}>

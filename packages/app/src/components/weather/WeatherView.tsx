@@ -75,7 +75,7 @@ function CurrentWeather(props: {
   const { t } = useTranslation("weather");
   const conditions = conditionsAt(forecast, now);
   if (!conditions) return null;
-  const sky = skyOf(conditions.code, lightAt(place, new Date(now)) === "day");
+  const sky = skyOf(conditions.code, lightAt(place, new Date(now)) !== "night");
   const wind = forecastWind(forecast, now);
   const thisHour = forecast.hourly.filter(({ ts }) => Date.parse(ts) <= now).pop();
   return (

@@ -18,9 +18,9 @@ export interface Sky {
   icon: IconName;
 }
 
-export function skyOf(code: number | null, sunIsUp: boolean): Sky | null {
+export function skyOf(code: number | null, isLight: boolean): Sky | null {
   const sky = code === null ? undefined : SKIES.find(([last]) => code <= last);
   if (!sky) return null;
   const [, name, byDay, byNight = byDay] = sky;
-  return { name, icon: sunIsUp ? byDay : byNight };
+  return { name, icon: isLight ? byDay : byNight };
 }

@@ -127,9 +127,24 @@ test("a report made without coverage is pending, and arrives after the hunt has 
   await page.getByTestId("report-list").click();
   await expect(page.getByTestId("report-row")).toContainText(/Roe deer × 2.*pending/);
 
-  await anna.call(endHunt, { params });
+  const { endedAt } = await anna.call(endHunt, { params });
+  await page.getByTestId("sheet-close").click();
+  await expect.poll(() => Date.now() - Date.parse(endedAt!)).toBeGreaterThan(3000);
+  await page.getByTestId("report").click();
+  await page.getByTestId("report-send").click();
+  await expect(page.getByTestId("report-sheet")).toBeHidden();
   wire.mend();
   await expect
     .poll(async () => (await anna.call(listReports, { params })).items, { timeout: 30_000 })
     .toMatchObject([{ type: "observation", species: "roe_deer", count: 2 }]);
+
+  // The second was made after the end. It is refused, and stays on the device to be looked at.
+  await page.goto("/app/outbox");
+  await page.getByTestId("queue-edit").click();
+  await expect(page.getByTestId("species-roe_deer")).toBeVisible();
+  await page.getByTestId("report-one-more").click();
+  await page.getByTestId("report-send").click();
+  await expect(page.getByText("Roe deer × 2 · Killed")).toBeVisible();
+  await expect(page.getByTestId("queue-retry")).toBeVisible();
+  await checkScreen(page, "report-refused");
 });

@@ -27,6 +27,9 @@ export const TRACK_STYLES: ShapeStyle[] = [
   },
 ];
 
+/** The hunters' blaze orange is too pale for a thin line among a topographic map's contours. */
+const HUNTER_LINE = "#ea580c";
+
 const LINES = {
   trail: { width: 3, opacity: 0.85 },
   whole: { width: 2, opacity: 0.7 },
@@ -35,7 +38,7 @@ const LINES = {
 };
 
 function lineOf(
-  { stretches, colour }: Actor,
+  { stretches, colour, subjectType }: Actor,
   from: number,
   to: number,
   line: keyof typeof LINES,
@@ -45,7 +48,7 @@ function lineOf(
   return [
     {
       type: "Feature",
-      properties: { colour, ...LINES[line] },
+      properties: { colour: subjectType === "dog" ? colour : HUNTER_LINE, ...LINES[line] },
       geometry: { type: "MultiLineString", coordinates },
     },
   ];

@@ -16,7 +16,7 @@ export const TALLY_LOOKS: Record<Tally, { fill: string; icon: string }> = {
   wounded: { fill: "#b45309", icon: ICONS.alert },
   missed: { fill: "#64748b", icon: ICONS.cross },
   seen: { fill: "#0369a1", icon: ICONS.eye },
-  tracked: { fill: "#78350f", icon: ICONS.hoof },
+  tracked: { fill: "#4338ca", icon: ICONS.hoof },
 };
 
 export interface ReportOnMap {

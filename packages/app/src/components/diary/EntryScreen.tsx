@@ -6,7 +6,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useActors, useDiaryEntry, useFilm } from "../../services/diary/queries";
+import { actorsOf, useDiaryEntry, useFilm } from "../../services/diary/queries";
 import { sceneOf } from "../../services/diary/scene";
 import { useShownReports } from "../../services/reports/use-shown-reports";
 import { useUser } from "../../stores/session";
@@ -45,7 +45,7 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
   const wide = useWide();
   const leads = useUser().id === entry.leaderId;
   const film = useFilm(entry.id);
-  const actors = useActors(film.data);
+  const actors = actorsOf(film.data);
   const events = useShownReports(entry.events, entry.id);
   const [openId, setOpenId] = useState<string>();
   const [trackId, setTrackId] = useState<string>();
@@ -125,4 +125,4 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 340 } });
+const styles = StyleSheet.create({ map: { height: 380 } });

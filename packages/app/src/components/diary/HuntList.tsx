@@ -56,7 +56,7 @@ function HuntCard({ hunt }: { hunt: DiaryItem }): ReactElement {
         <Column gap="xs" grow>
           <Text variant="heading">{hunt.title}</Text>
           <Text variant="small" color="faint">
-            {[hunt.groundName, duration, t("hunters", { count: hunt.hunters })].join(" · ")}
+            {`${hunt.groundName}\n${duration} · ${t("hunters", { count: hunt.hunters })}`}
           </Text>
           <Bag hunt={hunt} />
         </Column>

@@ -5,7 +5,7 @@ import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { createPlayer, reelOf } from "../../services/diary/player";
-import { useActors, useDiaryEntry, useFilm } from "../../services/diary/queries";
+import { actorsOf, useDiaryEntry, useFilm } from "../../services/diary/queries";
 import { sceneOf } from "../../services/diary/scene";
 import { EntryEvents } from "../diary/EntryParts";
 import { GroundMap } from "../map/GroundMap";
@@ -43,7 +43,7 @@ export function FilmScreen(): ReactElement {
 function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactElement {
   const { t } = useTranslation("diary");
   const { events, startedAt, endedAt } = entry;
-  const actors = useActors(film);
+  const actors = actorsOf(film);
   const player = useMemo(
     () => createPlayer(reelOf({ events, startedAt, endedAt }, actors)),
     [events, startedAt, endedAt, actors],

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Form } from "../../hooks/use-form";
 import { formatDuration } from "../../i18n/format";
-import { serverNow } from "../../services/clock";
 import { wayText } from "../../services/live/wording";
 import type { ReportDraft } from "../../services/reports/draft";
 import { RowGroup } from "../ui/Card";
@@ -17,18 +16,19 @@ interface PlaceFieldProps {
   huntId: string;
   /** The hunter's own position when the report was begun. */
   fix: Placed | null;
+  ts: string;
 }
 
-export function PlaceField({ form, huntId, fix }: PlaceFieldProps): ReactElement {
+export function PlaceField({ form, huntId, fix, ts }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation("reports");
   const [picking, setPicking] = useState(false);
-  const [oldAge] = useState(
-    () => fix && isStale(fix.at, serverNow()) && formatDuration(serverNow() - fix.at),
-  );
+  const oldAge = fix && isStale(fix.at, Date.parse(ts)) && formatDuration(Date.parse(ts) - fix.at);
   const { lat, lon } = form.values;
-  const place = lat === null || lon === null ? null : { lat, lon };
-  const isOwn = fix !== null && fix.lat === lat && fix.lon === lon;
+  const isOwn = lat === null || lon === null;
+  const place = isOwn ? fix : { lat, lon };
   const fault = place ? isOwn && oldAge && t("place.old", { age: oldAge }) : t("place.needed");
+
+  const isMissed = !place && form.errors.lat;
 
   function title(): string {
     if (!place) return t("place.choose");
@@ -49,8 +49,8 @@ export function PlaceField({ form, huntId, fix }: PlaceFieldProps): ReactElement
           {fault && (
             <Text
               variant="small"
-              color={form.errors.lat ? "red" : "amber"}
-              role={form.errors.lat ? "alert" : undefined}
+              color={isMissed ? "red" : "amber"}
+              role={isMissed ? "alert" : undefined}
             >
               {fault}
             </Text>

@@ -51,7 +51,9 @@ export function PlacePicker({
   const [point, setPoint] = useState(place);
   const layers = useMemo<MapLayer[]>(() => {
     const label = point && fix ? wayText(fix, point) : undefined;
-    const markers = point ? [{ id: "place", ...point, badge: BADGE, label, draggable: true }] : [];
+    const markers = point
+      ? [{ id: "place", lat: point.lat, lon: point.lon, badge: BADGE, label, draggable: true }]
+      : [];
     return [{ id: "place", content: { markers } }];
   }, [point, fix]);
 

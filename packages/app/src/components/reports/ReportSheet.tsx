@@ -8,7 +8,6 @@ import { serverNow } from "../../services/clock";
 import { newId } from "../../services/new-id";
 import { draftOf, fieldsOf, queuePhoto, queueReport } from "../../services/reports/draft";
 import { speciesText } from "../../services/reports/wording";
-import { useOwnPosition } from "../../stores/own-position";
 import { closeReportSheet, type ReportTask } from "../../stores/report-sheet";
 import { useReports } from "../../stores/reports";
 import { Button } from "../ui/Button";
@@ -19,6 +18,7 @@ import { CountField } from "./CountField";
 import { PlaceField } from "./PlaceField";
 import { OutcomeFields, ReportDetails } from "./ReportDetails";
 import { SpeciesPicker } from "./SpeciesPicker";
+import { useFixFor } from "./use-fix-for";
 
 /** A new report has its type, the last species and the place filled in, so one change is three taps. */
 export function ReportSheet({ task }: { task: ReportTask }): ReactElement {
@@ -28,15 +28,15 @@ export function ReportSheet({ task }: { task: ReportTask }): ReactElement {
   const [opened] = useState(() => ({
     id: task.report?.id ?? newId(),
     ts: task.report?.ts ?? new Date(serverNow()).toISOString(),
-    fix: task.report ? null : useOwnPosition.getState().fix,
   }));
+  const fix = useFixFor(task.report ? undefined : Date.parse(opened.ts));
   const [showsDetails, setShowsDetails] = useState(Boolean(task.report));
   const queued = useRef(task);
 
   const form = useForm({
-    initial: draftOf(task.report ?? { species: recent[0] }, opened.fix),
+    initial: draftOf(task.report ?? { species: recent[0] }),
     schema: reportFieldsSchema,
-    prepare: fieldsOf,
+    prepare: (draft) => fieldsOf(draft, fix),
     messages: { weightKg: t("form.weightFault"), count: t("form.countFault") },
     async submit(fields) {
       const report = { ...fields, id: opened.id, ts: opened.ts };
@@ -76,7 +76,7 @@ export function ReportSheet({ task }: { task: ReportTask }): ReactElement {
       />
       <CountField {...form.field("count")} />
       <OutcomeFields form={form} />
-      <PlaceField form={form} huntId={task.huntId} fix={opened.fix} />
+      <PlaceField form={form} huntId={task.huntId} fix={fix} ts={opened.ts} />
       {showsDetails || form.errors.weightKg || form.errors.note ? (
         <ReportDetails form={form} report={task.report} />
       ) : (

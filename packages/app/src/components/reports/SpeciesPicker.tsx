@@ -12,7 +12,10 @@ interface SpeciesPickerProps {
   offered: string[];
   value: string;
   error?: string;
+  /** Also for each letter that is typed. */
   onChange: (species: string) => void;
+  /** Only for a tap on a species. */
+  onChoose?: (species: string) => void;
 }
 
 const MOST_OFFERED = 5;
@@ -22,6 +25,7 @@ export function SpeciesPicker({
   value,
   error,
   onChange,
+  onChoose,
 }: SpeciesPickerProps): ReactElement {
   const { t, i18n } = useTranslation("reports");
   const [search, setSearch] = useState<string>();
@@ -35,6 +39,7 @@ export function SpeciesPicker({
 
   function choose(species: string): void {
     onChange(species);
+    onChoose?.(species);
     setSearch(undefined);
   }
 

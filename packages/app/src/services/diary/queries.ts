@@ -5,7 +5,6 @@ import { DOG_COLOUR_HEX } from "@hgm/shared/dogs/colours";
 import type { DiaryEntry, Film } from "@hgm/shared/schemas/diary";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { useApi } from "../queries";
 
 /** Not orange, which is the hunters' colour. */
@@ -19,14 +18,22 @@ export function useFilm(id: string): UseQueryResult<Film> {
   return useApi(getFilm, { params: { id } });
 }
 
-export function useActors(film: Film | undefined): Actor[] {
-  return useMemo(() => {
-    const colours = Object.values(DOG_COLOURS);
-    let dogs = 0;
-    return (film?.tracks ?? []).map(({ path, ...subject }) => ({
+const NOBODY: Actor[] = [];
+/** An entry and its film share one decoding of up to 100,000 points. */
+const casts = new WeakMap<Film, Actor[]>();
+
+/** The same array for the same film. */
+export function actorsOf(film: Film | undefined): Actor[] {
+  if (!film) return NOBODY;
+  const colours = Object.values(DOG_COLOURS);
+  let dogs = 0;
+  const actors =
+    casts.get(film) ??
+    film.tracks.map(({ path, ...subject }) => ({
       ...subject,
       colour: (subject.subjectType === "dog" && colours[dogs++ % colours.length]) || HUNTER_COLOUR,
       stretches: decodeFilmPath(path),
     }));
-  }, [film]);
+  casts.set(film, actors);
+  return actors;
 }

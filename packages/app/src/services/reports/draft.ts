@@ -14,20 +14,20 @@ export interface ReportDraft extends Required<
   count: string;
   weightKg: string;
   note: string;
-  /** Both are null while the place is unknown. */
+  /** Both are null until a place is marked, and the hunter's own position stands in. */
   lat: number | null;
   lon: number | null;
   /** A picked photo's URI, or null once the photo is removed. Left out while it is unchanged. */
   photoUri?: string | null;
 }
 
-export function draftOf(report: Partial<ReportFields>, place?: LatLon | null): ReportDraft {
+export function draftOf(report: Partial<ReportFields>): ReportDraft {
   return {
     type: report.type ?? "shot",
     species: report.species ?? "",
     count: String(report.count ?? 1),
-    lat: report.lat ?? place?.lat ?? null,
-    lon: report.lon ?? place?.lon ?? null,
+    lat: report.lat ?? null,
+    lon: report.lon ?? null,
     note: report.note ?? "",
     sex: report.sex ?? null,
     ageClass: report.ageClass ?? null,
@@ -42,12 +42,17 @@ export function draftOf(report: Partial<ReportFields>, place?: LatLon | null): R
 }
 
 /** Fields that the chosen type and outcome hide are left empty, whatever they held before. */
-export function fieldsOf({ photoUri, ...draft }: ReportDraft): Record<string, unknown> {
+export function fieldsOf(
+  { photoUri, ...draft }: ReportDraft,
+  own: LatLon | null,
+): Record<string, unknown> {
   const outcome = draft.type === "shot" ? draft.outcome : null;
   const isKill = outcome === "killed";
   return {
     ...draft,
     outcome,
+    lat: draft.lat ?? own?.lat,
+    lon: draft.lon ?? own?.lon,
     count: typedNumber(draft.count),
     note: draft.note.trim() || null,
     weightKg: isKill || outcome === "wounded" ? typedNumber(draft.weightKg, "kg") : null,

@@ -87,6 +87,7 @@ test("a recording stops at 60 s and waits as a draft", async ({ world, open }) =
   await anna.clock.fastForward(60_000);
 
   await expect(anna.getByTestId("voice-draft")).toBeVisible();
+  await expect(anna.getByText("A voice note lasts at most 60 s")).toBeVisible();
   await checkScreen(anna, "chat-voice-draft");
   expect(await stored(people[1], hunt)).toEqual([]);
   await anna.getByTestId("chat-send").click();

@@ -5,6 +5,8 @@ import { createJSONStorage, persist } from "zustand/middleware";
 export interface VoiceDraft {
   uri: string;
   durationS: number;
+  /** The recording was stopped because it had reached the longest allowed. */
+  atLimit?: boolean;
 }
 
 /** What is written or recorded but not yet sent, by thread. */

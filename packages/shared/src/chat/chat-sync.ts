@@ -170,6 +170,7 @@ export class ChatSync {
     } catch (error) {
       if (!isFinal(error)) {
         this.want(threadId, how);
+        if (!asked.failing) this.update(threadId, (log) => ({ ...log, failing: true }));
         return "later";
       }
       this.forget(threadId);

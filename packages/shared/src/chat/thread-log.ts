@@ -9,6 +9,8 @@ export interface ThreadLog {
   hasOlder: boolean;
   /** Whether the server has been asked, so that no messages means an empty thread. */
   loaded: boolean;
+  /** The last try to fetch it failed. More follow by themselves. */
+  failing?: boolean;
   readSeq: number;
   /** What the server last heard from this user. */
   marked: MarkInput;
@@ -68,6 +70,7 @@ export function withNewestPage(
     syncedSeq,
     hasOlder: !reachesBack || (after > 0 && log.hasOlder),
     loaded: true,
+    failing: false,
   };
   const merged = page.receipts.reduce(withReceipt, withMessages(base, page.items));
   return { ...merged, readSeq: Math.min(merged.readSeq, newestSeq(merged)) };

@@ -44,7 +44,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         {correcting && (
           <Banner message={t("composer.editing")} onDismiss={() => setCorrection(undefined)} />
         )}
-        {voice && voice.durationS > VOICE_NOTE_MAX_S - 1 && (
+        {voice?.atLimit && (
           <Banner tone="amber" message={t("voice.limit", { limit: VOICE_NOTE_MAX_S })} />
         )}
         {length >= COUNT_FROM && (

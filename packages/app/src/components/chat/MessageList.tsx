@@ -60,7 +60,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   useEffect(() => stopPlayback, []);
 
   if (lines.length === 0) {
-    if (!log.loaded && !offline) return <LoadingState />;
+    if (!log.loaded && !log.failing && !offline) return <LoadingState />;
     const about = peerId
       ? t("empty.direct", { name: audience[0]?.displayName ?? "…" })
       : t("empty.team");

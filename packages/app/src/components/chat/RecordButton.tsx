@@ -66,7 +66,7 @@ export function RecordButton({ recorder, grip, onGrip }: RecordButtonProps): Rea
       onResponderTerminate={() => {
         onGrip("free");
         if (press.current.started)
-          recorder.end(recorder.phase === "recording" ? "kept" : "discard");
+          recorder.end(recorder.phase === "recording" ? "interrupted" : "discard");
       }}
     >
       <SendButton

@@ -7,7 +7,6 @@ import { makeStyles, useTheme } from "../../theme/theme";
 import { radius, space, target } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
 import { Column, Inline } from "../ui/Layout";
-import { ProgressBar } from "../ui/ProgressBar";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 
@@ -24,6 +23,7 @@ export function VoiceNote({ noteId, durationS, findUri }: VoiceNoteProps): React
   const playback = usePlayback(({ now }) => (now?.noteId === noteId ? now : undefined));
   const { state, atS = 0 } = playback ?? {};
   const isOn = state === "playing" || state === "loading";
+  const played = Math.min(1, atS / (durationS || 1));
   const length = clockText(Math.max(1, durationS));
 
   return (
@@ -42,7 +42,11 @@ export function VoiceNote({ noteId, durationS, findUri }: VoiceNoteProps): React
           )}
         </Tappable>
         <Column gap="xs" grow>
-          <ProgressBar value={atS / durationS} label={t("voice.note")} />
+          <View aria-hidden style={styles.track}>
+            <View style={[styles.rail, styles.played, { flex: played }]} />
+            <View style={styles.knob} />
+            <View style={[styles.rail, { flex: 1 - played }]} />
+          </View>
           <Text variant="small" color="secondary" testID="voice-time">
             {atS > 0 ? `${clockText(atS)} / ${length}` : length}
           </Text>
@@ -59,6 +63,10 @@ export function VoiceNote({ noteId, durationS, findUri }: VoiceNoteProps): React
 
 const useStyles = makeStyles((colors) => ({
   note: { width: 210, maxWidth: "100%", gap: space.xs, paddingTop: space.hair },
+  track: { flexDirection: "row", alignItems: "center", paddingTop: space.sm },
+  rail: { height: 3, borderRadius: radius.round, backgroundColor: colors.inputBorder },
+  played: { backgroundColor: colors.green },
+  knob: { width: space.md, height: space.md, borderRadius: radius.round, backgroundColor: colors.green },
   button: {
     width: target.normal,
     height: target.normal,

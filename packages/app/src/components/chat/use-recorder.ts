@@ -25,8 +25,8 @@ const SPEECH: RecordingOptions = {
 };
 const SHORTEST_S = 0.5;
 
-/** `kept` is a recording that ended without the user saying so. It is never sent unasked. */
-export type Ending = "send" | "kept" | "discard";
+/** A recording that hit the `limit` or was `interrupted` is kept, and never sent unasked. */
+export type Ending = "send" | "limit" | "interrupted" | "discard";
 
 export interface Recorder {
   phase: "idle" | "starting" | "recording" | "saving";
@@ -63,9 +63,9 @@ export function useRecorder(events: RecorderEvents): Recorder {
     const startedAt = Date.now();
     show({ phase: "recording", startedAt });
 
-    const limit = setTimeout(() => finish.current?.("kept"), VOICE_NOTE_MAX_S * 1000);
+    const limit = setTimeout(() => finish.current?.("limit"), VOICE_NOTE_MAX_S * 1000);
     const away = AppState.addEventListener("change", (state) => {
-      if (state === "background") finish.current?.("kept");
+      if (state === "background") finish.current?.("interrupted");
     });
     const ending = await ended;
     clearTimeout(limit);
@@ -79,7 +79,8 @@ export function useRecorder(events: RecorderEvents): Recorder {
     if (durationS < SHORTEST_S || !device.uri) {
       return events.onProblem(i18n.t("chat:errors.voice_too_short"));
     }
-    events.onNote(await portableVoice({ uri: device.uri, durationS }), ending);
+    const note = await portableVoice({ uri: device.uri, durationS });
+    events.onNote({ ...note, atLimit: ending === "limit" }, ending);
   }
 
   useEffect(() => {

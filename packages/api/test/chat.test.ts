@@ -53,7 +53,7 @@ describe("sending", () => {
 
     const acks = await sayMany(anna, numbers(50));
 
-    expect(acks.every((ack) => ack.ok)).toBe(true);
+    expect(acks).toEqual(Array(50).fill({ ok: true }));
     await expect.poll(() => texts(listener.heard("message"))).toEqual(numbers(50));
     expect(texts((await list(cia)).items)).toEqual(numbers(50));
     expect(listener.heard("message")[0]).toMatchObject({
@@ -249,9 +249,10 @@ describe("a device", () => {
 
   test("closes a gap by itself, and only then says that it has received", async () => {
     const { sync, held } = deviceOf(bo);
-    const acks = await sayMany(anna, numbers(4));
+    await sayMany(anna, numbers(4));
+    const { items } = await history(anna);
 
-    for (const at of [0, 3, 0]) sync.takeMessage(acks[at].stored);
+    for (const at of [0, 3, 0]) sync.takeMessage(items[at]);
 
     await expect.poll(held).toEqual(numbers(4));
     await expect.poll(async () => (await history(anna)).receipts[0]?.receivedSeq).toBe(4);

@@ -220,3 +220,22 @@ test("a ground has a chat between hunts, whose history is paged in", async ({ wo
   const outside = await open(stranger, `/chat/ground_${ground.id}`);
   await expect(outside.getByTestId("chat-closed")).toBeVisible();
 });
+
+test("in Finnish on a small phone, long words stay within the screen", async ({ world, open }) => {
+  const names = ["Aino", "Väinämöinen Kalevanpoika Lemminkäinen-Joukahainen", "Eero"] as const;
+  const { people, hunt } = await world.liveHunt(...names);
+  await say(people[1], hunt, { phrase: "gameComing", text: "Game coming your way" });
+  await say(people[1], hunt, { text: "hirvenmetsästysseurueenjohtaja".repeat(3) });
+  await say(people[2], hunt, { point: CENTRE, writtenAt: new Date(0).toISOString() });
+  await say(people[0], hunt, { text: "Selvä" });
+
+  const viewport = { width: 320, height: 640 };
+  const page = await open(people[0], teamChat(hunt), { locale: "fi-FI", viewport });
+
+  await expect(page.getByTestId("message-text").last()).toHaveText("Riistaa tulossa sinua kohti");
+  await checkScreen(page, "chat-finnish");
+  for (const text of await page.getByTestId(/message-(text|status)/).all()) {
+    const { x, width } = (await text.boundingBox())!;
+    expect([x >= 0, x + width <= viewport.width]).toEqual([true, true]);
+  }
+});

@@ -9,9 +9,9 @@ import type { Feature } from "./feature";
 export const chatFeature: Feature = {
   routes: chatRoutes,
   sockets: [
-    onSocket(sendMessageEvent, async ({ ctx, userId, payload }) => ({
-      stored: await sendMessage(ctx, userId, payload),
-    })),
+    onSocket(sendMessageEvent, async ({ ctx, userId, payload }) => {
+      await sendMessage(ctx, userId, payload);
+    }),
   ],
   mediaOwners: [{ column: messages.audioKey, mayView: mayHear }],
   exportUser: async (ctx, userId) => ({ messages: await messagesBy(ctx, userId) }),

@@ -2,7 +2,7 @@ import { messageInputSchema, type Message, type Receipt } from "../schemas/chat"
 import type { ClientEvent, ServerEvent } from "./contract";
 
 /** Acknowledged once stored. */
-export const sendMessageEvent: ClientEvent<typeof messageInputSchema, { stored: Message }> = {
+export const sendMessageEvent: ClientEvent<typeof messageInputSchema> = {
   name: "message",
   payload: messageInputSchema,
 };

@@ -40,11 +40,8 @@ export function RecordButton({ recorder, grip, onGrip }: RecordButtonProps): Rea
     const wasHeld = event.nativeEvent.timestamp - at > HOLD_MS;
     if (hasSlid(event)) {
       if (started) recorder.end("discard");
-    } else if (!started) {
+    } else if (!started || wasHeld) {
       recorder.end("send");
-    } else if (wasHeld) {
-      // Still starting means a permission question took the finger: nothing was said yet.
-      recorder.end(recorder.phase === "recording" ? "send" : "discard");
     }
   }
 

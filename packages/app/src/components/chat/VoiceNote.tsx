@@ -66,7 +66,12 @@ const useStyles = makeStyles((colors) => ({
   track: { flexDirection: "row", alignItems: "center", paddingTop: space.sm },
   rail: { height: 3, borderRadius: radius.round, backgroundColor: colors.inputBorder },
   played: { backgroundColor: colors.green },
-  knob: { width: space.md, height: space.md, borderRadius: radius.round, backgroundColor: colors.green },
+  knob: {
+    width: space.md,
+    height: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.green,
+  },
   button: {
     width: target.normal,
     height: target.normal,

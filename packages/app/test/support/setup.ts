@@ -27,3 +27,18 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   };
 });
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6, DEFAULT: 5, LOW: 4 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, status: "granted" })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, status: "granted" })),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(async () => {}),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));

@@ -1,19 +1,27 @@
 import type { ExpoConfig } from "expo/config";
+import reasonsByLanguage from "./src/i18n/permission-reasons.json";
 
 const APP_ID = process.env.APP_ID ?? "org.huntinggroupmap.app";
 const GREEN = "#15803d";
 
-const REASONS = {
-  location:
-    "Your position is shown to your hunting party during a hunt, and gives distances on the map.",
-  backgroundLocation:
-    "Your hunting party keeps seeing where you are while the phone is locked in your pocket.",
-  microphone:
-    "The microphone records voice messages, and counts barks when this phone is a dog's collar.",
-  camera: "The camera takes pictures for reports and documents, and scans QR codes.",
-  photos: "Pictures that you choose are added to reports and documents.",
-  motion: "The phone's tilt tells whether the compass can be trusted when you aim.",
-};
+const REASONS = reasonsByLanguage.en;
+
+/** iOS shows these in its own permission dialogs. */
+const locales = Object.fromEntries(
+  Object.entries(reasonsByLanguage).map(([language, reasons]) => [
+    language,
+    {
+      ios: {
+        NSLocationWhenInUseUsageDescription: reasons.location,
+        NSLocationAlwaysAndWhenInUseUsageDescription: reasons.backgroundLocation,
+        NSMicrophoneUsageDescription: reasons.microphone,
+        NSCameraUsageDescription: reasons.camera,
+        NSPhotoLibraryUsageDescription: reasons.photos,
+        NSMotionUsageDescription: reasons.motion,
+      },
+    },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: "Hunting Group Map",
@@ -23,6 +31,7 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  locales,
   updates: { enabled: false },
   // The server that a fresh install signs in to. Without one, the sign-in screen asks.
   extra: { serverUrl: process.env.SERVER_URL },
@@ -31,6 +40,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Lets a safety alert through a Focus mode.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { configure } from "@testing-library/react-native";
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { Alert } from "react-native";
 import { queryClient } from "../src/services/query-client";
@@ -18,7 +17,8 @@ import {
 
 const mockSocket = () => new MemorySocket();
 jest.mock("socket.io-client", () => ({ io: () => mockSocket() }));
-configure({ asyncUtilTimeout: 30_000 });
+// The first test compiles the whole app. Waiting for an element runs on fake timers.
+jest.setTimeout(300_000);
 
 const id = "5d1c9a70-3b7e-4f43-8a10-6f2e9c4b7d21";
 const boundary = {

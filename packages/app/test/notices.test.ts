@@ -27,6 +27,7 @@ let heard: Heard[];
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  jest.spyOn(console, "debug").mockImplementation(() => {});
   jest.clearAllMocks();
   await AsyncStorage.clear();
   await holdSession(SESSION);

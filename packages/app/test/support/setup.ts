@@ -1,4 +1,11 @@
+import { NativeModules } from "react-native";
 import "../../src/i18n/i18n";
+
+// The native module has these, and the library's own stand-in does not.
+Object.assign(NativeModules.RNMBXModule, {
+  addCustomHeaderWithOptions: jest.fn(),
+  removeCustomHeader: jest.fn(),
+});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -12,6 +12,7 @@ import { type FrameSlots, FrameSlotsContext } from "../ui/frame-slots";
 import { QuestionHost } from "../ui/QuestionHost";
 import { TopLayer } from "../ui/TopLayer";
 import { ConnectionMark } from "./ConnectionMark";
+import { CrashGuard } from "./CrashScreen";
 import { FeatureParts } from "./FeatureParts";
 import { MainMenu } from "./MainMenu";
 import { SessionRuntime } from "./SessionRuntime";
@@ -60,13 +61,15 @@ export function AppFrame(): ReactElement {
             <View role="main" style={styles.main}>
               <Stack
                 screenOptions={{ headerShown: false }}
-                screenLayout={({ route, children }) =>
-                  route.name.startsWith(OPEN_GROUP) ? (
-                    children
-                  ) : (
-                    <SignedInOnly>{children}</SignedInOnly>
-                  )
-                }
+                screenLayout={({ route, children }) => (
+                  <CrashGuard>
+                    {route.name.startsWith(OPEN_GROUP) ? (
+                      children
+                    ) : (
+                      <SignedInOnly>{children}</SignedInOnly>
+                    )}
+                  </CrashGuard>
+                )}
               />
             </View>
             <TopLayer />

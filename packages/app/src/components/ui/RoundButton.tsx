@@ -24,10 +24,11 @@ export function RoundButton(props: RoundButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const size = large ? target.glove : target.normal;
+  const shownCount = count && count > 99 ? "99+" : count;
   const filled = tone !== "neutral";
   return (
     <Tappable
-      aria-label={count ? `${label}, ${count}` : label}
+      aria-label={count ? `${shownCount} ${label}` : label}
       {...rest}
       style={[styles.button, style]}
     >
@@ -42,7 +43,7 @@ export function RoundButton(props: RoundButtonProps): ReactElement {
         {count ? (
           <View style={styles.count}>
             <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1.3}>
-              {count > 99 ? "99+" : count}
+              {shownCount}
             </Text>
           </View>
         ) : null}

@@ -36,14 +36,13 @@ export const systemNotices = {
   /** Whether one can be set to appear while the app is closed. */
   canSchedule: true,
 
-  /** Asks for the permission if it has not been decided, and tells whether it is given. */
+  /** Asks for the permission while the system lets it, and tells whether it is given. */
   async ask(): Promise<boolean> {
     // Android asks only on behalf of a channel that exists.
     await channelFor("normal");
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    return status === "undetermined"
-      ? (await Notifications.requestPermissionsAsync()).granted
-      : granted;
+    // Android reports "denied" before it has ever asked, so only `canAskAgain` tells.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
   },
 
   /** False where the user has not allowed it. */

@@ -1,6 +1,8 @@
+import { distanceM } from "../geo/measure";
 import type { AlarmReceipt } from "../realtime/leading";
 import type { Notice } from "../schemas/notice";
-import type { Alarm, AlarmKind } from "../schemas/leading";
+import type { Alarm, AlarmKind, AlarmPosition } from "../schemas/leading";
+import type { Placed } from "./fix-quality";
 
 /** A call for help outlasts its hunt, and is taken after the end, but not for ever. */
 export const HELP_LASTS_MS = 48 * 3_600_000;
@@ -105,4 +107,20 @@ export function alarmOfNotice(notice: Notice): Alarm | undefined {
 
 export function closedIdsOfNotice(notice: Notice): string[] {
   return kindOf(CLOSING_NOTICES, notice) ? String(notice.params.alarmIds).split(",") : [];
+}
+
+const WORTH_SENDING_M = 25;
+
+/** Whether a fix tells those who are on their way anything that the call's position does not. */
+export function improvesOn(sent: AlarmPosition | null, fix: Placed): boolean {
+  if (!sent) return true;
+  if (fix.at <= Date.parse(sent.ts)) return false;
+  return (
+    distanceM(sent, fix) > Math.max(WORTH_SENDING_M, fix.accuracyM) ||
+    sent.accuracyM - fix.accuracyM > WORTH_SENDING_M
+  );
+}
+
+export function toAlarmPosition({ lat, lon, accuracyM, at }: Placed): AlarmPosition {
+  return { lat, lon, accuracyM, ts: new Date(at).toISOString() };
 }

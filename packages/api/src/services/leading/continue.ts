@@ -27,7 +27,7 @@ export async function continueInNewHunt(
   await flushFixes(ctx);
   const lastSeen = await newestFixes(ctx, huntId);
   await editHunt(ctx, userId, huntId, "leader", async (ctx, old) => {
-    if (await nextHuntId(ctx, huntId)) return;
+    if (await nextHuntId(ctx, old)) return;
     const next = await startLike(ctx, requireLive(old));
     await ctx.db.insert(continuations).values({ huntId, nextId: next.id });
     await carryOver(ctx, old, next);

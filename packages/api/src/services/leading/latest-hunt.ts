@@ -7,15 +7,16 @@ import { continuations } from "../../db/schema/leading";
 import { requireHunt } from "../access/hunt";
 import { leadingStates } from "./state";
 
-export async function nextHuntId(ctx: Context, huntId: string): Promise<string | undefined> {
-  const [row] = await ctx.db.select().from(continuations).where(eq(continuations.huntId, huntId));
+export async function nextHuntId(ctx: Context, hunt: Hunt): Promise<string | undefined> {
+  if (hunt.status !== "finished") return undefined;
+  const [row] = await ctx.db.select().from(continuations).where(eq(continuations.huntId, hunt.id));
   return row?.nextId;
 }
 
 /** The hunt itself or, for a phone that has not heard, the one that it was continued in. */
 export async function latestHunt(ctx: Context, userId: string, huntId: string): Promise<Hunt> {
   const hunt = await requireHunt(ctx, userId, huntId, "party");
-  const nextId = hunt.status === "finished" && (await nextHuntId(ctx, huntId));
+  const nextId = await nextHuntId(ctx, hunt);
   return nextId ? latestHunt(ctx, userId, nextId) : hunt;
 }
 
@@ -42,10 +43,16 @@ export async function inLatestHunt<Result>(
   return inTransaction(ctx, (ctx) => hold(ctx, cached));
 }
 
+/** That of the latest hunt, with what was closed in each one on the way there. */
 export async function leadingStateOf(
   ctx: Context,
   userId: string,
   huntId: string,
 ): Promise<LeadingState> {
-  return leadingStates.get(ctx, (await latestHunt(ctx, userId, huntId)).id);
+  const hunt = await requireHunt(ctx, userId, huntId, "party");
+  const state = await leadingStates.get(ctx, huntId);
+  const nextId = await nextHuntId(ctx, hunt);
+  if (!nextId) return state;
+  const next = await leadingStateOf(ctx, userId, nextId);
+  return { ...next, closedIds: [...state.closedIds, ...next.closedIds] };
 }

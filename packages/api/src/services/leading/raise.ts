@@ -1,5 +1,5 @@
 import { alarmEvent } from "@hgm/shared/realtime/leading";
-import { HELP_LASTS_MS, type KnownAlarms } from "@hgm/shared/rules/alarms";
+import { HELP_LASTS_MS, toAlarmPosition, type KnownAlarms } from "@hgm/shared/rules/alarms";
 import { isNowhere } from "@hgm/shared/rules/fix-quality";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import {
@@ -61,9 +61,7 @@ async function positionFor(
     return { ...position, ts: new Date(notAfterNow(ctx, position.ts)).toISOString() };
   const { id } = await latestHunt(ctx, userId, huntId);
   const fix = (await newestFixes(ctx, id)).find(({ subjectId }) => subjectId === userId);
-  if (!fix) return null;
-  const { lat, lon, accuracyM, at } = fix;
-  return { lat, lon, accuracyM, ts: new Date(at).toISOString() };
+  return fix ? toAlarmPosition(fix) : null;
 }
 
 /** A wrong clock is no reason to turn down what a hunter says. */

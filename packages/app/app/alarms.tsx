@@ -1,0 +1,1 @@
+export { AlarmsScreen as default } from "../src/components/leading/AlarmsScreen";

@@ -31,6 +31,12 @@ export interface Feature {
 
   /** A hunt was started, ended or cancelled. */
   huntStepped?(ctx: Context, hunt: Hunt): Promise<unknown>;
+  /** A live hunt goes on in a new one with the same party. Both are live until this has run. */
+  huntContinued?(ctx: Context, from: Hunt, to: Hunt): Promise<unknown>;
+  /** A participant was given another stand. `hunt` is as it was before. */
+  standChanged?(ctx: Context, hunt: Hunt, userId: string, standId: string | null): Promise<unknown>;
+  /** `hunt` is as it was before. */
+  leadHandedOver?(ctx: Context, hunt: Hunt, heirId: string): Promise<unknown>;
   /** A participant chose which dogs to bring. Declining a hunt brings none. */
   dogsChosen?(ctx: Context, hunt: Hunt, userId: string, dogIds: string[]): Promise<unknown>;
   /** A device of the user has raised these notices. */

@@ -23,12 +23,25 @@ function onMap({ huntId }: Params, title: string, body?: string): NoticeWording 
 
 function alarmWording(_params: Params, notice: Notice): NoticeWording | null {
   const alarm = alarmOfNotice(notice);
-  if (!alarm || inFront() || useLeading.getState().closedIds.includes(alarm.id)) return null;
+  if (!alarm) return null;
   const told = { name: nameText(alarm.callerName), time: formatTime(alarm.ts) };
+  if (useLeading.getState().closedIds.includes(alarm.id))
+    return { title: i18n.t(`leading:${alarm.kind}.name`), body: i18n.t("leading:notices.over", told) };
+  if (inFront()) return null;
   if (alarm.kind === "ceaseFire")
-    return onMap(notice.params, i18n.t("leading:ceaseFire.order"), i18n.t("leading:notices.ceaseFire", told));
-  const place = alarm.position ? formatCoordinates(alarm.position) : i18n.t("leading:help.noPosition");
-  return { title: i18n.t("leading:help.needs", told), body: `${told.time} · ${place}`, href: "/alarms" };
+    return onMap(
+      notice.params,
+      i18n.t("leading:ceaseFire.order"),
+      i18n.t("leading:notices.ceaseFire", told),
+    );
+  const place = alarm.position
+    ? formatCoordinates(alarm.position)
+    : i18n.t("leading:help.noPosition");
+  return {
+    title: i18n.t("leading:help.needs", told),
+    body: `${told.time} · ${place}`,
+    href: "/alarms",
+  };
 }
 
 export const leadingFeature: AppFeature = {
@@ -43,13 +56,22 @@ export const leadingFeature: AppFeature = {
       const lifted = closedIdsOfNotice(notice);
       const another = useLeading
         .getState()
-        .alarms.some(({ id, kind, huntId }) => kind === "ceaseFire" && huntId === params.huntId && !lifted.includes(id));
+        .alarms.some(
+          ({ id, kind, huntId }) =>
+            kind === "ceaseFire" && huntId === params.huntId && !lifted.includes(id),
+        );
       const time = formatTime(notice.createdAt);
       return another
         ? null
-        : onMap(params, i18n.t("leading:ceaseFire.lifted"), i18n.t("leading:notices.lifted", { time }));
+        : onMap(
+            params,
+            i18n.t("leading:ceaseFire.lifted"),
+            i18n.t("leading:notices.lifted", { time }),
+          );
     },
-    help_over: ({ name }) => ({ title: i18n.t("leading:notices.helpOver", { name: nameText(name) }) }),
+    help_over: ({ name }) => ({
+      title: i18n.t("leading:notices.helpOver", { name: nameText(name) }),
+    }),
     zone_entered: (params) =>
       inFront() ? null : onMap(params, i18n.t("leading:zone.inside"), String(params.name)),
     stand_changed: (params) =>
@@ -61,7 +83,8 @@ export const leadingFeature: AppFeature = {
       ),
     lead_taken: (params) => onMap(params, i18n.t("leading:notices.youLead")),
     lead_changed: (params) => onMap(params, i18n.t("leading:notices.leads", { name: params.name })),
-    hunt_continued: (params) => onMap(params, String(params.title), i18n.t("leading:ending.continued")),
+    hunt_continued: (params) =>
+      onMap(params, String(params.title), i18n.t("leading:ending.continued")),
   },
   clear() {
     useLeading.setState(NOTHING_HEARD);

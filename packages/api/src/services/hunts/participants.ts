@@ -78,6 +78,11 @@ export async function placeInvitees(ctx: Context, hunt: Hunt, invitees: Invitee[
       set: { standId: sql`excluded.stand_id` },
     });
   await tell(ctx, newcomers, hunt, "hunt_invited");
+  for (const { userId, standId: before } of hunt.participants) {
+    const standId = rows.get(userId)?.standId;
+    if (standId === undefined || standId === before) continue;
+    for (const feature of ctx.features) await feature.standChanged?.(ctx, hunt, userId, standId);
+  }
 }
 
 /** For someone who has accepted an invite to the hunt, which is their yes. */
@@ -130,6 +135,7 @@ export function giveLead(
       throw badField("userId", "The leader must be in the party, and a member of the ground");
     await ctx.db.update(hunts).set({ leaderId: userId }).where(eq(hunts.id, huntId));
     await ctx.db.update(participants).set({ rsvp: "yes" }).where(participantAt(huntId, userId));
+    for (const feature of ctx.features) await feature.leadHandedOver?.(ctx, hunt, userId);
   });
 }
 

@@ -30,6 +30,7 @@ export async function continueInNewHunt(
     if (await nextHuntId(ctx, old)) return;
     const next = await startLike(ctx, requireLive(old));
     await ctx.db.insert(continuations).values({ huntId, nextId: next.id });
+    for (const feature of ctx.features) await feature.huntContinued?.(ctx, old, next);
     await carryOver(ctx, old, next);
     // Announced before the old one's end, so that no phone is without a hunt and stops sharing.
     await announceHunt(ctx, next.id);

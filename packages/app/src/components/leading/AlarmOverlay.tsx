@@ -26,7 +26,8 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
   const { id: userId } = useUser();
   const line = useCallLine(alarms[0]);
   const { kind, callerName } = alarms[0];
-  const title = kind === "help" ? t("help.needs", { name: nameText(callerName) }) : t("ceaseFire.order");
+  const title =
+    kind === "help" ? t("help.needs", { name: nameText(callerName) }) : t("ceaseFire.order");
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -43,7 +44,13 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
     >
       <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.words}>
         <Icon name={ALARM_ICONS[kind]} size={96} color="onAccent" />
-        <Text variant="display" color="onAccent" center maxFontSizeMultiplier={1.3} style={styles.order}>
+        <Text
+          variant="display"
+          color="onAccent"
+          center
+          maxFontSizeMultiplier={1.3}
+          style={styles.order}
+        >
           {title}
         </Text>
         <Text variant="title" color="onAccent" center>

@@ -42,7 +42,12 @@ export function AlarmSheet({ huntId }: { huntId: string }): ReactElement {
   return (
     <Sheet title={t("alarm")} onClose={closeLeadingSheet} testID="alarm-sheet">
       {call.error && (
-        <Banner solid tone="amber" title={t("undelivered.title")} message={t("undelivered.advice")} />
+        <Banner
+          solid
+          tone="amber"
+          title={t("undelivered.title")}
+          message={t("undelivered.advice")}
+        />
       )}
       {(["ceaseFire", "help"] as const).map((kind) => {
         const ink = kind === "ceaseFire" ? "onAccent" : "red";

@@ -28,7 +28,12 @@ export function AlarmsScreen(): ReactElement {
             <Undelivered item={item} />
             {item.payload.kind === "help" && (
               <HelpDetail
-                call={{ ...item.payload, position: item.payload.position ?? null, callerId, callerName }}
+                call={{
+                  ...item.payload,
+                  position: item.payload.position ?? null,
+                  callerId,
+                  callerName,
+                }}
               />
             )}
           </Column>

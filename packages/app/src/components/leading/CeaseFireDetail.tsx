@@ -73,4 +73,3 @@ export function CeaseFireDetail({ alarms }: { alarms: AlarmGroup }): ReactElemen
     </Column>
   );
 }
-

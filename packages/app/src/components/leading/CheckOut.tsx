@@ -28,7 +28,11 @@ export function CheckOut(live: LiveProps): ReactElement {
         <Banner tone="green" title={t("roll.allDone")} />
       ) : (
         <>
-          <Banner tone="amber" title={t("roll.stillOut", { count: out.length })} message={t("roll.stillOutAdvice")} />
+          <Banner
+            tone="amber"
+            title={t("roll.stillOut", { count: out.length })}
+            message={t("roll.stillOutAdvice")}
+          />
           <RollRows {...live} roll={out} />
         </>
       )}

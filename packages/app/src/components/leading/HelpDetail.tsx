@@ -114,7 +114,8 @@ function guideToCaller({ id, callerId, callerName }: Call, point: AlarmPosition)
 function Coordinates({ position }: { position: AlarmPosition | null }): ReactElement {
   const { t } = useTranslation("leading");
   const now = useNow(AGE_TICK_MS);
-  if (!position) return <Banner tone="amber" title={t("help.noPosition")} message={t("help.describe")} />;
+  if (!position)
+    return <Banner tone="amber" title={t("help.noPosition")} message={t("help.describe")} />;
   const { accuracyM, ts } = position;
   return (
     <Card>

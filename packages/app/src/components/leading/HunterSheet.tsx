@@ -25,7 +25,12 @@ interface HunterSheetProps extends LiveProps {
 }
 
 /** What the leader, or an admin, can do about one hunter. */
-export function HunterSheet({ hunt, ground, userId, onClose }: HunterSheetProps): ReactElement | null {
+export function HunterSheet({
+  hunt,
+  ground,
+  userId,
+  onClose,
+}: HunterSheetProps): ReactElement | null {
   const { t } = useTranslation("leading");
   const { id: myId } = useUser();
   const [line] = useRoll(hunt, userId);
@@ -86,10 +91,20 @@ export function HunterSheet({ hunt, ground, userId, onClose }: HunterSheetProps)
             />
           )}
           {!isLeader && !hunter.guest && (
-            <Row icon="flag-outline" title={t("hunter.handOver")} testID="hand-over" onPress={askToHandOver} />
+            <Row
+              icon="flag-outline"
+              title={t("hunter.handOver")}
+              testID="hand-over"
+              onPress={askToHandOver}
+            />
           )}
           {!isLeader && userId !== myId && (
-            <Row icon="person-remove-outline" title={t("hunter.remove")} testID="remove-hunter" onPress={askToRemove} />
+            <Row
+              icon="person-remove-outline"
+              title={t("hunter.remove")}
+              testID="remove-hunter"
+              onPress={askToRemove}
+            />
           )}
         </RowGroup>
       )}

@@ -57,7 +57,10 @@ function useBuzzUntilAnswered(): void {
 }
 
 function OnMap({ hunt }: { hunt: Hunt }): null {
-  useRoom({ huntId: hunt.id }, { onState: (state) => takeLeading(readPart(state, leadingPart) ?? {}) });
+  useRoom(
+    { huntId: hunt.id },
+    { onState: (state) => takeLeading(readPart(state, leadingPart) ?? {}) },
+  );
   useEffect(
     () =>
       useOwnPosition.subscribe(({ fix }, before) => {

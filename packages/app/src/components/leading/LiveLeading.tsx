@@ -47,15 +47,31 @@ export function StatusChip({ hunt, ground }: LiveProps): ReactElement | null {
   const { id: userId } = useUser();
   const [line] = useRoll(hunt, userId);
   const stand = standOf(hunt, ground, userId);
-  const there = useOwnPosition(({ fix }) => !!fix && !!stand && distanceM(fix, stand) <= AT_STAND_M);
+  const there = useOwnPosition(
+    ({ fix }) => !!fix && !!stand && distanceM(fix, stand) <= AT_STAND_M,
+  );
   if (!line) return null;
   if (there && line.status === "onTheWay" && !line.pending) {
     const arrive = (): void => void sayStatus(line.hunter, "atStand").catch(openRoll);
-    return <Chip floating icon="hand-right-outline" label={t("roll.arrived")} testID="arrived" onPress={arrive} />;
+    return (
+      <Chip
+        floating
+        icon="hand-right-outline"
+        label={t("roll.arrived")}
+        testID="arrived"
+        onPress={arrive}
+      />
+    );
   }
   const label = t(`status.${line.status}`) + (line.pending ? ` · ${t("common:pending")}` : "");
   return (
-    <Chip floating icon={STATUS_LOOKS[line.status].icon} label={label} testID="own-status" onPress={openRoll} />
+    <Chip
+      floating
+      icon={STATUS_LOOKS[line.status].icon}
+      label={label}
+      testID="own-status"
+      onPress={openRoll}
+    />
   );
 }
 
@@ -70,7 +86,10 @@ export function RollHeader({ hunt }: LiveProps): ReactElement {
   );
 }
 
-export function PartyStatus({ hunt, subject }: LiveProps & { subject: Subject }): ReactElement | null {
+export function PartyStatus({
+  hunt,
+  subject,
+}: LiveProps & { subject: Subject }): ReactElement | null {
   const [line] = useRoll(hunt, subject.id);
   return line ? <StatusBadge line={line} /> : null;
 }
@@ -96,12 +115,22 @@ export function LeadingMenuRows(live: LiveProps): ReactElement {
   );
 }
 
-export function LeadingCard({ target, ...live }: LiveProps & { target: Target }): ReactElement | null {
+export function LeadingCard({
+  target,
+  ...live
+}: LiveProps & { target: Target }): ReactElement | null {
   const { t } = useTranslation("leading");
   const organises = useOrganises(live);
   const [line] = useRoll(live.hunt, target.id);
   if (target.layerId === HELP_LAYER)
-    return <Button large variant="danger" label={t("help.name")} onPress={() => router.navigate("/alarms")} />;
+    return (
+      <Button
+        large
+        variant="danger"
+        label={t("help.name")}
+        onPress={() => router.navigate("/alarms")}
+      />
+    );
   if (target.layerId !== PARTY_LAYER || !line) return null;
   return (
     <>
@@ -129,7 +158,13 @@ export function LeadingSheets(live: LiveProps): ReactElement | null {
     case "roll":
       return <RollSheet {...live} />;
     case "hunter":
-      return <HunterSheet {...live} userId={open.userId} onClose={open.fromRoll ? openRoll : closeLeadingSheet} />;
+      return (
+        <HunterSheet
+          {...live}
+          userId={open.userId}
+          onClose={open.fromRoll ? openRoll : closeLeadingSheet}
+        />
+      );
     case "guests":
       return (
         <Sheet title={t("guests")} onClose={closeLeadingSheet} testID="guests-sheet">

@@ -22,7 +22,11 @@ export function ReachList({ hunt, alarms }: { hunt: Hunt; alarms: Alarm[] }): Re
   return (
     <>
       {GROUPS.filter(({ reach }) => party[reach].length > 0).map(({ reach, icon, color }) => (
-        <Section key={reach} title={`${t(`reach.${reach}`)} · ${party[reach].length}`} testID={reach}>
+        <Section
+          key={reach}
+          title={`${t(`reach.${reach}`)} · ${party[reach].length}`}
+          testID={reach}
+        >
           <RowGroup>
             {party[reach].map(({ userId, displayName, sharing }) => (
               <Row

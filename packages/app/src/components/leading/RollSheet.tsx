@@ -26,7 +26,8 @@ export function RollSheet(live: LiveProps): ReactElement {
   const offline = useConnection(({ state }) => state === "offline");
   const roll = useRoll(live.hunt);
   const own = roll.find(({ hunter }) => hunter.userId === userId);
-  const manage = (userId: string): void => openLeadingSheet({ name: "hunter", userId, fromRoll: true });
+  const manage = (userId: string): void =>
+    openLeadingSheet({ name: "hunter", userId, fromRoll: true });
   return (
     <Sheet title={t("roll.title")} onClose={closeLeadingSheet} testID="roll-sheet">
       {own && (

@@ -57,7 +57,9 @@ function shownAlarms(known: KnownAlarms, items: readonly OutboxItem[], userId = 
   return {
     standing: grouped(alarms),
     unanswered: grouped(
-      alarms.filter((one) => !answered.includes(one.id) && reachOf([one], userId) !== "acknowledged"),
+      alarms.filter(
+        (one) => !answered.includes(one.id) && reachOf([one], userId) !== "acknowledged",
+      ),
     ),
     undelivered: queuedOf(items, alarmKind).filter(({ payload }) => !settled.includes(payload.id)),
   };

@@ -7,7 +7,9 @@ import { steppedAgeMs } from "../live/wording";
 /** "just now" or "3 min ago" */
 export function agoText(ts: string, now: number): string {
   const ageMs = steppedAgeMs(Date.parse(ts), now);
-  return ageMs === 0 ? i18n.t("leading:now") : i18n.t("leading:ago", { age: formatDuration(ageMs) });
+  return ageMs === 0
+    ? i18n.t("leading:now")
+    : i18n.t("leading:ago", { age: formatDuration(ageMs) });
 }
 
 /** An alarm outlasts its caller's account. */

@@ -29,7 +29,8 @@ async function groundOf(id: string): Promise<Ground> {
   const args = { params: { id } };
   const key = queryKeyOf(getGround, args);
   const kept =
-    queryClient.getQueryData<Ground>(key) ?? (await offlineCache.retrieveQuery<Ground>(hashKey(key)));
+    queryClient.getQueryData<Ground>(key) ??
+    (await offlineCache.retrieveQuery<Ground>(hashKey(key)));
   if (kept) return kept;
   const ground = await api.call(getGround, args);
   setApiData(getGround, args, ground);

@@ -6,8 +6,7 @@ import { warnOfZones } from "../leading/zones";
 
 export type PocketListener = (hunt: Hunt, fix: Placed) => Promise<unknown>;
 
+const followHelp: PocketListener = (_hunt, fix) => restoreLeading().then(() => moveOwnHelp(fix));
+
 /** Each runs on the newest background fix, with no screen mounted and perhaps no coverage. */
-export const POCKET_LISTENERS: PocketListener[] = [
-  warnOfZones,
-  (_hunt, fix) => restoreLeading().then(() => moveOwnHelp(fix)),
-];
+export const POCKET_LISTENERS: PocketListener[] = [warnOfZones, followHelp];

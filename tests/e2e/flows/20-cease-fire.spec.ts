@@ -6,7 +6,10 @@ import { CENTRE } from "../support/world";
 
 const RECONNECT = { timeout: 30_000 };
 
-test("a cease-fire stops everyone, shows the leader who has heard, and is lifted", async ({ world, open }) => {
+test("a cease-fire stops everyone, shows the leader who has heard, and is lifted", async ({
+  world,
+  open,
+}) => {
   const { people } = await world.liveHunt("Anna Berg", "Bo Ek", "Cia Lund", "Dag Moen");
   const [anna, bo, cia] = people;
   const leader = await open(anna, "/hunt", { at: CENTRE });
@@ -23,7 +26,9 @@ test("a cease-fire stops everyone, shows the leader who has heard, and is lifted
   await checkScreen(leader, "cease-fire-overlay");
 
   await leader.getByTestId("acknowledge").click();
-  await expect(leader.getByTestId("ceaseFire-banner")).toContainText("2 of 4 acknowledged · 1 not reached");
+  await expect(leader.getByTestId("ceaseFire-banner")).toContainText(
+    "2 of 4 acknowledged · 1 not reached",
+  );
   await checkScreen(leader, "cease-fire-map");
   await leader.getByTestId("ceaseFire-open").click();
   await expect(leader.getByTestId("unreached")).toContainText("Dag Moen");
@@ -36,14 +41,18 @@ test("a cease-fire stops everyone, shows the leader who has heard, and is lifted
   await expect(caller.getByTestId("ceaseFire-detail")).toBeVisible();
   await expect(caller.getByTestId("lift")).toBeHidden();
   await leader.getByTestId("lift").click();
-  await leader.getByTestId("confirm").click();
+  await leader.getByTestId("confirm-yes").click();
   await expect(elsewhere.getByTestId("toast")).toContainText("The cease-fire is lifted");
   await expect(elsewhere.getByTestId("ceaseFire-banner")).toHaveCount(0);
   await expect(caller.getByTestId("no-alarms")).toBeVisible();
   await checkScreen(caller, "no-alarms");
 });
 
-test("without coverage it is not delivered, outlasts a restart, and then arrives once", async ({ world, open, newWire }) => {
+test("without coverage it is not delivered, outlasts a restart, and then arrives once", async ({
+  world,
+  open,
+  newWire,
+}) => {
   const [anna, bo] = (await world.liveHunt("Anna Berg", "Bo Ek")).people;
   const wire = await newWire();
   const leader = await open(anna, "/hunt", { at: CENTRE, desktop: true });
@@ -65,7 +74,11 @@ test("without coverage it is not delivered, outlasts a restart, and then arrives
   await checkScreen(leader, "cease-fire-desktop");
 });
 
-test("someone who was out of coverage gets it with its age, and can answer offline", async ({ world, open, newWire }) => {
+test("someone who was out of coverage gets it with its age, and can answer offline", async ({
+  world,
+  open,
+  newWire,
+}) => {
   const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Ek");
   const [anna, bo] = people;
   const params = { id: hunt.id };

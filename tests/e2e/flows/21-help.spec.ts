@@ -8,7 +8,11 @@ import { CENTRE } from "../support/world";
 
 const RECONNECT = { timeout: 30_000 };
 
-test("help gives coordinates without coverage, then reaches the party and follows the caller", async ({ world, open, newWire }) => {
+test("help gives coordinates without coverage, then reaches the party and follows the caller", async ({
+  world,
+  open,
+  newWire,
+}) => {
   const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Ek", "Cia Lund");
   const [anna, bo] = people;
   await bo.call(setParticipation, { params: { id: hunt.id }, body: { sharing: false } });
@@ -42,12 +46,15 @@ test("help gives coordinates without coverage, then reaches the party and follow
   await checkScreen(leader, "help-map");
 
   await caller.getByTestId("end-help").click();
-  await caller.getByTestId("confirm").click();
+  await caller.getByTestId("confirm-yes").click();
   await expect(leader.getByTestId("toast")).toContainText("Bo Ek no longer needs help");
   await expect(leader.getByTestId("help-banner")).toBeHidden();
 });
 
-test("a call that arrives after the hunt has ended is still raised, here in Finnish", async ({ world, open }) => {
+test("a call that arrives after the hunt has ended is still raised, here in Finnish", async ({
+  world,
+  open,
+}) => {
   const { people, hunt } = await world.liveHunt("Anna Berg", "Veli-Matti Hämäläinen-Korhonen");
   const [anna, veli] = people;
   const params = { id: hunt.id };

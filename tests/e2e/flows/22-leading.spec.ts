@@ -9,7 +9,11 @@ import { CENTRE, clearNotices, squareAround } from "../support/world";
 
 const RECONNECT = { timeout: 30_000 };
 
-test("the leader follows the roll call, moves a hunter, and hands over the lead", async ({ world, open, newWire }) => {
+test("the leader follows the roll call, moves a hunter, and hands over the lead", async ({
+  world,
+  open,
+  newWire,
+}) => {
   const { people, ground, hunt } = await world.liveHunt("Anna Berg", "Bo Ek", "Cia Lund");
   const [anna, bo, cia] = people;
   const addStand = (name: string, eastM: number) =>
@@ -18,9 +22,15 @@ test("the leader follows the roll call, moves a hunter, and hands over the lead"
       body: { kind: "stand", name, ...travel(CENTRE, 90, eastM) },
     });
   const [mire] = [await addStand("Mire", 0), await addStand("Ridge", 500)];
-  await anna.call(placeParticipant, { params: { id: hunt.id, userId: bo.id }, body: { standId: mire.id } });
+  await anna.call(placeParticipant, {
+    params: { id: hunt.id, userId: bo.id },
+    body: { standId: mire.id },
+  });
   await clearNotices(bo);
-  await cia.call(answerRollCall, { params: { id: hunt.id, userId: cia.id }, body: { status: "done" } });
+  await cia.call(answerRollCall, {
+    params: { id: hunt.id, userId: cia.id },
+    body: { status: "done" },
+  });
   const wire = await newWire();
   const leader = await open(anna, "/hunt", { at: travel(CENTRE, 180, 300) });
   const hunter = await open(bo, "/hunt", { at: CENTRE, wire });
@@ -45,7 +55,7 @@ test("the leader follows the roll call, moves a hunter, and hands over the lead"
   await expect(hunter.getByTestId("own-status")).toContainText("On the way");
 
   await leader.getByTestId("hand-over").click();
-  await leader.getByTestId("confirm").click();
+  await leader.getByTestId("confirm-yes").click();
   await expect(hunter.getByText("You now lead the hunt")).toBeVisible();
   await hunter.getByTestId("hunt-menu").click();
   await hunter.getByTestId("end-hunt").click();
@@ -58,7 +68,10 @@ test("the leader follows the roll call, moves a hunter, and hands over the lead"
   await expect(checkOut).toContainText("Everyone else is done and unloaded");
 });
 
-test("a guest joins the running hunt by its link, and gets nothing else of the ground", async ({ world, open }) => {
+test("a guest joins the running hunt by its link, and gets nothing else of the ground", async ({
+  world,
+  open,
+}) => {
   const { people, ground } = await world.liveHunt("Anna Berg");
   const leader = await open(people[0], "/hunt", { at: CENTRE });
   await leader.getByTestId("hunt-menu").click();
@@ -68,7 +81,7 @@ test("a guest joins the running hunt by its link, and gets nothing else of the g
   const code = (await leader.getByTestId("invite-url").innerText()).split("/").at(-1);
 
   const guest = await open(await world.person("Gustav Gjest"), `/invite/${code}`, { at: CENTRE });
-  await guest.getByTestId("invite-accept").click();
+  await guest.getByTestId("invite-join").click();
   await guest.getByTestId("open-live").click();
   await guest.getByTestId("alarm").click();
   await guest.getByTestId("call-ceaseFire").click();
@@ -80,12 +93,19 @@ test("a guest joins the running hunt by its link, and gets nothing else of the g
   await expect(guest.getByTestId("failed")).toBeVisible();
 });
 
-test("entering an out-of-bounds zone warns the one who entered, without coverage too", async ({ world, open, newWire }) => {
+test("entering an out-of-bounds zone warns the one who entered, without coverage too", async ({
+  world,
+  open,
+  newWire,
+}) => {
   const { people, ground } = await world.liveHunt("Anna Berg", "Bo Ek");
   const [anna, bo] = people;
   // Its southern edge runs through the centre.
   const geometry = squareAround({ ...CENTRE, lat: CENTRE.lat + 0.01 });
-  await anna.call(createArea, { params: { id: ground.id }, body: { kind: "outOfBounds", name: "Nordgård farm", geometry } });
+  await anna.call(createArea, {
+    params: { id: ground.id },
+    body: { kind: "outOfBounds", name: "Nordgård farm", geometry },
+  });
   const wire = await newWire();
   const page = await open(bo, "/hunt", {
     at: travel(CENTRE, 180, 20),
@@ -107,13 +127,20 @@ test("entering an out-of-bounds zone warns the one who entered, without coverage
   await expect(page.getByTestId("zone-banner")).toBeHidden(RECONNECT);
 });
 
-test("before the twelfth hour the leader continues with one tap, and a cease-fire stands", async ({ world, open, server }) => {
+test("before the twelfth hour the leader continues with one tap, and a cease-fire stands", async ({
+  world,
+  open,
+  server,
+}) => {
   const behindMs = (11 * 60 + 40) * 60_000;
   const earlierClock = `const{now}=Date;Date.now=()=>now()-${behindMs}`;
   await server.restart({ NODE_OPTIONS: `--import=data:text/javascript,${earlierClock}` });
   const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Ek");
   const [anna, bo] = people;
-  await anna.call(raiseAlarm, { params: { id: hunt.id }, body: { id: randomUUID(), kind: "ceaseFire" } });
+  await anna.call(raiseAlarm, {
+    params: { id: hunt.id },
+    body: { id: randomUUID(), kind: "ceaseFire" },
+  });
   await server.restart();
 
   const leader = await open(anna, "/hunt", { at: CENTRE });

@@ -26,7 +26,10 @@ function alarmWording(_params: Params, notice: Notice): NoticeWording | null {
   if (!alarm) return null;
   const told = { name: nameText(alarm.callerName), time: formatTime(alarm.ts) };
   if (useLeading.getState().closedIds.includes(alarm.id))
-    return { title: i18n.t(`leading:${alarm.kind}.name`), body: i18n.t("leading:notices.over", told) };
+    return {
+      title: i18n.t(`leading:${alarm.kind}.name`),
+      body: i18n.t("leading:notices.over", told),
+    };
   if (inFront()) return null;
   if (alarm.kind === "ceaseFire")
     return onMap(

@@ -193,6 +193,7 @@ CREATE TABLE "hunt_tracks" (
 	"subject_type" text NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"dog_name" text,
+	"dog_colour" text,
 	"archive" "bytea" NOT NULL,
 	"film_path" text NOT NULL,
 	"fix_count" integer NOT NULL,

@@ -9,6 +9,7 @@ import {
   writeNotes,
 } from "@hgm/shared/api/diary";
 import { endHunt, startHunt, uploadFixes } from "@hgm/shared/api/hunts";
+import { deleteDog } from "@hgm/shared/api/dogs";
 import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import { eq } from "drizzle-orm";
@@ -28,6 +29,7 @@ import {
   newTeam,
   type Person,
 } from "./support/people";
+import { newDog, readingAt } from "./support/dogs";
 import { newReport } from "./support/records";
 import { serverForFile } from "./support/server";
 
@@ -99,6 +101,7 @@ test("an entry opened right after the end is whole, and its rows are packed with
       subjectType: "user",
       subjectId: member.id,
       name: "Bertil",
+      dogColour: null,
       own: false,
       distanceM: expect.closeTo(22_480, -2),
     },
@@ -144,6 +147,23 @@ test("an erased track is gone for good, while the hunter still counts", async ()
   expect(await admin.call(getDiaryEntry, { params })).toMatchObject({ tracks: [], hunters: 2 });
   expect(await storedTracks(hunt.id)).toMatchObject([{ archive: Buffer.alloc(0), filmPath: "" }]);
   expect(await looseRows(hunt.id)).toBe(0);
+});
+
+test("a dog's track is its handler's, and outlives the dog", async () => {
+  const { admin, member, hunt } = await newTeam(server);
+  const dog = await newDog(server, member, hunt.id);
+  await dog.send(readingAt(Date.now()));
+  const params = { id: hunt.id, subjectId: dog.id };
+  await admin.call(endHunt, { params });
+  await server.runJob("pack-tracks");
+  await member.call(deleteDog, { params: dog.params });
+
+  const { tracks } = await member.call(getDiaryEntry, { params });
+  expect(tracks).toMatchObject([
+    { subjectType: "dog", name: "Tass", dogColour: "orange", own: true },
+  ]);
+  expect(decodeFilmPath((await admin.call(getFilm, { params })).tracks[0]!.path)).toHaveLength(1);
+  await expect(admin.call(eraseTrack, { params })).rejects.toMatchObject({ status: 404 });
 });
 
 test("a member who was not in the party sees events, notes and totals, but no track", async () => {

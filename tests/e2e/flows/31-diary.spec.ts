@@ -74,7 +74,7 @@ test("acceptance 10: an ended hunt is in the diary with both events, and Play re
   await expect(page.getByTestId("entry-walked")).toContainText(/3\.\d km/);
 
   await page.goto("/app/diary");
-  await expect(page.getByTestId("diary-hunt")).toContainText(/Opening drive.*Moose.*2 events/);
+  await expect(page.getByTestId("diary-hunt")).toContainText(/Opening drive.*Moose.*2 events/s);
   await checkScreen(page, "diary-list");
   await page.getByTestId("diary-hunt").click();
   await expect(page.getByTestId("report-row")).toHaveText([/Roe deer × 3/, /Moose/]);

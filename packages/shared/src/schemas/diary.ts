@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { pageQuery, userText, uuid } from "./common";
+import { DOG_COLOURS } from "./dogs";
 import { SUBJECT_TYPES } from "./fix";
 import { groundSchema } from "./ground";
 import { reportSchema, speciesText } from "./reports";
@@ -80,6 +81,7 @@ export type DiaryIndex = z.infer<typeof diaryIndexSchema>;
 const subjectSchema = z.object({
   subjectType: z.enum(SUBJECT_TYPES),
   subjectId: uuid,
+  dogColour: z.enum(DOG_COLOURS).nullable(),
   name: z.string(),
 });
 

@@ -1,3 +1,4 @@
+import type { DogColour } from "@hgm/shared/schemas/dogs";
 import type { SubjectType } from "@hgm/shared/schemas/fix";
 import {
   boolean,
@@ -35,6 +36,7 @@ export const huntTracks = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     /** Kept here, since the diary outlives the dog. */
     dogName: text(),
+    dogColour: text().$type<DogColour>(),
     archive: bytes().notNull(),
     filmPath: text().notNull(),
     fixCount: integer().notNull(),

@@ -3,6 +3,7 @@ import { and, eq, type SQL } from "drizzle-orm";
 import { perServer, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { huntTracks } from "../../db/schema/diary";
+import { dogs } from "../../db/schema/dogs";
 import type { Job } from "../../jobs/job-runner";
 import { inWorker } from "../../lib/in-worker";
 import type packTrack from "../../workers/pack-track.worker";
@@ -22,10 +23,13 @@ export function trackOf(huntId: string, subjectId: string): SQL | undefined {
 async function ownerOf(
   { db }: Context,
   { id, type }: Subject,
-): Promise<{ ownerId: string; dogName?: string | null } | undefined> {
+): Promise<Pick<typeof huntTracks.$inferInsert, "ownerId" | "dogName" | "dogColour"> | undefined> {
   const [owner] =
     type === "dog"
-      ? []
+      ? await db
+          .select({ ownerId: dogs.ownerId, dogName: dogs.name, dogColour: dogs.colour })
+          .from(dogs)
+          .where(eq(dogs.id, id))
       : await db.select({ ownerId: users.id }).from(users).where(eq(users.id, id));
   return owner;
 }

@@ -16,6 +16,7 @@ import { trackOf } from "./pack";
 const SUBJECT = {
   subjectType: huntTracks.subjectType,
   subjectId: huntTracks.subjectId,
+  dogColour: huntTracks.dogColour,
   name: sql<string>`coalesce(${huntTracks.dogName}, ${users.displayName})`,
 };
 const OWNER = eq(users.id, huntTracks.ownerId);

@@ -15,7 +15,7 @@ import { openReportSheet } from "../../stores/report-sheet";
 import { takeJoinedReports, takeReport, useReports } from "../../stores/reports";
 import { useUser } from "../../stores/session";
 import type { LiveProps } from "../live/extension";
-import { Banner } from "../ui/Banner";
+import { Strip } from "../live/Strip";
 import { Button } from "../ui/Button";
 import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
@@ -93,8 +93,7 @@ export function WoundedBanner(props: LiveProps): ReactElement | null {
   const newest = sought[sought.length - 1];
   if (!newest || newest.id === dismissedId) return null;
   return (
-    <Banner
-      tone="amber"
+    <Strip
       testID="wounded-banner"
       message={t("woundedBanner", { animals: sought.map(animalsText).join(", ") })}
       action={{ label: t("show"), onPress: () => showOnMap(newest) }}

@@ -7,9 +7,6 @@ import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useApi } from "../queries";
 
-/** Not orange, which is the hunters' colour. */
-const { orange, ...DOG_COLOURS } = DOG_COLOUR_HEX;
-
 export function useDiaryEntry(id: string): UseQueryResult<DiaryEntry> {
   return useApi(getDiaryEntry, { params: { id } });
 }
@@ -25,13 +22,11 @@ const casts = new WeakMap<Film, Actor[]>();
 /** The same array for the same film. */
 export function actorsOf(film: Film | undefined): Actor[] {
   if (!film) return NOBODY;
-  const colours = Object.values(DOG_COLOURS);
-  let dogs = 0;
   const actors =
     casts.get(film) ??
-    film.tracks.map(({ path, ...subject }) => ({
+    film.tracks.map(({ path, dogColour, ...subject }) => ({
       ...subject,
-      colour: (subject.subjectType === "dog" && colours[dogs++ % colours.length]) || HUNTER_COLOUR,
+      colour: dogColour ? DOG_COLOUR_HEX[dogColour] : HUNTER_COLOUR,
       stretches: decodeFilmPath(path),
     }));
   casts.set(film, actors);

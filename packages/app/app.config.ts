@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import reasonsByLanguage from "./src/i18n/permission-reasons.json";
 
 const APP_ID = process.env.APP_ID ?? "org.huntinggroupmap.app";
@@ -91,4 +92,40 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The watch companion: one screen, from app-wear/, which needs only the network and a position. */
+function wearVariant(phone: ExpoConfig): ExpoConfig {
+  if (!process.env.SERVER_URL) throw new Error("A watch has no keyboard: set SERVER_URL.");
+  const watch: ExpoConfig = {
+    ...phone,
+    platforms: ["android"],
+    userInterfaceStyle: "dark",
+    android: {
+      ...phone.android,
+      permissions: ["VIBRATE"],
+      blockedPermissions: [
+        "android.permission.CAMERA",
+        "android.permission.RECORD_AUDIO",
+        "android.permission.ACTIVITY_RECOGNITION",
+      ],
+    },
+    plugins: [
+      ["expo-router", { root: "./app-wear", sitemap: false }],
+      "@rnmapbox/maps",
+      "expo-location",
+      "expo-secure-store",
+      "expo-font",
+    ],
+  };
+  return withAndroidManifest(watch, (mod) => {
+    const { manifest } = mod.modResults;
+    manifest["uses-feature"] = [{ $: { "android:name": "android.hardware.type.watch" } }];
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults),
+      "com.google.android.wearable.standalone",
+      "false",
+    );
+    return mod;
+  });
+}
+
+export default process.env.APP_VARIANT === "wear" ? wearVariant(config) : config;

@@ -15,7 +15,7 @@ export function steppedAgeMs(takenAt: number, now: number): number {
 }
 
 /** "now", "Barking · 20 s" or "stale · 3 min". A stale dog's last state is no longer news. */
-export function fixText(fix: SubjectFix, now: number): string {
+export function fixText(fix: Pick<SubjectFix, "at" | "state">, now: number): string {
   const ageMs = steppedAgeMs(fix.at, now);
   const age = ageMs === 0 ? i18n.t("live:fix.now") : formatDuration(ageMs);
   if (isStale(fix.at, now)) return `${i18n.t("live:fix.stale")} · ${age}`;

@@ -1,0 +1,1 @@
+export { WearFrame as default } from "../src/components/watch/WearFrame";

@@ -1,0 +1,1 @@
+export { WatchesScreen as default } from "../src/components/watch/WatchesScreen";

@@ -19,9 +19,12 @@ export const coreFeature: Feature = {
   routes: [...authRoutes, ...groundRoutes, ...memberRoutes, ...huntRoutes, ...noticeRoutes],
   sockets: [
     ...roomHandlers,
-    onSocket(fixEvent, async ({ ctx, userId, payload, awaited }) => ({
-      accepted: await shareFixes(ctx, userId, payload.huntId, [payload], awaited),
-    })),
+    {
+      ...onSocket(fixEvent, async ({ ctx, userId, payload, awaited }) => ({
+        accepted: await shareFixes(ctx, userId, payload.huntId, [payload], awaited),
+      })),
+      unhurried: true,
+    },
   ],
   jobs: [autoEndJob, dropExpiredJob, embeddedUpkeepJob],
   commands: backupCommands,

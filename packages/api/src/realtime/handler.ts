@@ -17,6 +17,8 @@ export interface SocketCall<Payload = unknown> {
 
 export interface SocketHandler {
   event: ClientEvent;
+  /** Without an acknowledgement to give, it is handled on the next beat, with others of its kind. */
+  unhurried?: true;
   handle(call: SocketCall): unknown;
 }
 

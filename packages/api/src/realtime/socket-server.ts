@@ -2,6 +2,7 @@ import type { Server as HttpServer } from "node:http";
 import type { Socket } from "socket.io";
 import { inBackground, type Context } from "../context";
 import { gapTopic } from "../gateways/bus";
+import { nextBeat } from "../lib/beat";
 import { explainFailure } from "../lib/explain-failure";
 import { rateLimit, TOO_FAST } from "../lib/rate-limit";
 import { parseInput, Refusal } from "../lib/refusal";
@@ -38,6 +39,7 @@ async function runHandler(
       ? reply?.(refusalAck(TOO_FAST))
       : void socket.disconnect(true);
   }
+  if (handler.unhurried && !reply) await nextBeat();
   try {
     const payload = parseInput(handler.event.payload, args[0]);
     acknowledge(

@@ -2,6 +2,7 @@ import { newRoster, writeFixBatch, type Roster } from "@hgm/shared/realtime/fix-
 import { admitFix, type FixGate } from "@hgm/shared/rules/fix-quality";
 import { TRAIL_MS, type SubjectFix } from "@hgm/shared/schemas/fix";
 import type { Clock } from "../../context";
+import { lastBeat, msUntilBeat } from "../../lib/beat";
 
 const BATCH_EVERY_MS = 1000;
 /** A fix a second for the length of a trail. */
@@ -71,7 +72,7 @@ export class HuntFeed {
     } else return;
     this.timer ??= setTimeout(
       () => this.flush(),
-      Math.max(0, this.sentAt + BATCH_EVERY_MS - performance.now()),
+      msUntilBeat(this.sentAt + BATCH_EVERY_MS),
     ).unref();
   }
 
@@ -89,7 +90,7 @@ export class HuntFeed {
     clearTimeout(this.timer);
     this.timer = undefined;
     if (this.unsent.length === 0) return;
-    this.sentAt = performance.now();
+    this.sentAt = lastBeat();
     this.send(writeFixBatch(this.roster, this.unsent, this.clock.now()));
     this.unsent = [];
   }

@@ -109,18 +109,17 @@ async function takePresent(
       status,
       told,
     };
-    const stored = await storeReport(ctx, {
-      ...write,
-      lostAt: now + silenceLimitS(intervalS) * 1000,
-    }).catch(async (error: unknown) => {
-      // The party must see the dog even while nothing can be stored.
-      await showParty(ctx, source, judged);
-      throw error;
-    });
+    // First, so that the party sees the dog at once, and even while nothing can be stored.
+    await showParty(ctx, source, judged);
+    const lostAt = now + silenceLimitS(intervalS) * 1000;
+    const stored = await storeReport(
+      ctx,
+      { ...write, lostAt },
+      alerts.length > 0 || isFollowed(ctx, dog),
+    );
     slot.log = stored ? { revision: log.revision + 1, recent, memory, status, told } : undefined;
     if (!slot.log) continue;
 
-    await showParty(ctx, source, judged);
     if (isFollowed(ctx, dog))
       emit(ctx, { userIds: [dog.ownerId] }, dogStatusEvent, { dogId: dog.id, status });
     for (const alert of alerts) await alertHandler(ctx, dog, alert, status);

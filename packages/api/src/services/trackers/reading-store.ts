@@ -6,8 +6,8 @@ import { perServer, type Context } from "../../context";
 import { trackerReadings } from "../../db/schema/dogs";
 import { groupCommit } from "../../lib/group-commit";
 
-/** How long a report waits for others to share its statement. */
-const SHARE_WITHIN_MS = 50;
+/** How long a report waits for others to share its statement: the longer, the more have lately. */
+const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 1000 };
 /** A backlog is written in pieces, between which live reports get their turn. */
 const BACKLOG_PIECE = 1000;
 
@@ -56,8 +56,12 @@ const insertReadings = (rows: string, dogIds: SQL): SQL => sql`
     barks = coalesce(old.barks, excluded.barks)
   where old.lat is null or old.battery_pct is null or old.barks is null`;
 
+const paceOf = perServer(() => ({ waitMs: SHARE_WITHIN_MS.least }));
+
 const writerOf = perServer((ctx) =>
   groupCommit<{ write: StatusWrite; stored: boolean }>(async (entries) => {
+    const { least, perSharer, most } = SHARE_WITHIN_MS;
+    paceOf(ctx).waitMs = Math.min(most, least + perSharer * (entries.length - 1));
     const writes = entries.map(({ write }) => write);
     const statuses = JSON.stringify(writes.map(({ readings, serial, ...status }) => status));
     const { rows } = await ctx.db.execute<{ dog_id: string }>(sql`
@@ -76,9 +80,13 @@ const writerOf = perServer((ctx) =>
 );
 
 /** Stores readings with the status that they lead to. False, and nothing stored, if that had changed. */
-export async function storeReport(ctx: Context, write: StatusWrite): Promise<boolean> {
+export async function storeReport(
+  ctx: Context,
+  write: StatusWrite,
+  hurry: boolean,
+): Promise<boolean> {
   const entry = { write, stored: false };
-  await writerOf(ctx).add([entry], SHARE_WITHIN_MS);
+  await writerOf(ctx).add([entry], hurry ? SHARE_WITHIN_MS.least : paceOf(ctx).waitMs);
   return entry.stored;
 }
 

@@ -196,6 +196,15 @@ describe("bad input", () => {
     expect(await camera.media()).toMatchObject([{ fileName: "älg.jpg" }]);
   });
 
+  it.each(["png", "webp"] as const)("tells a whole %s from one that is cut off", async (format) => {
+    const camera = await aCamera();
+    const whole = await sharp(await picture())
+      .toFormat(format)
+      .toBuffer();
+    const receipts = await camera.send(formOf({ cut: whole.subarray(0, -300), whole }));
+    expect(receipts.map(({ outcome }) => outcome)).toEqual(["refused", "stored"]);
+  });
+
   it("answers a 4xx when nothing could be used", async () => {
     const camera = await aCamera();
     await expect(camera.send(Buffer.from("hello"))).rejects.toMatchObject({ status: 415 });

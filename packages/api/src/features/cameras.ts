@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { pictureCopiesJob, videoCopiesJob } from "../jobs/camera-copies";
 import { cameraRoutes } from "../routes/cameras";
 import { discardFilesOfGround } from "../services/cameras/cameras";
@@ -20,6 +21,8 @@ export const camerasFeature: Feature = {
   mediaLookups: [fileForKey],
   settings: cameraSettings,
   async start(ctx) {
+    // Each scratch file is read once, and the cache would only keep it open after it is deleted.
+    sharp.cache(false);
     await retryUnconverted(ctx);
     await startListeners(ctx);
   },

@@ -4,8 +4,7 @@ import { type CameraReport, readReport } from "@hgm/shared/rules/cameras/status-
 import type { Door, Receipt } from "@hgm/shared/schemas/cameras";
 import { decodeBuffer } from "encoding-sniffer";
 import { fileTypeFromBuffer } from "file-type";
-import pLimit from "p-limit";
-import { type Context, nowDate, perServer } from "../../context";
+import { type Context, nowDate } from "../../context";
 import type { CameraRow } from "../../db/schema/cameras";
 import { rateLimit } from "../../lib/rate-limit";
 import { logDelivery } from "./delivery-log";
@@ -29,8 +28,6 @@ export interface IncomingFile extends Pick<Arrival, "mailSubject" | "mailDate"> 
 /** Enough to tell any format, and to hold a whole status report. */
 const HEAD_BYTES = 16 * 1024;
 
-/** Decoding is what takes memory, so however many files are arriving, two are decoded at a time. */
-const decodingOf = perServer(() => pLimit(2));
 const filesByCamera = rateLimit({ burst: 2000, perSecond: 20 });
 
 /** Only ever shown as text: the last part of the path, without control characters. */
@@ -92,7 +89,7 @@ async function take(
   if (earlier) return { outcome: "repeat", mediaId: earlier };
   await requireRoom(ctx, camera.groundId, bytes);
 
-  const facts = await decodingOf(ctx)(() => inspect(path, format, bytes));
+  const facts = await inspect(path, format, bytes);
   return storeMedia(ctx, camera.id, {
     ...{ path, facts, bytes, sha256, extension: format.extension },
     ...{ fileName: labelOf(file.name), mailSubject: file.mailSubject, mailDate: file.mailDate },

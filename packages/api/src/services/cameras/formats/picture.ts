@@ -1,11 +1,17 @@
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
+import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
 import { DeliveryRefusal } from "../refusals";
 import { readExif } from "./exif";
 import type { MediaFacts } from "./facts";
 
+/** Turning a picture upright takes all of it in memory. */
+const FULL_SIZE_PX = 6000;
 const VIEW_PX = 1600;
 const THUMB = { width: 400, height: 300 };
+
+/** Decoding is what takes memory, so however many files are arriving, two are decoded at a time. */
+const inTurn = pLimit(2);
 
 /** Cheap firmware writes JPEGs that raise warnings and show fine, so only a missing end fails. */
 function open(source: string | Buffer): Sharp {
@@ -21,11 +27,8 @@ export async function inspectPicture(path: string, contentType: string): Promise
   if (meta.width * meta.height > limit) throw new DeliveryRefusal("too_many_pixels");
 
   // FTP cannot tell a dropped link from a finished file. Only decoding to the last row can.
-  await open(path)
-    .resize(64, 64, { fit: "fill", fastShrinkOnLoad: true })
-    .raw()
-    .toBuffer()
-    .catch(refuseUnreadable);
+  const glimpse = open(path).resize(64, 64, { fit: "fill" }).raw();
+  await inTurn(() => glimpse.toBuffer()).catch(refuseUnreadable);
 
   const exif = readExif(meta.exif);
   return {
@@ -47,7 +50,11 @@ function refuseUnreadable(error: Error): never {
 // sharp writes no metadata unless asked to, so none of these copies has GPS tags.
 
 export async function writeFullSizeCopy(path: string, target: string): Promise<void> {
-  await open(path).autoOrient().jpeg({ quality: 92, optimiseCoding: false }).toFile(target);
+  const copy = open(path)
+    .autoOrient()
+    .resize(FULL_SIZE_PX, FULL_SIZE_PX, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 92, optimiseCoding: false });
+  await inTurn(() => copy.toFile(target));
 }
 
 export function viewingCopyOf(source: string | Buffer): Promise<Buffer> {

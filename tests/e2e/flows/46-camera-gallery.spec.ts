@@ -160,6 +160,32 @@ test("an admin corrects a reset clock, takes it back, and deletes, by keyboard t
   await expect(page.getByTestId("viewer-caption")).not.toContainText("of");
 });
 
+test("a long gallery fetches only a screenful at first, and scrolls to its oldest picture", async ({
+  world,
+  open,
+  server,
+}) => {
+  const { bo, camera, gallery } = await groundWithCamera(server, world);
+  await camera.fromCard(await picture("2025-06-01T06:00:00"));
+  for (let card = 0; card < 100; card++)
+    await camera.fromCard(await picture(secondsAgo(card * 12_000)));
+  await expect
+    .poll(async () => (await camera.bursts()).some(({ state }) => state === "pending"))
+    .toBe(false);
+  const page = await open(bo, gallery);
+  await expect(page.getByTestId("burst").first()).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  expect(await page.getByTestId("burst").count()).toBeLessThanOrEqual(12);
+
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole("heading", { name: /1 Jun 2025/ })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass({ timeout: 60_000, intervals: [0] });
+});
+
 test("a stranger is told that there is nothing to see", async ({ world, open, server }) => {
   const { gallery } = await groundWithCamera(server, world);
   const page = await open(await world.person("Sixten"), gallery);

@@ -31,6 +31,7 @@ export function BurstGrid(props: BurstGridProps): ReactElement {
   const { t } = useTranslation("cameras");
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(0);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const columns = Math.max(fontScale > 1.6 ? 1 : 2, Math.floor(room / CARD_WIDTH / fontScale));
   const width = (room - GAP * (columns - 1)) / columns;
   const rows = useMemo(() => galleryRows(bursts, columns), [bursts, columns]);
@@ -43,11 +44,13 @@ export function BurstGrid(props: BurstGridProps): ReactElement {
   return (
     <FlatList
       testID="gallery"
-      data={rows}
-      // Thumbnails cost data in the forest, so little more than the screen is drawn ahead.
+      // Rows drawn at a guessed width would spoil the list's estimate of those still to come.
+      data={room > 0 ? rows : []}
+      // Thumbnails cost data in the forest, so little is drawn ahead until the user scrolls.
       initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={2}
+      windowSize={hasScrolled ? 7 : 2}
+      onScroll={() => setHasScrolled(true)}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
@@ -61,9 +64,9 @@ export function BurstGrid(props: BurstGridProps): ReactElement {
         </View>
       }
       ListFooterComponent={props.footer}
-      ListEmptyComponent={props.empty}
+      ListEmptyComponent={rows.length === 0 ? props.empty : null}
       renderItem={({ item }) => (
-        <Column gap="sm" style={[styles.row, room === 0 && styles.unmeasured]}>
+        <Column gap="sm" style={styles.row}>
           {item.day && (
             <Text variant="heading" role="heading" aria-level={2} style={styles.day}>
               {dayName(item.day)}
@@ -75,8 +78,7 @@ export function BurstGrid(props: BurstGridProps): ReactElement {
                 key={burst.id}
                 camera={cameras.find(({ id }) => id === burst.cameraId)}
                 selected={selection?.has(burst.id)}
-                {...{ burst, onPress, onLongPress }}
-                width={room > 0 ? width : CARD_WIDTH}
+                {...{ burst, width, onPress, onLongPress }}
               />
             ))}
           </Inline>
@@ -89,6 +91,6 @@ export function BurstGrid(props: BurstGridProps): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
   row: { paddingTop: GAP },
-  unmeasured: { opacity: 0 },
+
   day: { paddingTop: space.xs },
 });

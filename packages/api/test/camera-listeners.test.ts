@@ -130,6 +130,16 @@ describe("mail", () => {
     expect(server.agencies.requests).toEqual([]);
   });
 
+  it("has only the start of its text read, and the picture after it still arrives", async () => {
+    const camera = await aCamera();
+    const mail = cameraMail(
+      { "1.jpeg": await picture() },
+      `Battery:41%\r\n${"a line\r\n".repeat(500_000)}`,
+    );
+    expect((await mailAs(camera, mail)).ok).toBe(true);
+    expect(await camera.status()).toMatchObject({ batteryPct: 41, mediaCount: 1 });
+  });
+
   it("is refused for other recipients and wrong passwords", async () => {
     const camera = await aCamera();
     const mail = cameraMail({ "1.jpeg": await picture() });

@@ -1,4 +1,4 @@
-import { DAY_MS, instantOf } from "@hgm/shared/rules/cameras/wall-clock";
+import { DAY_MS, instantOf, MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
 import type { Correction, CorrectionInput } from "@hgm/shared/schemas/camera-media";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import type { Page } from "@hgm/shared/schemas/common";
@@ -12,13 +12,16 @@ import {
 } from "../../db/schema/cameras";
 import { badField, notFound, overLimit } from "../../lib/refusal";
 import { requireCamera } from "../access/camera";
+import { announceCamera } from "./announce";
 import { shownOn } from "./gallery";
 import { lockCamera, OPEN_DOUBT, regroup } from "./regroup";
 
 type CorrectionRow = typeof cameraCorrections.$inferSelect;
 
-/** Regrouping this many at a time keeps each step short. */
-const PICTURES_PER_STEP = 500;
+/** The embedded database runs one transaction at a time, and a hunt's messages must not wait long. */
+const PICTURES_PER_STEP = 200;
+
+const correctedBy = (id: string) => arrayContains(cameraMedia.correctionIds, [id]);
 
 const present = (row: CorrectionRow): Correction => ({
   ...row,
@@ -61,87 +64,97 @@ const idsWhere = (ctx: Context, camera: CameraRow, which: SQL | undefined) =>
     .where(and(eq(cameraMedia.cameraId, camera.id), which))
     .orderBy(cameraMedia.takenAt);
 
+/**
+ * Adds a correction to some pictures, or takes it off, a step at a time. Each picture lists its own
+ * corrections, so one that a crash leaves half done is counted as such, and can be undone.
+ */
 async function shift(
   ctx: Context,
-  camera: CameraRow,
+  correction: CorrectionRow,
   rows: { id: string }[],
-  byS: number,
-  correctionIds: SQL,
+  sign: 1 | -1,
 ) {
+  const { id, cameraId, shiftS } = correction;
+  const { takenAt, burstId, correctionIds } = cameraMedia;
+  const change = {
+    takenAt: sql`${takenAt} + make_interval(secs => ${sign * shiftS})`,
+    correctionIds: sql`${sql.raw(sign > 0 ? "array_append" : "array_remove")}(${correctionIds}, ${id}::uuid)`,
+  };
   for (let at = 0; at < rows.length; at += PICTURES_PER_STEP) {
-    const ids = rows.slice(at, at + PICTURES_PER_STEP).map(({ id }) => id);
-    const moved = await ctx.db
-      .update(cameraMedia)
-      .set({ takenAt: sql`${cameraMedia.takenAt} + make_interval(secs => ${byS})`, correctionIds })
-      .where(inArray(cameraMedia.id, ids))
-      .returning({ burstId: cameraMedia.burstId, takenAt: cameraMedia.takenAt });
-    await regroup(
-      ctx,
-      camera,
-      moved.map((row) => row.burstId),
-      moved.map((row) => row.takenAt),
-    );
+    const ids = rows.slice(at, at + PICTURES_PER_STEP).map((row) => row.id);
+    await inTransaction(ctx, async (ctx) => {
+      const camera = await lockCamera(ctx, cameraId);
+      const moved = await ctx.db
+        .update(cameraMedia)
+        .set(change)
+        .where(and(inArray(cameraMedia.id, ids), sign < 0 ? correctedBy(id) : undefined))
+        .returning({ burstId, takenAt });
+      const [standing] = await ctx.db
+        .update(cameraCorrections)
+        .set({ count: sql`${cameraCorrections.count} + ${sign * moved.length}` })
+        .where(eq(cameraCorrections.id, id))
+        .returning();
+      if (!standing) throw notFound("correction");
+      await regroup(
+        ctx,
+        camera,
+        moved.map((row) => row.burstId),
+        moved.map((row) => row.takenAt),
+      );
+    });
   }
 }
 
 /** Moves a range by as much as one of its pictures was off. What the camera wrote is kept. */
-export function applyCorrection(
+export async function applyCorrection(
   ctx: Context,
   userId: string,
   cameraId: string,
   input: CorrectionInput,
 ): Promise<Correction> {
-  return inTransaction(ctx, async (ctx) => {
-    await requireCamera(ctx, userId, cameraId, "admin");
-    const camera = await lockCamera(ctx, cameraId);
-    const isAnchor = eq(cameraMedia.id, input.mediaId);
-    const [anchor] = await ctx.db.select().from(cameraMedia).where(isAnchor);
-    if (anchor?.cameraId !== cameraId) throw notFound("picture");
+  const { camera } = await requireCamera(ctx, userId, cameraId, "admin");
+  const isAnchor = eq(cameraMedia.id, input.mediaId);
+  const [anchor] = await ctx.db.select().from(cameraMedia).where(isAnchor);
+  if (anchor?.cameraId !== cameraId) throw notFound("picture");
 
-    const actual = instantOf(input.actualTime, { timeZone: camera.timeZone, clockMode: "local" });
-    if (actual > +anchor.receivedAt + 60_000) {
-      throw badField("actualTime", "Is later than the picture arrived", "after_arrival");
-    }
-    const limit = CAMERA_LIMITS.picturesPerCorrection;
-    const rows = await idsWhere(ctx, camera, or(isAnchor, rangeOf(input, anchor, camera))).limit(
-      limit + 1,
-    );
-    if (rows.length > limit) throw overLimit(limit, "pictures in one correction");
+  const actual = instantOf(input.actualTime, { timeZone: camera.timeZone, clockMode: "local" });
+  if (actual > +anchor.receivedAt + MINUTE_MS) {
+    throw badField("actualTime", "Is later than the picture arrived", "after_arrival");
+  }
+  const limit = CAMERA_LIMITS.picturesPerCorrection;
+  const range = or(isAnchor, rangeOf(input, anchor, camera));
+  const rows = await idsWhere(ctx, camera, range).limit(limit + 1);
+  if (rows.length > limit) throw overLimit(limit, "pictures in one correction");
 
-    const shiftS = Math.round((actual - +anchor.takenAt) / 1000);
-    const [correction] = (await ctx.db
-      .insert(cameraCorrections)
-      .values({ cameraId, shiftS, count: rows.length, createdAt: nowDate(ctx) })
-      .returning()) as [CorrectionRow];
-    await shift(
-      ctx,
-      camera,
-      rows,
-      shiftS,
-      sql`${cameraMedia.correctionIds} || ${correction.id}::uuid`,
-    );
-    return present(correction);
-  });
+  const shiftS = Math.round((actual - +anchor.takenAt) / 1000);
+  const [correction] = (await ctx.db
+    .insert(cameraCorrections)
+    .values({ cameraId, shiftS, count: 0, createdAt: nowDate(ctx) })
+    .returning()) as [CorrectionRow];
+  await shift(ctx, correction, rows, 1);
+  return present({ ...correction, count: rows.length });
 }
 
 /** Corrections add up, so any one of them can be taken back, in any order. */
-export function revertCorrection(
+export async function revertCorrection(
   ctx: Context,
   userId: string,
   cameraId: string,
   id: string,
 ): Promise<void> {
-  return inTransaction(ctx, async (ctx) => {
-    await requireCamera(ctx, userId, cameraId, "admin");
-    const camera = await lockCamera(ctx, cameraId);
-    const [correction] = await ctx.db
-      .delete(cameraCorrections)
-      .where(and(eq(cameraCorrections.id, id), eq(cameraCorrections.cameraId, cameraId)))
-      .returning();
-    if (!correction) throw notFound("correction");
-    const rows = await idsWhere(ctx, camera, arrayContains(cameraMedia.correctionIds, [id]));
-    const without = sql`array_remove(${cameraMedia.correctionIds}, ${id}::uuid)`;
-    await shift(ctx, camera, rows, -correction.shiftS, without);
+  const { camera } = await requireCamera(ctx, userId, cameraId, "admin");
+  const isIt = and(eq(cameraCorrections.id, id), eq(cameraCorrections.cameraId, cameraId));
+  const [correction] = await ctx.db.select().from(cameraCorrections).where(isIt);
+  if (!correction) throw notFound("correction");
+
+  const takeOff = async (ctx: Context) =>
+    shift(ctx, correction, await idsWhere(ctx, camera, correctedBy(id)), -1);
+  await takeOff(ctx);
+  await inTransaction(ctx, async (ctx) => {
+    // Pictures that arrived meanwhile may have been given it too.
+    announceCamera(ctx, await lockCamera(ctx, cameraId));
+    await takeOff(ctx);
+    await ctx.db.delete(cameraCorrections).where(isIt);
   });
 }
 

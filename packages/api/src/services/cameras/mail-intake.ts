@@ -1,13 +1,16 @@
 import { createReadStream } from "node:fs";
-import type { Readable } from "node:stream";
+import { pipeline, type Readable } from "node:stream";
 import { readReport, REPORT_CHARS } from "@hgm/shared/rules/cameras/status-report";
 import { CAMERA_LIMITS, type Receipt } from "@hgm/shared/schemas/cameras";
+import { Joiner, Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 import { type AttachmentStream, MailParser, type MessageText } from "mailparser";
 import { type Context, nowDate } from "../../context";
 import { type Channel, record, refuse, refusedAs, requireSomeTaken, takeFile } from "./intake";
 import { DeliveryRefusal } from "./refusals";
 import { spool } from "./spool";
 import { noteReport } from "./status";
+
+const TEXT_BYTES = 64 * 1024;
 
 /** Links and HTML are never followed or rendered, so the parser is spared that work. */
 const PARSING = {
@@ -35,6 +38,22 @@ function dateOf({ headerLines }: MailParser): number | undefined {
   return Date.parse(zoned ?? "") || undefined;
 }
 
+/** The parser handles a mail's text in one piece, and megabytes of it would stall the server. */
+async function* withShortText(chunks: AsyncIterable<SplitterChunk>): AsyncGenerator<SplitterChunk> {
+  let left = TEXT_BYTES;
+  for await (const chunk of chunks) {
+    const isText =
+      chunk.type === "body" &&
+      chunk.node.disposition !== "attachment" &&
+      /^(text\/|message\/delivery|$)/.test(chunk.node.contentType || "");
+    if (isText) {
+      const value = chunk.value.subarray(0, left);
+      left -= value.length;
+      if (value.length > 0) yield { ...chunk, value };
+    } else yield chunk;
+  }
+}
+
 async function* partsOf(parser: MailParser): AsyncGenerator<AttachmentStream | MessageText> {
   try {
     yield* parser;
@@ -45,32 +64,36 @@ async function* partsOf(parser: MailParser): AsyncGenerator<AttachmentStream | M
 
 async function takeParts(ctx: Context, channel: Channel, path: string): Promise<Receipt[]> {
   const parser = new MailParser(PARSING);
-  const source = createReadStream(path).on("error", (error) => parser.destroy(error));
-  source.pipe(parser);
+  // A failure anywhere ends the parser, where it is met.
+  pipeline(
+    createReadStream(path),
+    new Splitter(PARSING),
+    withShortText,
+    new Joiner(),
+    parser,
+    () => {},
+  );
   const receipts: Receipt[] = [];
   let text = "";
-  try {
-    for await (const part of partsOf(parser)) {
-      if (part.type === "text") {
-        text =
-          part.text ||
-          String(part.html ?? "")
-            .slice(0, REPORT_CHARS)
-            .replace(/<[^<>]*>/g, " ");
-      } else if (receipts.length === CAMERA_LIMITS.filesPerDelivery) {
-        receipts.push(await record(ctx, channel, refusedAs(new DeliveryRefusal("too_many_files"))));
-        break;
-      } else {
-        const file = { name: nameOf(part), content: part.content };
-        const mail = { mailSubject: parser.subject?.slice(0, 200), mailDate: dateOf(parser) };
-        receipts.push(await takeFile(ctx, channel, { ...file, ...mail }));
-        part.content.resume();
-        part.release?.();
-      }
+  for await (const part of partsOf(parser)) {
+    if (part.type === "text") {
+      text =
+        part.text ||
+        String(part.html ?? "")
+          .slice(0, REPORT_CHARS)
+          .replace(/<[^<>]*>/g, " ");
+    } else if (receipts.length === CAMERA_LIMITS.filesPerDelivery) {
+      receipts.push(await record(ctx, channel, refusedAs(new DeliveryRefusal("too_many_files"))));
+      break;
+    } else {
+      const file = { name: nameOf(part), content: part.content };
+      const mail = { mailSubject: parser.subject?.slice(0, 200), mailDate: dateOf(parser) };
+      receipts.push(await takeFile(ctx, channel, { ...file, ...mail }));
+      part.content.resume();
+      part.release?.();
     }
-  } finally {
-    source.destroy();
   }
+
   const report = readReport(`${parser.subject ?? ""}\n${text}`);
   await noteReport(ctx, channel.camera.id, report, nowDate(ctx));
   if (receipts.length > 0) return receipts;

@@ -117,7 +117,7 @@ describe("a dog in a hunt", () => {
     const seen = () => admin.call(dogs.listHuntDogs, { params: { id: hunt.id } });
     expect((await seen()).items).toMatchObject([{ name: "Tass", status: { fix: null } }]);
 
-    const here = readingAt(now(), 50, { barks: 6 });
+    const here = readingAt(now(), 50, { barks: 200 });
     expect(await dog.send(here, readingAt(now() - 300_000))).toMatchObject({ intervalS: 5 });
     await expect.poll(() => party.fixes, { timeout: 10_000 }).toMatchObject([{ subjectId: dog.id, state: "barking", at: Date.parse(here.ts) }]);
     expect(party.heard("dog:status")).toEqual([]);

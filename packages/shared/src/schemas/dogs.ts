@@ -4,7 +4,7 @@ import { DOG_STATES } from "./fix";
 
 const dogStateSchema = z.enum(DOG_STATES);
 
-export const DOG_COLOURS = ["orange", "violet", "teal", "pink", "brown", "olive"] as const;
+export const DOG_COLOURS = ["teal", "violet", "pink", "brown", "olive", "blue"] as const;
 export const dogColourSchema = z.enum(DOG_COLOURS);
 export type DogColour = z.infer<typeof dogColourSchema>;
 

@@ -1,0 +1,1 @@
+export { CollarScreen as default } from "../../src/components/collar/CollarScreen";

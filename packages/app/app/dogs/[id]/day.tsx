@@ -1,0 +1,1 @@
+export { DogDayScreen as default } from "../../../src/components/dogs/DogDayScreen";

@@ -1,0 +1,1 @@
+export { FindDogScreen as default } from "../../../src/components/dogs/FindDogScreen";

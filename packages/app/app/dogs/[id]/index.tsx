@@ -1,0 +1,1 @@
+export { DogScreen as default } from "../../../src/components/dogs/DogScreen";

@@ -25,8 +25,13 @@ async function readingsOf(handler: Person, params: { id: string }, limit = 500) 
 }
 
 async function alertsOf(handler: Person) {
-  const { items } = (await (await handler.fetch("GET", "/notices")).json()) as { items: { kind: string }[] };
-  return items.map(({ kind }) => kind).filter((kind) => kind.startsWith("dog_")).sort();
+  const { items } = (await (await handler.fetch("GET", "/notices")).json()) as {
+    items: { kind: string }[];
+  };
+  return items
+    .map(({ kind }) => kind)
+    .filter((kind) => kind.startsWith("dog_"))
+    .sort();
 }
 
 async function ownDog() {
@@ -45,8 +50,15 @@ describe("a collar's readings", () => {
 
     const stored = await readingsOf(handler, dog.params, 7);
     expect(stored.map(({ ts }) => ts)).toEqual(bay.map(({ ts }) => ts));
-    expect(stored.map(({ state }) => state)).toEqual([...Array(12).fill("barking"), ...Array(18).fill("treed")]);
-    expect(await status()).toMatchObject({ state: "treed", barksPerMinute: 60, readAt: bay[29]!.ts });
+    expect(stored.map(({ state }) => state)).toEqual([
+      ...Array(12).fill("barking"),
+      ...Array(18).fill("treed"),
+    ]);
+    expect(await status()).toMatchObject({
+      state: "treed",
+      barksPerMinute: 60,
+      readAt: bay[29]!.ts,
+    });
     expect(await alertsOf(handler)).toEqual(["dog_barking", "dog_treed"]);
   });
 
@@ -61,7 +73,10 @@ describe("a collar's readings", () => {
       readingAt(now() + 3_600_000, 100),
       "nonsense",
     );
-    expect(faults?.map(({ index, field }) => [index, field])).toEqual([[4, "ts"], [5, "ts"]]);
+    expect(faults?.map(({ index, field }) => [index, field])).toEqual([
+      [4, "ts"],
+      [5, "ts"],
+    ]);
     expect(await status()).toMatchObject({ fix: { ts: good.ts, lon: good.lon }, batteryPct: 60 });
 
     const next = readingAt(now(), 40, { batteryPct: "full" });
@@ -70,7 +85,9 @@ describe("a collar's readings", () => {
   });
 
   it("are refused with a wrong secret, and past the limit", async () => {
-    await expect(collarOf(server, "wrong")(readingAt(now()))).rejects.toMatchObject({ status: 401 });
+    await expect(collarOf(server, "wrong")(readingAt(now()))).rejects.toMatchObject({
+      status: 401,
+    });
     const { dog } = await ownDog();
     await expect(dog.send(...Array(10_001).fill({}))).rejects.toMatchObject({ status: 400 });
   });
@@ -86,10 +103,20 @@ describe("a collar's readings", () => {
     const { handler, dog } = await ownDog();
     // Across midnight in Oslo, on the night that daylight saving ends.
     const releasedAt = Date.parse("2025-10-25T21:55:00Z");
-    await playCollar({ url: server.url, secret: dog.secret, day: dogsDay({ from: CENTRE }), releasedAt });
+    await playCollar({
+      url: server.url,
+      secret: dog.secret,
+      day: dogsDay({ from: CENTRE }),
+      releasedAt,
+    });
     const { params } = dog;
-    const { items } = await handler.call(dogs.listDogDays, { params, query: { timeZone: "Europe/Oslo" } });
-    expect(items.map(({ date, from, to }) => [date, (Date.parse(to) - Date.parse(from)) / 3_600_000])).toEqual([
+    const { items } = await handler.call(dogs.listDogDays, {
+      params,
+      query: { timeZone: "Europe/Oslo" },
+    });
+    expect(
+      items.map(({ date, from, to }) => [date, (Date.parse(to) - Date.parse(from)) / 3_600_000]),
+    ).toEqual([
       ["2025-10-26", 25],
       ["2025-10-25", 24],
     ]);
@@ -119,14 +146,18 @@ describe("a dog in a hunt", () => {
 
     const here = readingAt(now(), 50, { barks: 200 });
     expect(await dog.send(here, readingAt(now() - 300_000))).toMatchObject({ intervalS: 5 });
-    await expect.poll(() => party.fixes, { timeout: 10_000 }).toMatchObject([{ subjectId: dog.id, state: "barking", at: Date.parse(here.ts) }]);
+    await expect
+      .poll(() => party.fixes, { timeout: 10_000 })
+      .toMatchObject([{ subjectId: dog.id, state: "barking", at: Date.parse(here.ts) }]);
     expect(party.heard("dog:status")).toEqual([]);
 
     await admin.call(endHunt, { params: { id: hunt.id } });
     expect(await dog.send(readingAt(now() + 1000))).toMatchObject({ intervalS: 60 });
     expect((await seen()).items).toMatchObject([{ status: null }]);
     await member.call(dogs.followDog, dog);
-    expect(await dog.send(readingAt(now() + 2000, 0, { batteryPct: 4 }))).toMatchObject({ intervalS: 30 });
+    expect(await dog.send(readingAt(now() + 2000, 0, { batteryPct: 4 }))).toMatchObject({
+      intervalS: 30,
+    });
   });
 
   it("alerts its handler once for each occurrence, also across a restart", async () => {
@@ -154,7 +185,11 @@ describe("pairing", () => {
     const pair = ({ handler, dog }: typeof seller, code = pairingCode) =>
       handler.call(pairTracker, {
         params: dog.params,
-        body: { trackerSerial: ` ${serial.toLowerCase()} `, trackerType: "own", pairingCode: code.toLowerCase() },
+        body: {
+          trackerSerial: ` ${serial.toLowerCase()} `,
+          trackerType: "own",
+          pairingCode: code.toLowerCase(),
+        },
       });
     const old = readingAt(now() - 60_000);
 
@@ -175,7 +210,10 @@ describe("pairing", () => {
 
   it("trades a spare phone's code for a secret once, and ends it with the dog", async () => {
     const { handler, dog } = await ownDog();
-    const claim = () => createClient({ baseUrl: server.url }).call(claimPhoneCollar, { body: { code: dog.code.toLowerCase() } });
+    const claim = () =>
+      createClient({ baseUrl: server.url }).call(claimPhoneCollar, {
+        body: { code: dog.code.toLowerCase() },
+      });
     const send = collarOf(server, (await claim()).secret);
     await expect(claim()).rejects.toMatchObject({ code: "wrong_device_code" });
     await expect(dog.send()).rejects.toMatchObject({ status: 401 });

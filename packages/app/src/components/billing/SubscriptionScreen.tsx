@@ -18,11 +18,15 @@ import { Text } from "../ui/Text";
 import { toast } from "../ui/toast";
 
 export function SubscriptionScreen(): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "account"]);
   const nameOf = (tier: Tier): string => t(`account:tiers.${tier}`);
-  const query = useQuery({ queryKey: [getSubscription.path, "tier"], queryFn: billingGateway.getTier });
+  const query = useQuery({
+    queryKey: [getSubscription.path, "tier"],
+    queryFn: billingGateway.getTier,
+  });
   const change = useMutation({
-    mutationFn: (tier: Tier | null) => (tier ? billingGateway.purchase(tier) : billingGateway.restore()),
+    mutationFn: (tier: Tier | null) =>
+      tier ? billingGateway.purchase(tier) : billingGateway.restore(),
     onSuccess(tier) {
       toast(t("billing.youHave", { tier: nameOf(tier) }));
       return invalidate(getSubscription.path, "/me");
@@ -31,7 +35,11 @@ export function SubscriptionScreen(): ReactElement {
 
   async function choose(tier: Tier, isLower: boolean): Promise<void> {
     const label = t("billing.choose", { tier: nameOf(tier) });
-    if (isLower && !(await confirm({ title: label, message: t("billing.lower"), confirmLabel: label }))) return;
+    if (
+      isLower &&
+      !(await confirm({ title: label, message: t("billing.lower"), confirmLabel: label }))
+    )
+      return;
     change.mutate(tier);
   }
 
@@ -48,7 +56,9 @@ export function SubscriptionScreen(): ReactElement {
                 <Column gap="md">
                   <Inline justify="space-between" wrap>
                     <Text variant="title">{nameOf(tier)}</Text>
-                    {tier === current && <Badge tone="green" icon="checkmark" label={t("billing.current")} />}
+                    {tier === current && (
+                      <Badge tone="green" icon="checkmark" label={t("billing.current")} />
+                    )}
                   </Inline>
                   <Text color="secondary">{t(`billing.includes.${tier}`)}</Text>
                   {tier !== current && (

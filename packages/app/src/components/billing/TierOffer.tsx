@@ -6,7 +6,7 @@ import { Banner } from "../ui/Banner";
 
 /** Says which tier a refused feature needs, and leads to it. */
 export function TierOffer({ feature }: { feature: PaidFeature }): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "account"]);
   const tier = t(`account:tiers.${TIER_NEEDED[feature]}`);
   return (
     <Banner

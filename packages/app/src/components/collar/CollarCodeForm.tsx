@@ -12,7 +12,10 @@ import { Field } from "../ui/Field";
 import { ErrorBanner } from "../ui/Loaded";
 import { Text } from "../ui/Text";
 
-const schema = z.object({ code: typedCode, server: z.string().transform(originOf).pipe(z.string()) });
+const schema = z.object({
+  code: typedCode,
+  server: z.string().transform(originOf).pipe(z.string()),
+});
 
 export function CollarCodeForm(): ReactElement {
   const { t } = useTranslation("dogs");
@@ -34,8 +37,22 @@ export function CollarCodeForm(): ReactElement {
     <>
       <Text color="secondary">{t("collar.intro")}</Text>
       <ScanButton onLink={takeLink} />
-      {!SERVER_IS_FIXED && <Field label={t("collar.server")} autoCapitalize="none" autoCorrect={false} inputMode="url" {...form.field("server")} />}
-      <Field label={t("pairing.code")} autoCapitalize="characters" autoCorrect={false} onSubmitEditing={form.submit} {...form.field("code")} />
+      {!SERVER_IS_FIXED && (
+        <Field
+          label={t("collar.server")}
+          autoCapitalize="none"
+          autoCorrect={false}
+          inputMode="url"
+          {...form.field("server")}
+        />
+      )}
+      <Field
+        label={t("pairing.code")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        {...form.field("code")}
+      />
       <ErrorBanner error={form.failure} />
       <Button label={t("collar.start")} busy={form.busy} onPress={form.submit} />
     </>

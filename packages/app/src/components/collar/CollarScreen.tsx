@@ -14,12 +14,12 @@ import { RunningCollar } from "./RunningCollar";
 
 /** Collar mode: a spare phone in the dog's vest. */
 export function CollarScreen(): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const phase = useCollar((collar) => collar.phase);
   const signedIn = useSession((state) => Boolean(state.session));
 
   useEffect(() => {
-    void isCollar().then((is) => is || stopCollarPositions());
+    void isCollar().then((is) => (is ? undefined : stopCollarPositions()));
   }, [phase]);
 
   function content(): ReactElement {
@@ -28,11 +28,23 @@ export function CollarScreen(): ReactElement {
     if (!signedIn) return <CollarCodeForm />;
     // A phone that is lost in the forest must give its finder no account.
     const action = { label: t("common:tabs.account"), onPress: () => router.replace("/account") };
-    return <EmptyState icon="log-out-outline" title={t("collar.signOut")} message={t("collar.signOutHelp")} action={action} />;
+    return (
+      <EmptyState
+        icon="log-out-outline"
+        title={t("collar.signOut")}
+        message={t("collar.signOutHelp")}
+        action={action}
+      />
+    );
   }
 
   return (
-    <Screen title={t("collar.title")} back={phase === "paired" ? false : "/"} hideBanners testID="collar">
+    <Screen
+      title={t("collar.title")}
+      back={phase === "paired" ? false : "/"}
+      hideBanners
+      testID="collar"
+    >
       {phase === "revoked" && <Banner tone="amber" message={t("collar.revoked")} />}
       {content()}
     </Screen>

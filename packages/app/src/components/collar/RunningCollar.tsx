@@ -21,7 +21,7 @@ import { TouchLock } from "./TouchLock";
 import { useCollarSensors } from "./use-collar-sensors";
 
 export function RunningCollar(): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const { waiting, sentAt, barks, listening, sensitivity } = useCollar();
   const fix = useOwnPosition((own) => own.fix);
   const { locating, retry } = useCollarSensors();
@@ -32,7 +32,11 @@ export function RunningCollar(): ReactElement {
   const cutOff = waiting > 1;
 
   async function stop(): Promise<void> {
-    const question = { title: t("collar.stop"), message: t("collar.stopHelp"), confirmLabel: t("collar.stop") };
+    const question = {
+      title: t("collar.stop"),
+      message: t("collar.stopHelp"),
+      confirmLabel: t("collar.stop"),
+    };
     if (await confirm({ ...question, danger: true })) await stopBeingCollar();
   }
 
@@ -42,26 +46,42 @@ export function RunningCollar(): ReactElement {
         testID="collar-link"
         tone={cutOff ? "amber" : sentAt ? "green" : "neutral"}
         icon={cutOff ? "cloud-offline-outline" : "radio-outline"}
-        title={t(cutOff ? "collar.cutOff" : sentAt ? "collar.running" : "common:connection.connecting")}
+        title={t(
+          cutOff ? "collar.cutOff" : sentAt ? "collar.running" : "common:connection.connecting",
+        )}
         message={sentAt ? t("collar.sent", { age: formatDuration(now - sentAt) }) : undefined}
       />
-      {locating === false && <Banner tone="amber" message={t("collar.noLocation")} action={again} />}
-      {locating !== null && !listening && <Banner tone="amber" message={t("collar.noMicrophone")} action={again} />}
+      {locating === false && (
+        <Banner tone="amber" message={t("collar.noLocation")} action={again} />
+      )}
+      {locating !== null && !listening && (
+        <Banner tone="amber" message={t("collar.noMicrophone")} action={again} />
+      )}
       <Inline wrap gap="sm" align="stretch">
-        <StatTile value={fix && !isStale(fix.at, now) ? `±${distanceText(fix.accuracyM)}` : "–"} label="GPS" />
+        <StatTile
+          value={fix && !isStale(fix.at, now) ? `±${distanceText(fix.accuracyM)}` : "–"}
+          label="GPS"
+        />
         <StatTile testID="collar-barks" value={listening ? barks : "–"} label={t("collar.barks")} />
         <StatTile testID="collar-waiting" value={waiting} label={t("collar.waiting")} />
       </Inline>
       <Section title={t("collar.sensitivity")}>
         <Segments
           label={t("collar.sensitivity")}
-          options={BARK_SENSITIVITIES.map((value) => ({ value, label: t(`collar.levels.${value}`) }))}
+          options={BARK_SENSITIVITIES.map((value) => ({
+            value,
+            label: t(`collar.levels.${value}`),
+          }))}
           value={sensitivity}
           onChange={setSensitivity}
         />
       </Section>
-      <Text color="secondary">{t(Platform.OS === "web" ? "collar.adviceBrowser" : "collar.advice")}</Text>
-      <Text variant="small" color="faint">{t("collar.privacy")}</Text>
+      <Text color="secondary">
+        {t(Platform.OS === "web" ? "collar.adviceBrowser" : "collar.advice")}
+      </Text>
+      <Text variant="small" color="faint">
+        {t("collar.privacy")}
+      </Text>
       <Button large icon="lock-closed" label={t("collar.lock")} onPress={() => setLocked(true)} />
       <Button variant="dangerGhost" label={t("collar.stop")} onPress={stop} />
       {locked && <TouchLock onUnlock={() => setLocked(false)} />}

@@ -19,7 +19,9 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactElement 
     <Modal statusBarTranslucent aria-label={t("collar.locked")} onRequestClose={() => {}}>
       <StatusBar hidden />
       <View style={styles.cover} testID="touch-lock">
-        <Text variant="heading" color="white" center>{t("collar.locked")}</Text>
+        <Text variant="heading" color="white" center>
+          {t("collar.locked")}
+        </Text>
         <Tappable
           aria-label={t("collar.unlock")}
           style={styles.button}
@@ -30,13 +32,30 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactElement 
         >
           <Icon name="lock-closed" size={36} color="white" />
         </Tappable>
-        <Text color="white" center>{t("collar.unlock")}</Text>
+        <Text color="white" center>
+          {t("collar.unlock")}
+        </Text>
       </View>
     </Modal>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  cover: { flex: 1, alignItems: "center", justifyContent: "center", gap: space.xl, padding: space.xxl, backgroundColor: colors.black },
-  button: { width: 96, height: 96, alignItems: "center", justifyContent: "center", borderRadius: radius.round, borderWidth: 1, borderColor: colors.white },
+  cover: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xl,
+    padding: space.xxl,
+    backgroundColor: colors.black,
+  },
+  button: {
+    width: 96,
+    height: 96,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.white,
+  },
 }));

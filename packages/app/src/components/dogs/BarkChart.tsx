@@ -11,7 +11,15 @@ const MAX_BARS = 60;
 const MINUTE_MS = 60_000;
 
 /** Barks per minute through the day. Each bar is the loudest minute of its stretch. */
-export function BarkChart({ track, from, to }: { track: DogTrack; from: string; to: string }): ReactElement {
+export function BarkChart({
+  track,
+  from,
+  to,
+}: {
+  track: DogTrack;
+  from: string;
+  to: string;
+}): ReactElement {
   const { t } = useTranslation("dogs");
   const styles = useStyles();
   const minuteOf = (moment: string): number => Math.floor(Date.parse(moment) / MINUTE_MS);
@@ -27,7 +35,9 @@ export function BarkChart({ track, from, to }: { track: DogTrack; from: string; 
 
   return (
     <Column gap="xs">
-      <Text variant="small" color="faint">{caption}</Text>
+      <Text variant="small" color="faint">
+        {caption}
+      </Text>
       <View role="img" aria-label={caption} testID="bark-chart" style={styles.plot}>
         {bars.map((barks, index) => (
           <View key={index} style={[styles.bar, { height: `${(100 * barks) / peak}%` }]} />
@@ -35,7 +45,9 @@ export function BarkChart({ track, from, to }: { track: DogTrack; from: string; 
       </View>
       <Inline justify="space-between">
         {[from, (Date.parse(from) + Date.parse(to)) / 2, to].map((moment, index) => (
-          <Text key={index} variant="caption" color="faint">{formatTime(moment)}</Text>
+          <Text key={index} variant="caption" color="faint">
+            {formatTime(moment)}
+          </Text>
         ))}
       </Inline>
     </Column>
@@ -43,6 +55,13 @@ export function BarkChart({ track, from, to }: { track: DogTrack; from: string; 
 }
 
 const useStyles = makeStyles((colors) => ({
-  plot: { height: 96, flexDirection: "row", alignItems: "flex-end", gap: 2, borderBottomWidth: 1, borderBottomColor: colors.inputBorder },
+  plot: {
+    height: 96,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.inputBorder,
+  },
   bar: { flex: 1, borderTopLeftRadius: 2, borderTopRightRadius: 2, backgroundColor: colors.green },
 }));

@@ -24,7 +24,10 @@ export function BringDogRows({ huntId, only }: BringDogRowsProps): ReactElement 
   const params = { id: huntId };
   const own = useOwnDogs().data ?? [];
   const party = useApi(listHuntDogs, { params }, { offline: true }).data?.items;
-  const save = useApiMutation(setParticipation, { changes: ["/dogs?"], onSuccess: () => invalidate(`/hunts/${huntId}/dogs`) });
+  const save = useApiMutation(setParticipation, {
+    changes: ["/dogs?"],
+    onSuccess: () => invalidate(`/hunts/${huntId}/dogs`),
+  });
   const stored = own.map(({ id }) => id).filter((id) => party?.some((dog) => dog.id === id));
   const brought = (save.isPending && save.variables.body.dogIds) || stored;
 
@@ -42,7 +45,13 @@ export function BringDogRows({ huntId, only }: BringDogRowsProps): ReactElement 
             key={id}
             icon="paw-outline"
             title={only?.title ?? t("bring.dog", { name })}
-            subtitle={t(trackerSerial ? (brought.includes(id) ? "bring.seen" : "bring.unseen") : "status.noCollar")}
+            subtitle={t(
+              trackerSerial
+                ? brought.includes(id)
+                  ? "bring.seen"
+                  : "bring.unseen"
+                : "status.noCollar",
+            )}
             value={brought.includes(id)}
             disabled={!party}
             onChange={(on) => bring(id, on)}

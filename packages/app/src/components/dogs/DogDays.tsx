@@ -14,9 +14,13 @@ const PAGE = 10;
 const REFRESH_MS = 60_000;
 
 export function DogDays({ dogId: id }: { dogId: string }): ReactElement | null {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const days = useApiPages(listDogDays, { params: { id }, query: { timeZone, limit: PAGE } }, { refetchInterval: REFRESH_MS });
+  const days = useApiPages(
+    listDogDays,
+    { params: { id }, query: { timeZone, limit: PAGE } },
+    { refetchInterval: REFRESH_MS },
+  );
   if (!days.data?.length && !days.error) return null;
   return (
     <Section title={t("day.list")}>
@@ -30,7 +34,10 @@ export function DogDays({ dogId: id }: { dogId: string }): ReactElement | null {
               title={formatDay(firstAt)}
               subtitle={`${formatTime(firstAt)}–${formatTime(lastAt)}`}
               onPress={() =>
-                router.push({ pathname: "/dogs/[id]/day", params: { id, from: Date.parse(from), to: Date.parse(to) } })
+                router.push({
+                  pathname: "/dogs/[id]/day",
+                  params: { id, from: Date.parse(from), to: Date.parse(to) },
+                })
               }
             />
           ))}
@@ -38,7 +45,14 @@ export function DogDays({ dogId: id }: { dogId: string }): ReactElement | null {
       ) : (
         <ErrorBanner error={days.error} />
       )}
-      {days.hasMore && <Button variant="ghost" label={t("common:showMore")} busy={days.loadingMore} onPress={days.loadMore} />}
+      {days.hasMore && (
+        <Button
+          variant="ghost"
+          label={t("common:showMore")}
+          busy={days.loadingMore}
+          onPress={days.loadMore}
+        />
+      )}
     </Section>
   );
 }

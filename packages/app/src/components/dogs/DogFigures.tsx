@@ -14,7 +14,12 @@ import { Column, Inline } from "../ui/Layout";
 import { StatTile } from "../ui/StatTile";
 import { Text } from "../ui/Text";
 
-const STATE_ICONS: Record<DogState, IconName> = { moving: "footsteps", still: "pause", barking: "volume-high", treed: "megaphone" };
+const STATE_ICONS: Record<DogState, IconName> = {
+  moving: "footsteps",
+  still: "pause",
+  barking: "volume-high",
+  treed: "megaphone",
+};
 const UNKNOWN = "–";
 const KMH_PER_MPS = 3.6;
 
@@ -33,7 +38,9 @@ export function DogBadges({ status }: { status: DogStatus }): ReactElement {
         tone={silent ? "amber" : isBarking(status.state) ? "green" : "neutral"}
       />
       {unplaced && !silent && <Badge tone="amber" icon="locate" label={t("status.noFix")} />}
-      {(status.batteryPct ?? 100) <= LOW_BATTERY_PCT && <Badge tone="amber" icon="battery-dead" label={t("status.lowBattery")} />}
+      {(status.batteryPct ?? 100) <= LOW_BATTERY_PCT && (
+        <Badge tone="amber" icon="battery-dead" label={t("status.lowBattery")} />
+      )}
     </Inline>
   );
 }
@@ -52,8 +59,14 @@ export function DogFigures({ status }: { status: DogStatus }): ReactElement {
           value={silent ? UNKNOWN : (barksPerMinute ?? UNKNOWN)}
           label={t(barksPerMinute === null ? "status.noSensor" : "status.barks")}
         />
-        <StatTile value={silent || speedMps === null ? UNKNOWN : formatNumber(speedMps * KMH_PER_MPS)} label={t("status.speed")} />
-        <StatTile value={batteryPct === null ? UNKNOWN : `${batteryPct} %`} label={t("status.battery")} />
+        <StatTile
+          value={silent || speedMps === null ? UNKNOWN : formatNumber(speedMps * KMH_PER_MPS)}
+          label={t("status.speed")}
+        />
+        <StatTile
+          value={batteryPct === null ? UNKNOWN : `${batteryPct} %`}
+          label={t("status.battery")}
+        />
       </Inline>
       <Text variant="small" color="faint" testID="dog-ages">
         {`${t("status.heard")} ${agoText(status.heardAt, now)} · `}

@@ -36,12 +36,17 @@ interface DogMapProps extends Pick<GroundMapProps, "ownPosition"> {
 /** A dog belongs to no ground, so its map shows the user's nearest. */
 function useNearestGround(point?: LatLon | null): Ground | null {
   const grounds = useApiList(listGrounds).data;
-  const centres = useMemo(() => grounds?.map(({ id, boundary }) => ({ id, ...centreOf(boundary) })), [grounds]);
+  const centres = useMemo(
+    () => grounds?.map(({ id, boundary }) => ({ id, ...centreOf(boundary) })),
+    [grounds],
+  );
   const [nearest] = (centres ?? [])
     .map((centre) => ({ id: centre.id, awayM: point ? distanceM(centre, point) : Infinity }))
     .filter(({ awayM }) => awayM < NEAR_GROUND_M)
     .sort((a, b) => a.awayM - b.awayM);
-  return useApi(getGround, { params: { id: nearest?.id ?? "" } }, { enabled: !!nearest }).data ?? null;
+  return (
+    useApi(getGround, { params: { id: nearest?.id ?? "" } }, { enabled: !!nearest }).data ?? null
+  );
 }
 
 /** A dog's track and marker. It keeps them, and the user, in view until the user moves the map. */
@@ -56,14 +61,25 @@ export function DogMap({ dog, track, fix, ownPosition }: DogMapProps): ReactElem
 
   const trail = useMemo(() => {
     const subject = { subjectType: "dog", subjectId: dog.id, accuracyM: 0 } as const;
-    const past = track.map((point): SubjectFix => ({ ...point, ...subject, at: Date.parse(point.ts) }));
+    const past = track.map((point): SubjectFix => ({
+      ...point,
+      ...subject,
+      at: Date.parse(point.ts),
+    }));
     return fix ? [...past.filter(({ at }) => at < fix.at), fix] : past;
   }, [dog.id, track, fix]);
   const styles = useMemo(() => trailStyles(palette), [palette]);
   const shapes = useMemo(() => trailShapes(trail, colour), [trail, colour]);
   const layers = useMemo((): MapLayer[] => {
     const look = { name: dog.name, colour, selected: true };
-    const markers = fix ? [partyMarker({ ...look, fix, detail: fixText(fix, now), stale: isStale(fix.at, now) }, palette)] : [];
+    const markers = fix
+      ? [
+          partyMarker(
+            { ...look, fix, detail: fixText(fix, now), stale: isStale(fix.at, now) },
+            palette,
+          ),
+        ]
+      : [];
     return [{ id: "dog", styles, content: { shapes, markers }, passive: true }];
   }, [dog.name, colour, fix, now, palette, styles, shapes]);
 
@@ -84,7 +100,11 @@ export function DogMap({ dog, track, fix, ownPosition }: DogMapProps): ReactElem
       padding={PADDING}
       ownPosition={ownPosition}
       onUserMove={() => setFollowing(false)}
-      actions={following ? null : <RoundButton icon="paw-outline" label={t("showDog")} onPress={() => setFollowing(true)} />}
+      actions={
+        following ? null : (
+          <RoundButton icon="paw-outline" label={t("showDog")} onPress={() => setFollowing(true)} />
+        )
+      }
     />
   );
 }

@@ -38,7 +38,15 @@ export function DogScreen(): ReactElement {
       title={dog?.name ?? t("title")}
       back="/dogs"
       testID="dog"
-      actions={dog && <IconButton icon="create-outline" label={t("form.edit")} onPress={() => setEditing(true)} />}
+      actions={
+        dog && (
+          <IconButton
+            icon="create-outline"
+            label={t("form.edit")}
+            onPress={() => setEditing(true)}
+          />
+        )
+      }
     >
       <Loaded query={query}>{(loaded) => <DogView dog={loaded} />}</Loaded>
       {editing && dog && <DogSheet dog={dog} onClose={close} onSaved={close} />}
@@ -47,16 +55,23 @@ export function DogScreen(): ReactElement {
 }
 
 function DogView({ dog }: { dog: Dog }): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const { id, name, status } = dog;
   const { fix, track } = useWhereabouts(dog);
   const hunt = useCurrentHunt();
   const kind = collarKindOf(dog);
-  const remove = useApiMutation(deleteDog, { changes: ["/dogs?"], onSuccess: () => router.dismissTo("/dogs") });
+  const remove = useApiMutation(deleteDog, {
+    changes: ["/dogs?"],
+    onSuccess: () => router.dismissTo("/dogs"),
+  });
   const openCollar = (): void => router.push(`/dogs/${id}/collar`);
 
   async function askToDelete(): Promise<void> {
-    const question = { title: t("delete.title", { name }), message: t("delete.message"), confirmLabel: t("common:delete") };
+    const question = {
+      title: t("delete.title", { name }),
+      message: t("delete.message"),
+      confirmLabel: t("common:delete"),
+    };
     if (await confirm({ ...question, danger: true })) remove.mutate({ params: { id } });
   }
 
@@ -72,8 +87,20 @@ function DogView({ dog }: { dog: Dog }): ReactElement {
           </Inline>
           <DogFigures status={status} />
           <Inline wrap>
-            <Button grow icon="navigate" label={t("find.title")} disabled={!fix} onPress={() => router.push(`/dogs/${id}/find`)} />
-            <Button grow variant="secondary" icon="radio-outline" label={t("pairing.title")} onPress={openCollar} />
+            <Button
+              grow
+              icon="navigate"
+              label={t("find.title")}
+              disabled={!fix}
+              onPress={() => router.push(`/dogs/${id}/find`)}
+            />
+            <Button
+              grow
+              variant="secondary"
+              icon="radio-outline"
+              label={t("pairing.title")}
+              onPress={openCollar}
+            />
           </Inline>
         </>
       ) : (
@@ -86,7 +113,10 @@ function DogView({ dog }: { dog: Dog }): ReactElement {
       )}
       {hunt && (
         <RowGroup>
-          <BringDogRows huntId={hunt.id} only={{ dogId: id, title: t("bring.to", { hunt: hunt.title }) }} />
+          <BringDogRows
+            huntId={hunt.id}
+            only={{ dogId: id, title: t("bring.to", { hunt: hunt.title }) }}
+          />
         </RowGroup>
       )}
       <DogDays dogId={id} />

@@ -24,29 +24,50 @@ interface DogSheetProps {
 }
 
 export function DogSheet({ dog, onClose, onSaved }: DogSheetProps): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const [photo, setPhoto] = useState<string | null>();
   const form = useForm({
     initial: { name: dog.name ?? "", colour: dog.colour },
     schema: newDogSchema,
     async submit(input) {
       const body = { ...input, photoKey: photo && (await uploadFile(photo)) };
-      const saved = await (dog.id ? api.call(updateDog, { params: { id: dog.id }, body }) : api.call(createDog, { body }));
+      const saved = await (dog.id
+        ? api.call(updateDog, { params: { id: dog.id }, body })
+        : api.call(createDog, { body }));
       await invalidate("/dogs?");
       onSaved(saved);
     },
   });
 
   return (
-    <Sheet title={t(dog.id ? "form.edit" : "form.add")} dirty={form.dirty || photo !== undefined} onClose={onClose} testID="dog-sheet">
-      <Field label={t("form.name")} autoCapitalize="words" onSubmitEditing={form.submit} {...form.field("name")} />
+    <Sheet
+      title={t(dog.id ? "form.edit" : "form.add")}
+      dirty={form.dirty || photo !== undefined}
+      onClose={onClose}
+      testID="dog-sheet"
+    >
+      <Field
+        label={t("form.name")}
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+        {...form.field("name")}
+      />
       <Section title={t("form.colour")}>
         <Inline wrap role="radiogroup" aria-label={t("form.colour")}>
           {DOG_COLOURS.map((colour) => {
             const chosen = colour === form.values.colour;
             return (
-              <Tappable key={colour} role="radio" aria-checked={chosen} aria-label={t(`colours.${colour}`)} onPress={() => form.set("colour", colour)}>
-                <DogPicture dog={{ name: "", colour, photoKey: null }} icon={chosen ? "checkmark-circle" : "paw-outline"} />
+              <Tappable
+                key={colour}
+                role="radio"
+                aria-checked={chosen}
+                aria-label={t(`colours.${colour}`)}
+                onPress={() => form.set("colour", colour)}
+              >
+                <DogPicture
+                  dog={{ name: "", colour, photoKey: null }}
+                  icon={chosen ? "checkmark-circle" : "paw-outline"}
+                />
               </Tappable>
             );
           })}

@@ -35,12 +35,25 @@ export function DogsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t("title")} back="/account" testID="dogs" footer={query.data?.length ? <Button {...add} /> : null}>
-      {serial ? <Banner icon="qr-code-outline" message={t("pairing.whichDog", { serial })} /> : null}
+    <Screen
+      title={t("title")}
+      back="/account"
+      testID="dogs"
+      footer={query.data?.length ? <Button {...add} /> : null}
+    >
+      {serial ? (
+        <Banner icon="qr-code-outline" message={t("pairing.whichDog", { serial })} />
+      ) : null}
       <Loaded query={query}>
         {(dogs) =>
           dogs.length === 0 ? (
-            <EmptyState icon="paw-outline" title={t("empty.title")} message={t("empty.message")} action={add} testID="dogs-empty" />
+            <EmptyState
+              icon="paw-outline"
+              title={t("empty.title")}
+              message={t("empty.message")}
+              action={add}
+              testID="dogs-empty"
+            />
           ) : (
             <RowGroup>
               {dogs.map((dog) => (
@@ -58,7 +71,11 @@ export function DogsScreen(): ReactElement {
         }
       </Loaded>
       {adding && (
-        <DogSheet dog={{ colour: nextDogColour(query.data?.map(({ colour }) => colour) ?? []) }} onClose={() => setAdding(false)} onSaved={open} />
+        <DogSheet
+          dog={{ colour: nextDogColour(query.data?.map(({ colour }) => colour) ?? []) }}
+          onClose={() => setAdding(false)}
+          onSaved={open}
+        />
       )}
     </Screen>
   );

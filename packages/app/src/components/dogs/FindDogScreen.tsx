@@ -40,14 +40,20 @@ export function FindDogScreen(): ReactElement {
     }, []),
   );
   return (
-    <Screen fill title={t("find.title")} subtitle={query.data?.name} back={`/dogs/${query.id}`} testID="find-dog">
+    <Screen
+      fill
+      title={t("find.title")}
+      subtitle={query.data?.name}
+      back={`/dogs/${query.id}`}
+      testID="find-dog"
+    >
       <Loaded query={query}>{(dog) => <Finder dog={dog} />}</Loaded>
     </Screen>
   );
 }
 
 function Finder({ dog }: { dog: Dog }): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const { fix, track } = useWhereabouts(dog);
   const { fix: own, access } = useOwnPosition();
   const offline = useConnection(({ state }) => state === "offline");
@@ -60,7 +66,11 @@ function Finder({ dog }: { dog: Dog }): ReactElement {
   return (
     <MapAndDetails map={<DogMap dog={dog} fix={fix} track={track} ownPosition={here} />}>
       {(offline || isStale(fix.at, now)) && (
-        <Banner tone="amber" testID="last-known" message={t(offline ? "find.offline" : "find.stale", { age })} />
+        <Banner
+          tone="amber"
+          testID="last-known"
+          message={t(offline ? "find.offline" : "find.stale", { age })}
+        />
       )}
       {here ? (
         <Pointer from={here} to={fix} />
@@ -85,19 +95,36 @@ function Pointer({ from, to }: { from: Placed; to: Placed }): ReactElement {
   // Within the two fixes' error, any arrow would be a guess.
   const isHere = metres <= from.accuracyM + to.accuracyM;
   const direction = `${directionText(bearing)} · ${Math.round(bearing) % 360}°`;
-  const turn = { transform: [{ rotate: `${isHere ? 0 : bearing - (heading?.bearingDeg ?? 0)}deg` }] };
+  const turn = {
+    transform: [{ rotate: `${isHere ? 0 : bearing - (heading?.bearingDeg ?? 0)}deg` }],
+  };
   return (
     <Column align="center" gap="xs">
       <View aria-hidden testID="find-arrow" style={[styles.dial, turn]}>
         <Icon name={isHere ? "paw" : "arrow-up"} size={isHere ? 72 : 104} color="green" />
       </View>
-      <Text variant="display" testID="find-distance">{distanceText(metres)}</Text>
-      <Text variant="strong" color="secondary" center testID="find-direction">{isHere ? t("find.here") : direction}</Text>
-      {!isHere && <Text variant="small" color="faint" center>{t(heading ? "find.holdFlat" : "find.northUp")}</Text>}
+      <Text variant="display" testID="find-distance">
+        {distanceText(metres)}
+      </Text>
+      <Text variant="strong" color="secondary" center testID="find-direction">
+        {isHere ? t("find.here") : direction}
+      </Text>
+      {!isHere && (
+        <Text variant="small" color="faint" center>
+          {t(heading ? "find.holdFlat" : "find.northUp")}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  dial: { width: 148, height: 148, alignItems: "center", justifyContent: "center", borderRadius: radius.round, backgroundColor: colors.greenSoft },
+  dial: {
+    width: 148,
+    height: 148,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.greenSoft,
+  },
 }));

@@ -30,16 +30,25 @@ const READINESS_REFRESH_MS = 10_000;
 /** The names and colours of a hunt's dogs. A new status alone changes nothing here. */
 export function usePartyDogs({ hunt }: LiveProps): readonly Omit<Subject, "type">[] {
   const args = { params: { id: hunt.id } };
-  const take = (items?: HuntDog[]): void => items && setApiData(listHuntDogs, args, { items, total: items.length });
+  const take = (items?: HuntDog[]): void =>
+    items && setApiData(listHuntDogs, args, { items, total: items.length });
   useRoom({ huntId: hunt.id }, { onState: (state) => take(readPart(state, dogsPart)) });
   useLinkEvent(huntDogsEvent, ({ huntId, dogs }) => take(huntId === hunt.id ? dogs : undefined));
   const dogs = useApi(listHuntDogs, args, { offline: true }).data?.items;
-  return useMemo(() => dogs?.map(({ id, name, colour }) => ({ id, name, colour: DOG_COLOUR_HEX[colour] })) ?? [], [dogs]);
+  return useMemo(
+    () => dogs?.map(({ id, name, colour }) => ({ id, name, colour: DOG_COLOUR_HEX[colour] })) ?? [],
+    [dogs],
+  );
 }
 
-export function DogCardDetail({ hunt, target }: LiveProps & { target: Target }): ReactElement | null {
+export function DogCardDetail({
+  hunt,
+  target,
+}: LiveProps & { target: Target }): ReactElement | null {
   const dogs = useApi(listHuntDogs, { params: { id: hunt.id } }, { offline: true }).data?.items;
-  return dogs?.some(({ id }) => id === target.id) ? <OpenDogCard huntId={hunt.id} dogId={target.id} /> : null;
+  return dogs?.some(({ id }) => id === target.id) ? (
+    <OpenDogCard huntId={hunt.id} dogId={target.id} />
+  ) : null;
 }
 
 /** Barks and speed are asked for only while a card is open, which keeps the party's feed small. */
@@ -60,7 +69,12 @@ function OpenDogCard({ huntId, dogId }: { huntId: string; dogId: string }): Reac
       <DogBadges status={dog.status} />
       <DogFigures status={dog.status} />
       {dog.ownerId === user.id && (
-        <Button variant="secondary" icon="navigate-outline" label={t("find.title")} onPress={() => router.push(`/dogs/${dogId}/find`)} />
+        <Button
+          variant="secondary"
+          icon="navigate-outline"
+          label={t("find.title")}
+          onPress={() => router.push(`/dogs/${dogId}/find`)}
+        />
       )}
     </Column>
   );
@@ -84,7 +98,9 @@ export function CollarReadiness({ hunt }: { hunt: Hunt }): ReactElement {
           const low = (dog.status?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
           const heard = !!dog.trackerSerial && !!dog.status && !isOutOfDate(dog.status, now);
           const subtitle = heard && low ? t("status.lowBattery") : summaryText(dog, now);
-          return <ReadinessRow key={dog.id} title={dog.name} subtitle={subtitle} ready={heard && !low} />;
+          return (
+            <ReadinessRow key={dog.id} title={dog.name} subtitle={subtitle} ready={heard && !low} />
+          );
         })}
     </>
   );

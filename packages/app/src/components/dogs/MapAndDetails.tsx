@@ -7,7 +7,13 @@ import { WithSidePanel } from "../ui/SidePanel";
 const MAP_SHARE = 0.38;
 
 /** A map over its details on a phone, and beside them on a wide screen. */
-export function MapAndDetails({ map, children }: { map: ReactNode; children: ReactNode }): ReactElement {
+export function MapAndDetails({
+  map,
+  children,
+}: {
+  map: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const { height } = useWindowDimensions();
   if (useWide() && map) return <WithSidePanel panel={children}>{map}</WithSidePanel>;
   return (

@@ -16,32 +16,59 @@ import { ErrorBanner } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 
 export function PairedCollar({ dog, children }: { dog: Dog; children?: ReactNode }): ReactElement {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const now = useNow();
   const { status, ingestUrl } = dog;
   const unpair = useApiMutation(unpairTracker, { changes: ["/dogs?"] });
   const renew = useApiMutation(renewIngestUrl, { changes: ["/dogs?"] });
   const ask = (action: "unpair" | "renew"): Promise<boolean> =>
-    confirm({ title: t(`pairing.${action}`), message: t(`pairing.${action}Help`), confirmLabel: t(`pairing.${action}`), danger: true });
+    confirm({
+      title: t(`pairing.${action}`),
+      message: t(`pairing.${action}Help`),
+      confirmLabel: t(`pairing.${action}`),
+      danger: true,
+    });
 
   return (
     <>
       <RowGroup>
-        <Row icon="radio-outline" title={t(`pairing.kinds.${collarKindOf(dog)}`)} subtitle={dog.trackerSerial ?? undefined} />
+        <Row
+          icon="radio-outline"
+          title={t(`pairing.kinds.${collarKindOf(dog) ?? "own"}`)}
+          subtitle={dog.trackerSerial ?? undefined}
+        />
       </RowGroup>
       <Banner
         testID="collar-contact"
         tone={status ? "green" : "neutral"}
         icon={status ? "checkmark-circle" : "time-outline"}
-        message={status ? `${t("status.heard")} ${agoText(status.heardAt, now)}` : t("status.notHeard")}
+        message={
+          status ? `${t("status.heard")} ${agoText(status.heardAt, now)}` : t("status.notHeard")
+        }
       />
       {children}
       {ingestUrl ? (
         <>
-          <Field label={t("pairing.address")} hint={t("pairing.addressHelp")} value={ingestUrl} readOnly multiline />
+          <Field
+            label={t("pairing.address")}
+            hint={t("pairing.addressHelp")}
+            value={ingestUrl}
+            readOnly
+            multiline
+          />
           <Inline wrap>
-            <Button grow icon="copy-outline" label={t("common:copy")} onPress={() => copyText(ingestUrl)} />
-            <Button grow variant="secondary" label={t("pairing.renew")} onPress={async () => (await ask("renew")) && renew.mutate({})} />
+            <Button
+              grow
+              icon="copy-outline"
+              label={t("common:copy")}
+              onPress={() => copyText(ingestUrl)}
+            />
+            <Button
+              grow
+              variant="secondary"
+              label={t("pairing.renew")}
+              onPress={async () => (await ask("renew")) && renew.mutate({})}
+            />
           </Inline>
         </>
       ) : null}

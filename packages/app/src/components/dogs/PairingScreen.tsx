@@ -29,7 +29,12 @@ export function PairingScreen(): ReactElement {
   const query = useDog();
   useFollow(query.id);
   return (
-    <Screen title={t("pairing.title")} subtitle={query.data?.name} back={`/dogs/${query.id}`} testID="pairing">
+    <Screen
+      title={t("pairing.title")}
+      subtitle={query.data?.name}
+      back={`/dogs/${query.id}`}
+      testID="pairing"
+    >
       <Loaded query={query}>{(dog) => <Pairing dog={dog} />}</Loaded>
     </Screen>
   );
@@ -40,15 +45,21 @@ function Pairing({ dog }: { dog: Dog }): ReactElement {
   const { serial } = useLocalSearchParams<{ serial?: string }>();
   const [chosen, setChosen] = useState<(typeof KINDS)[number]["kind"]>(serial ? "own" : "phone");
   const phone = useApiMutation(createPhoneCollar, { changes: ["/dogs?"] });
-  const getCode = { busy: phone.isPending, onPress: () => phone.mutate({ params: { id: dog.id } }) };
+  const getCode = {
+    busy: phone.isPending,
+    onPress: () => phone.mutate({ params: { id: dog.id } }),
+  };
 
   if (dog.trackerSerial) {
-    const offer = !dog.status && phone.data?.trackerSerial === dog.trackerSerial ? phone.data : null;
+    const offer =
+      !dog.status && phone.data?.trackerSerial === dog.trackerSerial ? phone.data : null;
     return (
       <PairedCollar dog={dog}>
         {offer && <PhoneCode offer={offer} />}
         <ErrorBanner error={phone.error} />
-        {dog.phoneCollar && !dog.status && <Button variant="secondary" label={t("pairing.newCode")} {...getCode} />}
+        {dog.phoneCollar && !dog.status && (
+          <Button variant="secondary" label={t("pairing.newCode")} {...getCode} />
+        )}
       </PairedCollar>
     );
   }
@@ -56,7 +67,14 @@ function Pairing({ dog }: { dog: Dog }): ReactElement {
     <>
       <RowGroup role="radiogroup" aria-label={t("pairing.title")}>
         {KINDS.map(({ kind, icon }) => (
-          <Row key={kind} icon={icon} title={t(`pairing.kinds.${kind}`)} subtitle={t(`pairing.help.${kind}`)} selected={kind === chosen} onPress={() => setChosen(kind)} />
+          <Row
+            key={kind}
+            icon={icon}
+            title={t(`pairing.kinds.${kind}`)}
+            subtitle={t(`pairing.help.${kind}`)}
+            selected={kind === chosen}
+            onPress={() => setChosen(kind)}
+          />
         ))}
       </RowGroup>
       {chosen === "phone" ? (
@@ -76,8 +94,14 @@ function PhoneCode({ offer: { code, link, codeExpiresAt } }: { offer: PhoneColla
   return (
     <Column align="center" gap="md">
       <QrCode value={link} label={t("pairing.code")} size={180} />
-      <Text variant="display" selectable testID="phone-code">{`${code.slice(0, 4)} ${code.slice(4)}`}</Text>
-      <Text center color="secondary">{t("pairing.phoneSteps", { time: formatTime(codeExpiresAt) })}</Text>
+      <Text
+        variant="display"
+        selectable
+        testID="phone-code"
+      >{`${code.slice(0, 4)} ${code.slice(4)}`}</Text>
+      <Text center color="secondary">
+        {t("pairing.phoneSteps", { time: formatTime(codeExpiresAt) })}
+      </Text>
     </Column>
   );
 }

@@ -11,7 +11,7 @@ export interface ScanButtonProps {
 }
 
 export function ScanButton({ onLink }: ScanButtonProps): ReactElement | null {
-  const { t } = useTranslation("dogs");
+  const { t } = useTranslation(["dogs", "common"]);
   const [, askForCamera] = useCameraPermissions();
   const [scanning, setScanning] = useState(false);
 
@@ -20,14 +20,23 @@ export function ScanButton({ onLink }: ScanButtonProps): ReactElement | null {
     else toast(t("pairing.noCamera"), { tone: "amber" });
   }
 
-  if (!scanning) return <Button variant="secondary" icon="qr-code-outline" label={t("pairing.scan")} onPress={start} />;
+  if (!scanning)
+    return (
+      <Button
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t("pairing.scan")}
+        onPress={start}
+      />
+    );
   return (
     <>
       <CameraView
         style={{ height: 260, borderRadius: radius.card, overflow: "hidden" }}
         barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
         onBarcodeScanned={({ data }) => {
-          if (/^https?:\/\/[\w.:[\]-]+\/\S*$/.test(data) && onLink(new URL(data))) setScanning(false);
+          if (/^https?:\/\/[\w.:[\]-]+\/\S*$/.test(data) && onLink(new URL(data)))
+            setScanning(false);
         }}
       />
       <Button variant="ghost" label={t("common:cancel")} onPress={() => setScanning(false)} />

@@ -17,12 +17,22 @@ import { ScanButton } from "./ScanButton";
 const AS_PRINTED = { autoCapitalize: "characters", autoCorrect: false } as const;
 
 /** Pairs a collar by what its label says. */
-export function SerialForm({ dogId, trackerType }: { dogId: string; trackerType: TrackerType }): ReactElement {
+export function SerialForm({
+  dogId,
+  trackerType,
+}: {
+  dogId: string;
+  trackerType: TrackerType;
+}): ReactElement {
   const { t } = useTranslation("dogs");
   const label = useLocalSearchParams<{ serial?: string; code?: string }>();
   const isOwn = trackerType === "own";
   const form = useForm({
-    initial: { trackerType, trackerSerial: (isOwn && label.serial) || "", pairingCode: (isOwn && label.code) || "" },
+    initial: {
+      trackerType,
+      trackerSerial: (isOwn && label.serial) || "",
+      pairingCode: (isOwn && label.code) || "",
+    },
     schema: pairingSchema,
     async submit(body) {
       await api.call(pairTracker, { params: { id: dogId }, body });
@@ -43,7 +53,11 @@ export function SerialForm({ dogId, trackerType }: { dogId: string; trackerType:
       {isOwn && <ScanButton onLink={takeLabel} />}
       <Field label={t("pairing.serial")} {...AS_PRINTED} {...form.field("trackerSerial")} />
       {isOwn && <Field label={t("pairing.code")} {...AS_PRINTED} {...form.field("pairingCode")} />}
-      {errorCode(form.failure) === "tier_required" ? <TierOffer feature="thirdPartyTracker" /> : <ErrorBanner error={form.failure} />}
+      {errorCode(form.failure) === "tier_required" ? (
+        <TierOffer feature="thirdPartyTracker" />
+      ) : (
+        <ErrorBanner error={form.failure} />
+      )}
       <Button label={t("pairing.pair")} busy={form.busy} onPress={form.submit} />
     </>
   );

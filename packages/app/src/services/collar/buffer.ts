@@ -25,10 +25,15 @@ export async function bufferReading(reading: SentReading): Promise<void> {
 }
 
 /** Newest first, with the keys by which to drop them once they are acknowledged. */
-export async function newestReadings(count: number): Promise<{ keys: string[]; readings: unknown[] }> {
+export async function newestReadings(
+  count: number,
+): Promise<{ keys: string[]; readings: unknown[] }> {
   const newest = keys.slice(-count).reverse();
   const stored = await AsyncStorage.multiGet(newest);
-  return { keys: newest, readings: stored.flatMap(([, text]): unknown[] => (text ? [JSON.parse(text)] : [])) };
+  return {
+    keys: newest,
+    readings: stored.flatMap(([, text]): unknown[] => (text ? [JSON.parse(text)] : [])),
+  };
 }
 
 export async function dropReadings(gone: string[] = keys): Promise<void> {

@@ -2,12 +2,15 @@
 const UNFILTERED = { autoGainControl: false, noiseSuppression: false, echoCancellation: false };
 const BUFFER_SAMPLES = 4096;
 
-export async function openMicrophone(onSamples: (samples: Float32Array, sampleRate: number) => void): Promise<() => void> {
+export async function openMicrophone(
+  onSamples: (samples: Float32Array, sampleRate: number) => void,
+): Promise<() => void> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: UNFILTERED });
   const audio = new AudioContext();
   // A worklet would need a script file of its own. This node's output stays silent.
   const tap = audio.createScriptProcessor(BUFFER_SAMPLES, 1, 1);
-  tap.onaudioprocess = ({ inputBuffer }) => onSamples(inputBuffer.getChannelData(0), audio.sampleRate);
+  tap.onaudioprocess = ({ inputBuffer }) =>
+    onSamples(inputBuffer.getChannelData(0), audio.sampleRate);
   audio.createMediaStreamSource(stream).connect(tap);
   tap.connect(audio.destination);
   return () => {

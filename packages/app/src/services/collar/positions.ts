@@ -31,5 +31,6 @@ export async function startCollarPositions(): Promise<void> {
 }
 
 export async function stopCollarPositions(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+  if (await Location.hasStartedLocationUpdatesAsync(TASK))
+    await Location.stopLocationUpdatesAsync(TASK);
 }

@@ -22,7 +22,9 @@ async function takeReading(at: number, fix?: Placed): Promise<void> {
   takenAt = at;
   barks = null;
   const battery = await batteryPct();
-  const reading = fix ? fixInput(fix, battery) : { ts: new Date(at).toISOString(), batteryPct: battery };
+  const reading = fix
+    ? fixInput(fix, battery)
+    : { ts: new Date(at).toISOString(), batteryPct: battery };
   await bufferReading({ ...reading, barks: counted });
 }
 
@@ -50,7 +52,9 @@ export async function reportIfSilent(): Promise<void> {
 }
 
 /** Takes the microphone's samples, and keeps nothing of them but a count. */
-export function countBarks(sensitivity: BarkSensitivity): (samples: Float32Array, sampleRate: number) => void {
+export function countBarks(
+  sensitivity: BarkSensitivity,
+): (samples: Float32Array, sampleRate: number) => void {
   const counter = createBarkCounter(sensitivity);
   return createLevelMeter(({ levelDb, atMs }) => {
     // Android gives an app in the background pure zeros.

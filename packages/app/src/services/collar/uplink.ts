@@ -28,8 +28,13 @@ let intervalS = LIVE_INTERVAL_S;
 function become(next: Identity | null): void {
   identity = next;
   intervalS = LIVE_INTERVAL_S;
-  client = next && createClient({ baseUrl: next.server, token: () => next.secret, onServerTime: noteServerTime });
-  useCollar.setState({ phase: next ? "paired" : "unpaired", sensitivity: next?.sensitivity ?? "normal" });
+  client =
+    next &&
+    createClient({ baseUrl: next.server, token: () => next.secret, onServerTime: noteServerTime });
+  useCollar.setState({
+    phase: next ? "paired" : "unpaired",
+    sensitivity: next?.sensitivity ?? "normal",
+  });
 }
 
 async function keep(next: Identity): Promise<void> {

@@ -15,7 +15,9 @@ export function useOwnDogs(refetchInterval: number | false = false): UseQueryRes
 export function useKeepDogStatuses(): void {
   useLinkEvent(dogStatusEvent, ({ dogId, status }) => {
     const key = [...queryKeyOf(listDogs), "all"];
-    queryClient.setQueryData<Dog[]>(key, (dogs) => dogs?.map((dog) => (dog.id === dogId ? { ...dog, status } : dog)));
+    queryClient.setQueryData<Dog[]>(key, (dogs) =>
+      dogs?.map((dog) => (dog.id === dogId ? { ...dog, status } : dog)),
+    );
     offlineCache.persistQueryByKey(key, queryClient).catch(() => {});
   });
 }

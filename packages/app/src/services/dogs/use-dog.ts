@@ -37,7 +37,10 @@ export function useFollow(id: string): void {
       function follow(): void {
         if (AppState.currentState === "background") return;
         // A failure costs only speed, and the next try is soon.
-        api.call(followDog, { params: { id } }).then(() => invalidate("/dogs?"), () => {});
+        api.call(followDog, { params: { id } }).then(
+          () => invalidate("/dogs?"),
+          () => {},
+        );
       }
       follow();
       const timer = setInterval(follow, FOLLOW_AGAIN_MS);

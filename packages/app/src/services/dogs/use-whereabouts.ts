@@ -13,8 +13,11 @@ const REFRESH_MS = 15_000;
 const STEP_MS = 5 * 60_000;
 
 /** The dog's newest position from its status or from the hunt's feed, and its last quarter hour. */
-export function useWhereabouts({ id, status }: Dog): { fix: SubjectFix | null; track: TrackPoint[] } {
-  const inHunt = useParty((party) => party.fixes.get(id));
+export function useWhereabouts({ id, status }: Dog): {
+  fix: SubjectFix | null;
+  track: TrackPoint[];
+} {
+  const inHunt = useParty((party) => party.fixes[id]);
   const fix = useMemo((): SubjectFix | null => {
     const at = Date.parse(status?.fix?.ts ?? "");
     if (!status?.fix || (inHunt && inHunt.at > at)) return inHunt ?? null;
@@ -24,7 +27,17 @@ export function useWhereabouts({ id, status }: Dog): { fix: SubjectFix | null; t
   // For a dog that has gone silent, the last stretch shows which way it was heading.
   const now = useNow(STEP_MS);
   const start = Math.floor((fix?.at ?? now) / STEP_MS) * STEP_MS - TRAIL_MS;
-  const query = { from: new Date(start).toISOString(), to: new Date(start + 2 * TRAIL_MS).toISOString() };
-  const options = { enabled: useIsFocused() && fix !== null, keepPrevious: true, refetchInterval: REFRESH_MS };
-  return { fix, track: useApi(getDogTrack, { params: { id }, query }, options).data?.points ?? NO_TRACK };
+  const query = {
+    from: new Date(start).toISOString(),
+    to: new Date(start + 2 * TRAIL_MS).toISOString(),
+  };
+  const options = {
+    enabled: useIsFocused() && fix !== null,
+    keepPrevious: true,
+    refetchInterval: REFRESH_MS,
+  };
+  return {
+    fix,
+    track: useApi(getDogTrack, { params: { id }, query }, options).data?.points ?? NO_TRACK,
+  };
 }

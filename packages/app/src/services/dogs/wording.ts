@@ -14,7 +14,8 @@ export function isOutOfDate(status: DogStatus, now: number): boolean {
 
 /** "Treed · 4 min", or "Last heard 2 h ago". */
 export function statusText(status: DogStatus, now: number): string {
-  if (isOutOfDate(status, now)) return `${i18n.t("dogs:status.heard")} ${agoText(status.heardAt, now)}`;
+  if (isOutOfDate(status, now))
+    return `${i18n.t("dogs:status.heard")} ${agoText(status.heardAt, now)}`;
   const lasted = formatDuration(fixAgeMs(Date.parse(status.stateSince), now));
   return `${i18n.t(`live:dogState.${status.state}`)} · ${lasted}`;
 }

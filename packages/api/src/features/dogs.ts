@@ -9,7 +9,7 @@ import { maySeeDogPhoto } from "../services/access/dog";
 import { lostContactJob } from "../services/dogs/alerts";
 import { readDogs, removeDogsOf } from "../services/dogs/dogs";
 import { allReadings } from "../services/dogs/history";
-import { bringDogs, dogsOfHunt } from "../services/dogs/party";
+import { bringDogs, carryDogsOver, dogsOfHunt } from "../services/dogs/party";
 import type { Feature } from "./feature";
 
 export const dogsFeature: Feature = {
@@ -19,6 +19,7 @@ export const dogsFeature: Feature = {
   commands: [provisionCollarsCommand, simulateCollarCommand],
   mediaOwners: [{ column: dogs.photoKey, mayView: maySeeDogPhoto }],
   dogsChosen: bringDogs,
+  huntContinued: carryDogsOver,
   huntDogs: async (ctx, huntId) => (await dogsOfHunt.get(ctx, huntId)).map(({ id }) => id),
   eraseUser: removeDogsOf,
   async exportUser(ctx, userId) {

@@ -60,6 +60,15 @@ export async function bringDogs(
   await announceDogs(ctx, huntId);
 }
 
+/** A hunt that goes on in a new one keeps its dogs. */
+export async function carryDogsOver(ctx: Context, from: Hunt, to: Hunt): Promise<void> {
+  const party = await dogsOfHunt.get(ctx, from.id);
+  for (const handlerId of new Set(party.map((dog) => dog.ownerId))) {
+    const own = party.filter((dog) => dog.ownerId === handlerId).map((dog) => dog.id);
+    await bringDogs(ctx, to, handlerId, own);
+  }
+}
+
 /** A status shows only while the hunt is live, and holds no fix from before the dog was in it. */
 export async function listPartyDogs(
   ctx: Context,

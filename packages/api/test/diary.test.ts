@@ -10,6 +10,7 @@ import {
 } from "@hgm/shared/api/diary";
 import { endHunt, startHunt, uploadFixes } from "@hgm/shared/api/hunts";
 import { deleteDog } from "@hgm/shared/api/dogs";
+import { DOG_COLOURS } from "@hgm/shared/schemas/dogs";
 import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import { eq } from "drizzle-orm";
@@ -160,7 +161,7 @@ test("a dog's track is its handler's, and outlives the dog", async () => {
 
   const { tracks } = await member.call(getDiaryEntry, { params });
   expect(tracks).toMatchObject([
-    { subjectType: "dog", name: "Tass", dogColour: "orange", own: true },
+    { subjectType: "dog", name: "Tass", dogColour: DOG_COLOURS[0], own: true },
   ]);
   expect(decodeFilmPath((await admin.call(getFilm, { params })).tracks[0]!.path)).toHaveLength(1);
   await expect(admin.call(eraseTrack, { params })).rejects.toMatchObject({ status: 404 });

@@ -37,6 +37,7 @@ const HOUR_MS = 3_600_000;
 const USER = { id: "anna", displayName: "Anna" };
 type Reply = [status: number, body: object] | "no coverage";
 interface Upload {
+  url: string;
   token: string;
   fixes: { lat: number; ts: string; batteryPct: number }[];
 }
@@ -44,6 +45,7 @@ interface Upload {
 let uploads: Upload[];
 let reply: (upload: Upload) => Reply;
 let serverAheadMs: number;
+let liveOnServer: object[];
 
 const taken = (notices: object[] = []): Reply => [200, { status: "live", notices }];
 const refused = (status: number, error: string): Reply => [status, { error, message: error }];
@@ -53,10 +55,14 @@ function location(lat: number, agoMs = 0, accuracy = 8) {
   return { coords: { latitude: lat, longitude: 15, accuracy }, timestamp: Date.now() - agoMs };
 }
 
-function joinHunt(startedAgoMs = HOUR_MS) {
+function liveHunt(id: string, startedAgoMs: number) {
   const startedAt = new Date(Date.now() - startedAgoMs).toISOString();
   const participants = [{ userId: USER.id, rsvp: "yes", sharing: true }];
-  const hunts = [{ id: "hunt", status: "live", startedAt, participants }];
+  return { id, status: "live", startedAt, participants };
+}
+
+function joinHunt(startedAgoMs = HOUR_MS) {
+  const hunts = [liveHunt("hunt", startedAgoMs)];
   mockDevice.storage.set("live:hunts", JSON.stringify({ state: { hunts }, version: 0 }));
 }
 
@@ -70,8 +76,10 @@ function startApp(appState = "background") {
     headers: Record<string, string>;
   }) => {
     let answer: Reply = [200, { user: USER, accessToken: "renewed", refreshToken: "next" }];
+    if (config.url === "/hunts") answer = [200, { items: liveOnServer }];
+    if (config.url === "/notices") answer = [200, { items: [] }];
     if (config.url.endsWith("/fixes")) {
-      uploads.push({ token: config.headers.Authorization!, ...JSON.parse(config.data) });
+      uploads.push({ url: config.url, token: config.headers.Authorization!, ...JSON.parse(config.data) });
       answer = reply(uploads.at(-1)!);
     }
     if (answer === "no coverage" || config.url.endsWith("/participation"))
@@ -90,6 +98,7 @@ beforeEach(async () => {
   uploads = [];
   reply = () => taken();
   serverAheadMs = 0;
+  liveOnServer = [];
   mockDevice.storage.clear();
   const session = {
     server: "http://127.0.0.1:9",
@@ -174,7 +183,18 @@ test.each(
   expect(uploads).toHaveLength(1);
 });
 
-test("stops at the hunt's automatic end without hearing anything", async () => {
+test("follows the party into the hunt that continues an ended one", async () => {
+  liveOnServer = [liveHunt("next", 0)];
+  reply = ({ url }) => (url.includes("next") ? taken() : refused(409, "hunt_not_live"));
+  await deliver(location(60, 30_000));
+  startApp();
+  await deliver(location(60));
+  expect(uploads.map(({ url }) => url)).toEqual(["/hunts/hunt/fixes", "/hunts/next/fixes"]);
+  expect(isRunning()).toBe(true);
+});
+
+test("stops at the hunt's automatic end, even if the server still lists it", async () => {
+  liveOnServer = [liveHunt("hunt", 12 * HOUR_MS + 1000)];
   joinHunt(12 * HOUR_MS + 1000);
   startApp();
   await deliver(location(60));

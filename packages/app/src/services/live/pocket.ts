@@ -1,10 +1,11 @@
-import { uploadFixes } from "@hgm/shared/api/hunts";
+import { listHunts, uploadFixes } from "@hgm/shared/api/hunts";
+import { listNotices } from "@hgm/shared/api/notices";
 import { BACKGROUND_INTERVAL_MS } from "@hgm/shared/rules/fix-age";
 import type { Placed } from "@hgm/shared/rules/fix-quality";
 import type { FixInput } from "@hgm/shared/schemas/fix";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { LocationObject } from "expo-location";
-import { dropHunt, takeHunt, useLiveHunts } from "../../stores/live-hunts";
+import { dropHunt, takeHunts, useLiveHunts } from "../../stores/live-hunts";
 import { api } from "../api";
 import { errorCode } from "../errors";
 import { deliverNotices } from "../notices/push-gateway";
@@ -12,17 +13,17 @@ import { flushOutbox, loadOutbox } from "../outbox/outbox";
 import { currentSession } from "../session/held-session";
 import { batteryPct, fixInput, takeLocations } from "./own-fix";
 import { POCKET_LISTENERS } from "./pocket-hook";
-import { huntsSharedWith } from "./sharing";
+import { hasRunOut, huntsSharedWith } from "./sharing";
 
 /**
  * Sends fixes taken in the background, over HTTP, and raises the alerts in the reply. It needs no
  * screen: the system may have started the app for this alone. False once there is no one to send to.
  */
 export async function sendFromPocket(locations: readonly LocationObject[]): Promise<boolean> {
-  const session = await currentSession();
-  if (!session) return false;
+  if (!(await currentSession())) return false;
   if (!useLiveHunts.persist.hasHydrated()) await useLiveHunts.persist.rehydrate();
   await loadOutbox();
+  if (useLiveHunts.getState().hunts.some(hasRunOut)) await catchUp().catch(() => {});
 
   const fixes = thin(takeLocations(locations));
   const newest = fixes.at(-1);
@@ -31,7 +32,7 @@ export async function sendFromPocket(locations: readonly LocationObject[]): Prom
   await Promise.allSettled([
     flushOutbox(),
     ...huntsSharedWith().flatMap((hunt) => [
-      upload(hunt, session.user.id, inputs),
+      upload(hunt, inputs),
       ...(newest ? POCKET_LISTENERS.map((listen) => listen(hunt, newest)) : []),
     ]),
   ]);
@@ -47,18 +48,20 @@ function thin(fixes: Placed[]): Placed[] {
 }
 
 /** Fixes that cannot be sent are dropped, never queued: the next is 30 s away. */
-async function upload(hunt: Hunt, userId: string, fixes: FixInput[]): Promise<void> {
+async function upload(hunt: Hunt, fixes: FixInput[]): Promise<void> {
   try {
     const receipt = await api.call(uploadFixes, { params: { id: hunt.id }, body: { fixes } });
     await deliverNotices(receipt.notices);
   } catch (error) {
     const code = errorCode(error);
-    if (code === "hunt_not_live" || code === "not_found") dropHunt(hunt.id);
-    if (code === "not_sharing") {
-      const participants = hunt.participants.map((one) =>
-        one.userId === userId ? { ...one, sharing: false } : one,
-      );
-      takeHunt({ ...hunt, participants });
-    }
+    if (code === "not_found") dropHunt(hunt.id);
+    // If this fails too, the hunt is kept, and the next fix's refusal asks again.
+    if (code === "hunt_not_live" || code === "not_sharing") await catchUp();
   }
+}
+
+/** Learns how things stand now: the leader may have continued the hunt in a new one. */
+async function catchUp(): Promise<void> {
+  takeHunts((await api.call(listHunts, { query: { status: "live" } })).items);
+  await deliverNotices((await api.call(listNotices, { query: { waiting: "true" } })).items);
 }

@@ -79,7 +79,11 @@ function startApp(appState = "background") {
     if (config.url === "/hunts") answer = [200, { items: liveOnServer }];
     if (config.url === "/notices") answer = [200, { items: [] }];
     if (config.url.endsWith("/fixes")) {
-      uploads.push({ url: config.url, token: config.headers.Authorization!, ...JSON.parse(config.data) });
+      uploads.push({
+        url: config.url,
+        token: config.headers.Authorization!,
+        ...JSON.parse(config.data),
+      });
       answer = reply(uploads.at(-1)!);
     }
     if (answer === "no coverage" || config.url.endsWith("/participation"))

@@ -38,6 +38,7 @@ const check = (scene: Partial<ShotScene>) =>
   checkShot({
     now: NOW,
     online: true,
+    ceaseFire: false,
     own: fix(HERE),
     bearingDeg: 90,
     compassUnsure: false,
@@ -85,6 +86,10 @@ describe("red", () => {
     const noShoot = [{ name: "Stand 4", fromDeg: 340, toDeg: 20 }];
     expect(check({ noShoot, bearingDeg: 5, own: null }).level).toBe("danger");
     expect(check({ noShoot, bearingDeg: 21 }).level).toBe("noneKnown");
+  });
+
+  test("in every direction during a cease-fire", () => {
+    expect(check({ ceaseFire: true }).dangers).toEqual([{ reason: "ceaseFire" }]);
   });
 
   test("also while offline", () => {

@@ -13,9 +13,10 @@ export interface PartyMember {
   name: string;
   colour: string;
   /** The fix's age, with "stale" or a dog's state. */
-  detail: string;
+  detail: string | undefined;
   stale: boolean;
   selected: boolean;
+  crowded: boolean;
 }
 
 export function initialsOf(name: string): string {
@@ -33,7 +34,7 @@ export function partyMarker(member: PartyMember, palette: MapPalette): Marker {
     lon: fix.lon,
     badge: {
       shape: isDog ? "square" : "circle",
-      size: selected ? 38 : 30,
+      size: selected ? 38 : member.crowded ? 24 : 30,
       fill: stale ? palette.stale : member.colour,
       ...(isDog
         ? { icon: ICONS.dog }

@@ -29,6 +29,7 @@ export interface TimedFix extends Located {
 export interface ShotScene {
   now: number;
   online: boolean;
+  ceaseFire: boolean;
   own: TimedFix | null;
   bearingDeg: number;
   /** The bearing comes from a compass that is tilted or badly calibrated. */
@@ -44,7 +45,7 @@ export interface ShotScene {
   noShoot: { name: string; fromDeg: number; toDeg: number }[];
 }
 
-export type DangerReason = "hunter" | "dog" | "tooClose" | "zone" | "noShoot";
+export type DangerReason = "ceaseFire" | "hunter" | "dog" | "tooClose" | "zone" | "noShoot";
 export type DoubtReason =
   | "noOwnFix"
   | "offline"
@@ -66,7 +67,7 @@ export interface Finding<Reason> {
 /** There is no level for "safe": the app knows only of those who share a position. */
 export interface ShotVerdict {
   level: "danger" | "cannotTell" | "noneKnown";
-  /** People and dogs, nearest first, and then places. */
+  /** A cease-fire, then people and dogs, nearest first, and then places. */
   dangers: Finding<DangerReason>[];
   doubts: Finding<DoubtReason>[];
 }
@@ -77,6 +78,7 @@ export function checkShot(scene: ShotScene): ShotVerdict {
   const { own, now } = scene;
   const found: Findings = { dangers: [], doubts: [] };
 
+  if (scene.ceaseFire) found.dangers.push({ reason: "ceaseFire" });
   if (!own) found.doubts.push({ reason: "noOwnFix" });
   if (!scene.online) found.doubts.push({ reason: "offline" });
   if (own && (own.accuracyM > POOR_ACCURACY_M || fixAgeMs(own.at, now) > POOR_AGE_MS)) {

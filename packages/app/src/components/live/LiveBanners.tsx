@@ -5,12 +5,12 @@ import { useSentElsewhere, useSharing } from "../../services/live/sharing";
 import { useBackgroundSharing } from "../../stores/background-sharing";
 import { useConnection } from "../../stores/connection";
 import { useOwnPosition } from "../../stores/own-position";
-import { useParty } from "../../stores/party";
 import { AimedAtAlert } from "./AimedAtAlert";
 import type { LiveProps } from "./extension";
 import { chooseSharing, mendLocationAccess } from "./sharing-choices";
 import { Slot } from "./Slot";
 import { Strip } from "./Strip";
+import { useLiveValue } from "./use-live-value";
 
 export function LiveBanners(props: LiveProps): ReactElement {
   const { t } = useTranslation("live");
@@ -34,8 +34,7 @@ function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
   const elsewhere = useSentElsewhere(hunt.id);
   const access = useOwnPosition((own) => own.access);
   const pocketFailed = useBackgroundSharing((setting) => setting.failed);
-  const takenAt = useOwnPosition((own) => own.fix?.at ?? 0);
-  const lost = useParty(({ now }) => now - takenAt > POOR_AGE_MS);
+  const lost = useLiveValue((own, { now }) => !own || now - own.at > POOR_AGE_MS);
 
   const share = (): void => void chooseSharing(hunt.id, true);
 

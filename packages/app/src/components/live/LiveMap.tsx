@@ -63,7 +63,7 @@ export function LiveMap(props: PartyProps): ReactElement {
         controls={false}
         chip={!aiming}
         onDrag={({ point }) => aimAt(point)}
-        onUserMove={() => useLiveView.setState({ following: false })}
+        onUserMove={() => useLiveView.setState({ following: false, shown: [] })}
       >
         {aiming ? (
           <Inline align="flex-start" justify="space-between" style={styles.corners}>

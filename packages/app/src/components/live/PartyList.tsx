@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { currentLocale } from "../../i18n/format";
 import { RowGroup } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { PartyRow } from "./PartyRow";
@@ -13,9 +14,10 @@ const GROUPS = [
 
 export function PartyList({ hunt, ground, userId, subjects }: PartyProps): ReactElement {
   const { t } = useTranslation("live");
+  const byName = new Intl.Collator(currentLocale(), { numeric: true }).compare;
   // By name and not by distance: a row must not move away under a gloved finger.
   const sorted = [...subjects.values()].sort(
-    (a, b) => Number(b.id === userId) - Number(a.id === userId) || a.name.localeCompare(b.name),
+    (a, b) => Number(b.id === userId) - Number(a.id === userId) || byName(a.name, b.name),
   );
   return (
     <>

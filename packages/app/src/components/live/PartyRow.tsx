@@ -1,13 +1,12 @@
-import { bearingDeg } from "@hgm/shared/geo/measure";
+import { bearingDeg, distanceM } from "@hgm/shared/geo/measure";
 import { isStale } from "@hgm/shared/rules/fix-age";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import type { Subject } from "../../services/live/painters";
 import { standOf } from "../../services/live/shot-scene";
-import { fixText, wayText } from "../../services/live/wording";
+import { directionText, distanceText, fixText } from "../../services/live/wording";
 import { PARTY_LAYER, showTarget } from "../../stores/live-view";
-import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { Icon } from "../ui/Icon";
 import { Inline } from "../ui/Layout";
@@ -17,6 +16,7 @@ import { BearingArrow } from "./BearingArrow";
 import type { LiveProps } from "./extension";
 import { Slot } from "./Slot";
 import { SubjectDisc } from "./SubjectDisc";
+import { useLiveValue } from "./use-live-value";
 
 const LOW_BATTERY_PCT = 20;
 
@@ -92,16 +92,25 @@ export function FixLine(props: { subjectId: string; silent: boolean }): ReactEle
   );
 }
 
+/** The direction is one of eight, so that most fixes redraw the figure alone. */
 function Way({ subjectId }: { subjectId: string }): ReactElement | null {
-  const own = useOwnPosition((position) => position.fix);
-  const fix = useParty((party) => party.fixes[subjectId]);
-  if (!own || !fix) return null;
+  const degrees = useLiveValue((own, { fixes: { [subjectId]: fix } }) =>
+    own && fix ? Math.round(bearingDeg(own, fix) / 45) * 45 : null,
+  );
+  if (degrees === null) return null;
   return (
     <Inline gap="xs">
-      <BearingArrow degrees={bearingDeg(own, fix)} size={16} />
+      <BearingArrow degrees={degrees} size={16} />
       <Text variant="strong" testID="way" maxFontSizeMultiplier={1.3}>
-        {wayText(own, fix)}
+        <Metres subjectId={subjectId} /> {directionText(degrees)}
       </Text>
     </Inline>
   );
+}
+
+function Metres({ subjectId }: { subjectId: string }): string | null {
+  const metres = useLiveValue((own, { fixes: { [subjectId]: fix } }) =>
+    own && fix ? Math.round(distanceM(own, fix)) : null,
+  );
+  return metres === null ? null : distanceText(metres);
 }

@@ -3,10 +3,15 @@ import { toPosition } from "@hgm/shared/geo/measure";
 import { boundsAround } from "@hgm/shared/geo/rings";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { type RefObject, useEffect } from "react";
+import { placeOf } from "../../services/live/painters";
 import { useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
+import { useParty } from "../../stores/party";
 
 const CLOSEST_FIT_ZOOM = 15;
+const SETTLE_MS = 800;
+/** Room for a marker and its label above the card. */
+const CLEARANCE_PX = 60;
 
 function framing([first, ...rest]: LatLon[]): CameraTarget | undefined {
   if (!first || rest.length === 0) return first && { centre: first };
@@ -16,24 +21,33 @@ function framing([first, ...rest]: LatLon[]): CameraTarget | undefined {
 /** Moves the map to what the user asked to see, and after the user while they follow. */
 export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): void {
   const shown = useLiveView((view) => view.shown);
+  const selected = useLiveView((view) => view.selected);
   const following = useLiveView((view) => view.following);
 
   useEffect(() => {
     const target = framing(shown);
     if (!target) return;
-    // A card that opens with the request changes the free part of the map, so wait for its size.
-    const timer = setTimeout(() => {
-      map.current?.show(target, { animate: true });
-      useLiveView.setState({ shown: [] });
-    }, 100);
+    map.current?.show(target);
+    // A card that opens with the request changes the free part of the map, so keep it a moment.
+    const timer = setTimeout(() => useLiveView.setState({ shown: [] }), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [map, shown, coveredPx]);
+
+  // A card must not cover what it tells of.
+  useEffect(() => {
+    const viewport = map.current?.viewport();
+    if (!selected || !viewport) return;
+    const place = placeOf(selected, useParty.getState());
+    const [, south, , north] = viewport.bounds;
+    const abovePx = ((place.lat - south) / (north - south)) * viewport.height;
+    if (abovePx < coveredPx + CLEARANCE_PX) map.current?.show({ centre: place });
+  }, [map, selected, coveredPx]);
 
   useEffect(() => {
     if (!following) return;
     const centre = (): void => {
       const { fix } = useOwnPosition.getState();
-      if (fix) map.current?.show({ centre: fix }, { animate: true });
+      if (fix) map.current?.show({ centre: fix });
     };
     centre();
     return useOwnPosition.subscribe(centre);

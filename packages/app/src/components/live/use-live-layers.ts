@@ -32,15 +32,15 @@ export function useLiveLayers({ hunt, userId, subjects }: PartyProps): MapLayer[
           passive: true,
         },
         { id: "guide", painter: painters.guidePainter, styles: BEARING_STYLES, passive: true },
+        { id: "aim", painter: painters.aimPainter, styles: BEARING_STYLES },
+        // On top: only the user's own small dot may cover any of a person.
+        { id: PARTY_LAYER, painter: painters.partyPainter },
         {
           id: OWN_POSITION_LAYER,
           painter: painters.ownPainter,
           styles: ownPositionStyles(scheme),
           passive: true,
         },
-        { id: "aim", painter: painters.aimPainter, styles: BEARING_STYLES },
-        // On top: nothing may hide a person.
-        { id: PARTY_LAYER, painter: painters.partyPainter },
       ].map((layer) => ({ ...layer, content: createFeed<LayerContent>({}) })),
     [scheme],
   );

@@ -17,7 +17,7 @@ import { i18n } from "../../i18n/i18n";
 import { type LiveView, PARTY_LAYER, type Target } from "../../stores/live-view";
 import type { OwnPosition } from "../../stores/own-position";
 import type { Party } from "../../stores/party";
-import { fixText, steppedAgeMs } from "./wording";
+import { AGE_STEP_MS, fixText } from "./wording";
 
 /** A hunter or a dog of the party, whether or not they have a position. */
 export interface Subject {
@@ -55,29 +55,27 @@ export function placeOf(target: Target, party: Pick<Party, "fixes">): LatLon {
   return (target.layerId === PARTY_LAYER && party.fixes[target.id]) || target.point;
 }
 
+/** With more than this, markers shrink and labels leave out "now", so that more names fit. */
+const CROWD = 20;
+
 export function partyPainter(): Painter {
-  // Wording is the dearest part of a marker, and most markers say the same few things.
-  const details = new Map<string, string>();
-  function detailOf(fix: SubjectFix, now: number): string {
-    const key = `${fix.state} ${isStale(fix.at, now)} ${steppedAgeMs(fix.at, now)}`;
-    const detail = details.get(key) ?? fixText(fix, now);
-    details.set(key, detail);
-    return detail;
-  }
   return {
     inputs: ({ party, view }) => [party.fixes, party.now, view.selected],
-    paint: ({ party: { fixes, now }, view, userId, subjects, palette }) => ({
-      markers: Object.values(fixes)
-        .filter((fix) => fix.subjectId !== userId)
-        .map((fix) => {
-          const { name, colour } = subjectOf(fix, subjects);
-          const state = {
-            stale: isStale(fix.at, now),
-            selected: view.selected?.id === fix.subjectId,
-          };
-          return partyMarker({ fix, name, colour, detail: detailOf(fix, now), ...state }, palette);
-        }),
-    }),
+    paint({ party: { fixes, now }, view, userId, subjects, palette }) {
+      const others = Object.values(fixes).filter((fix) => fix.subjectId !== userId);
+      const crowded = others.length > CROWD;
+      // Hunters last, so that no dog covers one.
+      others.sort((a, b) => Number(a.subjectType === "user") - Number(b.subjectType === "user"));
+      const markers = others.map((fix) => {
+        const { name, colour } = subjectOf(fix, subjects);
+        const isPlain = crowded && !fix.state && now - fix.at < AGE_STEP_MS;
+        const detail = isPlain ? undefined : fixText(fix, now);
+        const stale = isStale(fix.at, now);
+        const selected = view.selected?.id === fix.subjectId;
+        return partyMarker({ fix, name, colour, detail, stale, selected, crowded }, palette);
+      });
+      return { markers };
+    },
   };
 }
 

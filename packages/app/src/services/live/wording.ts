@@ -8,18 +8,30 @@ import { currentLocale, formatDuration } from "../../i18n/format";
 import { i18n } from "../../i18n/i18n";
 
 /** Ages move in steps of this, since fifty labels that tick each second cannot be read. */
-const AGE_STEP_MS = 10_000;
+export const AGE_STEP_MS = 10_000;
 
 export function steppedAgeMs(takenAt: number, now: number): number {
   return Math.floor(fixAgeMs(takenAt, now) / AGE_STEP_MS) * AGE_STEP_MS;
 }
 
+/** Wording is the dearest part of an update, and most fixes say the same few things. */
+const fixTexts = new Map<string, string>();
+const MOST_KEPT = 500;
+
 /** "now", "Barking · 20 s" or "stale · 3 min". A stale dog's last state is no longer news. */
-export function fixText(fix: Pick<SubjectFix, "at" | "state">, now: number): string {
-  const ageMs = steppedAgeMs(fix.at, now);
+export function fixText({ at, state }: SubjectFix, now: number): string {
+  const ageMs = steppedAgeMs(at, now);
+  const stale = isStale(at, now);
+  const key = `${i18n.language} ${state} ${stale} ${ageMs}`;
+  const known = fixTexts.get(key);
+  if (known) return known;
+
   const age = ageMs === 0 ? i18n.t("live:fix.now") : formatDuration(ageMs);
-  if (isStale(fix.at, now)) return `${i18n.t("live:fix.stale")} · ${age}`;
-  return fix.state ? `${i18n.t(`live:dogState.${fix.state}`)} · ${age}` : age;
+  const news = stale ? i18n.t("live:fix.stale") : state && i18n.t(`live:dogState.${state}`);
+  const text = news ? `${news} · ${age}` : age;
+  if (fixTexts.size >= MOST_KEPT) fixTexts.clear();
+  fixTexts.set(key, text);
+  return text;
 }
 
 export function distanceText(metres: number): string {

@@ -24,8 +24,10 @@ test("a backlog fills in the trail in time order, and leaves the marker at the n
 });
 
 test("one fix 4 km off makes no spike", () => {
-  const { trails } = withFixes(NO_TRACKS, [dogAt(0), dogAt(5, 60.036), dogAt(10)]);
-  expect(secondsOf(trails.tira)).toEqual([0, 10]);
+  const fixes = [dogAt(0), dogAt(5), dogAt(10), dogAt(15, 60.036), dogAt(20)];
+  const oneByOne = fixes.reduce((tracks, fix) => withFixes(tracks, [fix]), NO_TRACKS);
+  expect(secondsOf(oneByOne.trails.tira)).toEqual([0, 5, 10, 20]);
+  expect(withFixes(NO_TRACKS, fixes)).toEqual(oneByOne);
 });
 
 test("a trail is cut to 15 minutes, also when the dog is not heard", () => {

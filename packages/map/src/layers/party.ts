@@ -16,7 +16,7 @@ export interface PartyMember {
   detail: string | undefined;
   stale: boolean;
   selected: boolean;
-  crowded: boolean;
+  crowded?: boolean;
 }
 
 export function initialsOf(name: string): string {

@@ -24,6 +24,7 @@ import { useLiveLayers } from "./use-live-layers";
 
 /** Until it has been measured, so that the map opens on the part that stays free. */
 const BUTTON_ROW_PX = 86;
+const ROOMY_PX = 380;
 
 function aimAt(point: LatLon): void {
   const { fix } = useOwnPosition.getState();
@@ -38,9 +39,12 @@ export function LiveMap(props: PartyProps): ReactElement {
   const [mapHeight, setMapHeight] = useState(0);
   const selectedId = useLiveView((view) => view.selected?.id);
   const aiming = useLiveView((view) => view.aim !== null);
+  // On a small phone a card and the chips together would leave no map.
+  const cramped = mapHeight - dockHeight < ROOMY_PX;
+  const busy = aiming || (selectedId !== undefined && cramped);
   const padding = useMemo(
-    () => ({ top: aiming ? 0 : target.normal + space.md, bottom: dockHeight }),
-    [aiming, dockHeight],
+    () => ({ top: busy ? 0 : target.normal + space.md, bottom: dockHeight }),
+    [busy, dockHeight],
   );
 
   const added = EXTENSIONS.flatMap((extension) => extension.useLayers?.({ hunt, ground }) ?? []);
@@ -61,7 +65,7 @@ export function LiveMap(props: PartyProps): ReactElement {
         ref={map}
         {...{ ground, layers, padding, selectedId, onPress }}
         controls={false}
-        chip={!aiming}
+        chip={!busy}
         onDrag={({ point }) => aimAt(point)}
         onUserMove={() => useLiveView.setState({ following: false, shown: [] })}
       >
@@ -77,7 +81,7 @@ export function LiveMap(props: PartyProps): ReactElement {
             <Slot name="Action" of={[leadingExtension]} props={{ hunt, ground }} />
           </Inline>
         ) : (
-          <View style={styles.chips}>
+          <View style={[styles.chips, busy && styles.hidden]}>
             <WindChip huntId={hunt.id} />
             <StandChip {...props} />
             <Slot name="Chip" props={{ hunt, ground }} />
@@ -106,11 +110,12 @@ const styles = StyleSheet.create({
     right: space.md,
     pointerEvents: "box-none",
   },
+  hidden: { display: "none" },
   chips: {
     position: "absolute",
     top: space.md,
     left: space.md,
-    maxWidth: "54%",
+    maxWidth: "50%",
     alignItems: "flex-start",
     gap: space.sm,
     pointerEvents: "box-none",

@@ -12,6 +12,8 @@ import { restoreLastKnown, saveLastKnown } from "./last-known";
 import { NO_TRACKS, type Tracks, trimTrails, withFixes, withoutSubject } from "./tracks";
 
 const TICK_MS = 1_000;
+/** A cut trail is drawn anew, so the tails are cut in steps and not each second. */
+const TRIM_MS = 15_000;
 const SAVE_MS = 10_000;
 
 const byUser = (aims: ShotAim[]): Party["aims"] =>
@@ -24,7 +26,8 @@ function advance(change: Partial<Party> = {}): void {
   const all = Object.values(party.aims);
   const held = all.filter((aim) => Date.parse(aim.expiresAt) > now);
   const aims = held.length === all.length ? party.aims : byUser(held);
-  useParty.setState({ ...party, now, aims, trails: trimTrails(party.trails, now) });
+  const trails = trimTrails(party.trails, now - (now % TRIM_MS));
+  useParty.setState({ ...party, now, aims, trails });
 }
 
 /** Keeps the party store true to one hunt, until the returned function is called. */

@@ -13,23 +13,28 @@ export const NO_TRACKS: Tracks = { fixes: {}, trails: {} };
 /** Fixes may come late, twice or in any order: the newest taken is the marker. */
 export function withFixes(tracks: Tracks, arrived: readonly SubjectFix[]): Tracks {
   const fixes = { ...tracks.fixes };
-  const grown = new Map<string, SubjectFix[]>();
+  const added = new Map<string, SubjectFix[]>();
   for (const fix of arrived) {
     const id = fix.subjectId;
     if (fix.at >= (fixes[id]?.at ?? -Infinity)) fixes[id] = fix;
     if (fix.subjectType !== "dog") continue;
-    if (!grown.has(id)) grown.set(id, [...(tracks.trails[id] ?? [])]);
-    grown.get(id)?.push(fix);
+    if (!added.has(id)) added.set(id, []);
+    added.get(id)?.push(fix);
   }
 
   const trails = { ...tracks.trails };
-  for (const [id, trail] of grown) {
-    const ordered = trail
-      .sort((a, b) => a.at - b.at)
-      .filter((fix, index) => fix.at !== trail[index + 1]?.at);
-    trails[id] = withoutSpikes(ordered);
-  }
+  for (const [id, more] of added) trails[id] = merged(trails[id] ?? [], more);
   return { fixes, trails };
+}
+
+/** Only the part that the new fixes touch is sorted and checked again: most often the last step. */
+function merged(trail: SubjectFix[], more: SubjectFix[]): SubjectFix[] {
+  const earliest = more.reduce((at, fix) => Math.min(at, fix.at), Infinity);
+  const settled = Math.max(0, trail.filter((fix) => fix.at < earliest).length - 2);
+  const rest = [...trail.slice(settled), ...more]
+    .sort((a, b) => a.at - b.at)
+    .filter((fix, index, all) => fix.at !== all[index + 1]?.at);
+  return [...trail.slice(0, settled), ...withoutSpikes(rest)];
 }
 
 /** Cuts trails to their 15 minutes, and keeps the same objects wherever nothing is cut. */

@@ -19,7 +19,7 @@ const fixTexts = new Map<string, string>();
 const MOST_KEPT = 500;
 
 /** "now", "Barking · 20 s" or "stale · 3 min". A stale dog's last state is no longer news. */
-export function fixText({ at, state }: SubjectFix, now: number): string {
+export function fixText({ at, state }: Pick<SubjectFix, "at" | "state">, now: number): string {
   const ageMs = steppedAgeMs(at, now);
   const stale = isStale(at, now);
   const key = `${i18n.language} ${state} ${stale} ${ageMs}`;

@@ -18,7 +18,7 @@ import {
 const mockSocket = () => new MemorySocket();
 jest.mock("socket.io-client", () => ({ io: () => mockSocket() }));
 // The first test compiles the whole app. Waiting for an element runs on fake timers.
-jest.setTimeout(300_000);
+jest.setTimeout(120_000);
 
 const id = "5d1c9a70-3b7e-4f43-8a10-6f2e9c4b7d21";
 const boundary = {
@@ -61,7 +61,8 @@ const team = () => ({
 });
 
 const openApp = (initialUrl = "/") => renderRouter("./app", { initialUrl });
-const press = async (text: string) => fireEvent.press((await screen.findAllByText(text)).at(-1)!);
+const press = async (text: string) =>
+  void fireEvent.press((await screen.findAllByText(text)).at(-1)!);
 
 beforeEach(async () => {
   queryClient.clear();
@@ -122,7 +123,7 @@ it("asks in the system's alert before leaving a ground, and shows the refusal", 
   openApp(`/grounds/${id}/members`);
   await press("Leave ground");
   await waitFor(() => expect(alert).toHaveBeenCalled());
-  await act(async () => alert.mock.calls[0]![2]![1]!.onPress!());
+  act(() => alert.mock.calls[0]![2]![1]!.onPress!());
   expect(await screen.findByText(/needs at least one admin/)).toBeTruthy();
 });
 

@@ -1,4 +1,7 @@
+import { addDocument } from "@hgm/shared/api/documents";
+import { uploadMedia } from "@hgm/shared/api/media";
 import type { Page } from "@playwright/test";
+import { TINY_PDF } from "../../../packages/api/test/support/media-files";
 import { expect, test } from "../support/fixtures";
 import { checkScreen } from "../support/looks";
 
@@ -43,4 +46,26 @@ test("hunts fall on the local days that they touch, also when summer time ends",
   await denver.getByTestId("day-2037-10-17").click();
   await denver.getByTestId("plan-on-day").click();
   await expect(denver.getByTestId("hunt-start")).toHaveValue("2037-10-17T07:00");
+});
+
+test("a document's expiry falls on its own date in any time zone, and leads to the documents", async ({
+  open,
+  world,
+}) => {
+  const anna = await world.person();
+  const { id } = await world.ground(anna);
+  const { key: fileKey } = await anna.call(uploadMedia, { body: TINY_PDF });
+  await anna.call(addDocument, {
+    params: { id },
+    body: { type: "licence", title: "Moose licence", fileKey, expiresAt: "2037-10-01" },
+  });
+
+  const page = await open(anna, "/calendar", {
+    ...at("2037-10-10T10:00:00Z"),
+    timezoneId: "America/Denver",
+  });
+  await expect(page.getByTestId("day-2037-10-01")).toHaveAccessibleName(/1 document expires/);
+  await expect(page.getByTestId("expiry-row")).toContainText(/Moose licence.*1 Oct.*Expired/);
+  await page.getByTestId("expiry-row").click();
+  await expect(page).toHaveURL(new RegExp(`/grounds/${id}/documents$`));
 });

@@ -36,3 +36,17 @@ export async function checkScreen(page: Page, name: string) {
     await expectAccessible(page);
   }
 }
+
+/** Fails on any text that runs past the side of the screen. */
+export async function expectNothingClipped(page: Page) {
+  const clipped = await page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>("[dir=auto]")]
+      .filter((text) => text.checkVisibility() && !text.closest("[aria-hidden=true]"))
+      .filter((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        return left < -1 || right > innerWidth + 1;
+      })
+      .map((text) => text.innerText),
+  );
+  expect(clipped).toEqual([]);
+}

@@ -39,13 +39,13 @@ test("acceptance 3: whoever enters an invite code sees the ground as a member, w
   await expect(member.getByTestId("invites")).toHaveCount(0);
   await member.goto(`/app/grounds/${params.id}/map`);
   await expect(member.locator("canvas").first()).toBeVisible();
-  await expect(member.getByTestId(/^tool-/)).toHaveCount(0);
+  await expect(member.getByTestId(/^(tool-|map-tools)/)).toHaveCount(0);
 
   await expect(admin.getByTestId("member")).toHaveCount(2);
   await expect(admin.getByTestId("open-invite")).toHaveCount(0);
   await checkScreen(admin, "members");
   await admin.goto(`/app/grounds/${params.id}/map`);
-  await expect(admin.getByTestId("tool-stand")).toBeVisible();
+  await expect(admin.getByTestId("map-tools")).toBeVisible();
 });
 
 test("acceptance 4: the only admin cannot leave or step down until there is another", async ({

@@ -65,6 +65,8 @@ function OpenSheet({ title, onClose, dirty, children, testID }: SheetProps): Rea
               accessibilityRole={null}
               accessibilityLabel={null}
               enablePanDownToClose
+              // Room for overdrag would let a browser scroll the sheet off the bottom edge.
+              overDragResistanceFactor={0}
               topInset={insets.top + target.glove}
               onClose={close}
               backgroundComponent={null}

@@ -213,7 +213,7 @@ test("a ground has a chat between hunts, whose history is paged in", async ({ wo
   }).toPass();
 
   await say(bo, ground, { huntId: null, groundId: ground.id, text: "Newest" });
-  await expect(page.getByTestId("chat-newest")).toHaveAccessibleName("Go to the newest, 1");
+  await expect(page.getByTestId("chat-newest")).toHaveAccessibleName("1 Go to the newest");
   await page.getByTestId("chat-newest").click();
   await expect(page.getByText("Newest", { exact: true })).toBeInViewport();
 

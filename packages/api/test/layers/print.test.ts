@@ -3,6 +3,7 @@ import { createArea, createPin } from "@hgm/shared/api/grounds";
 import { travel } from "@hgm/shared/geo/measure";
 import { boxAround } from "@hgm/shared/geo/tiles";
 import type { LatLon } from "@hgm/shared/schemas/common";
+import sharp from "sharp";
 import { beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { isMark, pixelsOf } from "../support/agencies/pixels";
 import { LAYER_KEYS } from "../support/agencies/server";
@@ -134,6 +135,25 @@ describe.skipIf(!hasPoppler)("a printed ground, read with Poppler", () => {
     const { text, images } = await print((await groundAt({ lat: 60.5, lon: 15 })).id);
     expect(text).toMatch(/No map may be printed.*Sweden/);
     expect([images, server.agencies.requests]).toEqual([[], []]);
+  });
+
+  it.each([
+    ["colour", 3, 26.5],
+    ["grey", 1, 27],
+    ["grey with alpha", 2, 27.5],
+  ] as const)("takes tiles in %s, of any size", async (_kind, channels, lon) => {
+    const tile = sharp(Buffer.alloc(16 * channels, channels === 2 ? Buffer.of(90, 255) : 90), {
+      raw: { width: 4, height: 4, channels },
+    });
+    const body = await tile
+      .toColourspace(channels === 3 ? "srgb" : "b-w")
+      .png()
+      .toBuffer();
+    server.agencies.intercept = () => ({ body });
+    const page = await (await print((await groundAt({ lat: 65, lon }, 300)).id)).render();
+    for (const value of page.at(page.width / 2, page.height / 2).slice(0, 3)) {
+      expect(Math.abs(value - 90)).toBeLessThan(4);
+    }
   });
 
   it("reports a missing tile, and fetches only that one the next time", async () => {

@@ -24,17 +24,21 @@ async function paintTile(canvas: Canvas, sheet: Sheet, { tile, bytes }: FetchedT
   const row = (y: number) => Math.round((y - sheet.frame.y) * PIXELS_PER_POINT);
   const [left, top] = [column(place.x), row(place.y)];
   const [right, bottom] = [column(place.x + place.width), row(place.y + place.height)];
-  const pixels = await sharp(bytes)
+  const { data: pixels, info } = await sharp(bytes)
     .resize(right - left, bottom - top, { fit: "fill", kernel: "cubic" })
     .toColourspace("srgb")
-    .ensureAlpha()
     .raw()
-    .toBuffer();
+    .toBuffer({ resolveWithObject: true });
 
   const { data, width, height } = canvas;
   const [firstX, endX] = [Math.max(0, left), Math.min(width, right)];
+  if (firstX >= endX) return;
   for (let y = Math.max(0, top); y < Math.min(height, bottom); y++) {
-    let from = ((y - top) * (right - left) + firstX - left) * 4;
+    let from = ((y - top) * (right - left) + firstX - left) * info.channels;
+    if (info.channels === 3) {
+      pixels.copy(data, (y * width + firstX) * 3, from, from + (endX - firstX) * 3);
+      continue;
+    }
     const end = (y * width + endX) * 3;
     for (let to = (y * width + firstX) * 3; to < end; to += 3, from += 4) {
       const alpha = pixels[from + 3]!;

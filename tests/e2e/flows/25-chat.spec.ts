@@ -239,3 +239,27 @@ test("in Finnish on a small phone, long words stay within the screen", async ({ 
     expect([x >= 0, x + width <= viewport.width]).toEqual([true, true]);
   }
 });
+
+test("the chat and the queue open for the first time without coverage", async ({
+  world,
+  open,
+  newWire,
+}) => {
+  const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Lind");
+  const wire = await newWire();
+  const anna = await open(people[0], `/hunts/${hunt.id}/live`, { wire, serviceWorkers: "allow" });
+  await anna.getByTestId("live-chat").waitFor();
+  await anna.waitForFunction(() => navigator.serviceWorker.controller);
+  wire.cut();
+
+  await anna.getByTestId("live-chat").click();
+  await expect(anna.getByTestId("chat-empty")).toContainText("No contact with the server");
+  await anna.getByRole("button", { name: "At my stand" }).click();
+  await anna.getByTestId("chat").getByText("1 pending").click();
+  await expect(anna.getByTestId("queue-item")).toContainText("At my stand");
+  await checkScreen(anna, "queue-pending");
+
+  wire.mend();
+  await expect(anna.getByTestId("queue-empty")).toBeVisible();
+  expect(await stored(people[1], hunt)).toMatchObject([{ text: "At my stand" }]);
+});

@@ -19,7 +19,9 @@ export function createRequestListener(ctx: Context): RequestListener {
   const app = new Hono<{ Bindings: HttpBindings }>();
   const routes = ctx.features.flatMap((feature) => feature.routes ?? []);
   for (const route of routes) {
-    app.on(route.endpoint.method, route.endpoint.path, (http) => runRoute(ctx, route, http));
+    const { method, path } = route.endpoint;
+    // Trackers add "/?…" to the address that they are given.
+    app.on(method, [path, `${path}/`], (http) => runRoute(ctx, route, http));
   }
 
   let description: object | undefined;

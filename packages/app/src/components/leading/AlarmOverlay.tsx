@@ -43,13 +43,13 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + space.huge }]}
     >
       <ScrollView tabIndex={0} style={styles.column} contentContainerStyle={styles.words}>
-        <Icon name={ALARM_ICONS[kind]} size={96} color="onAccent" />
+        <Icon name={ALARM_ICONS[kind]} size={80} color="onAccent" />
         <Text
           variant="display"
           color="onAccent"
           center
           maxFontSizeMultiplier={1.3}
-          style={styles.order}
+          style={kind === "ceaseFire" && styles.order}
         >
           {title}
         </Text>

@@ -1,3 +1,4 @@
+import { distanceM, travel } from "@hgm/shared/geo/measure";
 import { formatCoordinates } from "@hgm/shared/rules/coordinates";
 import { isStale } from "@hgm/shared/rules/fix-age";
 import type { Alarm, AlarmPosition } from "@hgm/shared/schemas/leading";
@@ -107,7 +108,9 @@ function guideToCaller({ id, callerId, callerName }: Call, point: AlarmPosition)
       : { layerId: HELP_LAYER, id };
   const own = useOwnPosition.getState().fix;
   guideTo({ ...target, name: nameText(callerName), point });
-  showPoints(own ? [own, point] : [point]);
+  // With room round the caller, who would otherwise be under the map's buttons.
+  const roomM = own ? distanceM(own, point) / 2 : 0;
+  showPoints([own ?? point, ...[0, 90, 180, 270].map((way) => travel(point, way, roomM))]);
   router.dismissTo("/hunt");
 }
 

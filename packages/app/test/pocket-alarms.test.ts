@@ -26,13 +26,34 @@ import { useLiveHunts } from "../src/stores/live-hunts";
 import { ANNA, answerCalls, type Heard, SESSION } from "./support/backend";
 
 jest.mock("expo-battery", () => ({ getBatteryLevelAsync: async () => 0.5 }));
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes: Uint8Array) => require("node:crypto").randomFillSync(bytes),
+}));
 
 const EDGE = { lat: 60, lon: 15 };
-const ME = { huntId: "h", userId: ANNA.id, displayName: "Anna", standId: null, rsvp: "yes", sharing: true, guest: false } as const;
+const ME = {
+  huntId: "h",
+  userId: ANNA.id,
+  displayName: "Anna",
+  standId: null,
+  rsvp: "yes",
+  sharing: true,
+  guest: false,
+} as const;
 const FARM = {
   ...{ id: "farm", kind: "outOfBounds", name: "Nordgård" },
-  drawnGeometry: { type: "Polygon", coordinates: [[[14.9, 60], [15.1, 60], [15.1, 60.1], [14.9, 60.1], [14.9, 60]]] },
+  drawnGeometry: {
+    type: "Polygon",
+    coordinates: [
+      [
+        [14.9, 60],
+        [15.1, 60],
+        [15.1, 60.1],
+        [14.9, 60.1],
+        [14.9, 60],
+      ],
+    ],
+  },
 };
 
 const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
@@ -52,7 +73,14 @@ function alarm(changes: Partial<Alarm> = {}): Alarm {
 }
 
 function waiting(kind: string, params: object) {
-  const notice = { id: kind, key: kind, kind, params, urgency: "alert", createdAt: new Date().toISOString() };
+  const notice = {
+    id: kind,
+    key: kind,
+    kind,
+    params,
+    urgency: "alert",
+    createdAt: new Date().toISOString(),
+  };
   return { "POST /hunts/h/fixes": { notices: [notice] }, "POST /notices/seen": { ok: true } };
 }
 
@@ -73,6 +101,9 @@ async function restart(store: typeof useLeading | typeof useZoneVisits, key: str
   await store.persist.rehydrate();
 }
 
+const { setItem } = AsyncStorage;
+afterEach(() => void (AsyncStorage.setItem = setItem));
+
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.spyOn(console, "debug").mockImplementation(() => {});
@@ -83,7 +114,13 @@ beforeEach(async () => {
   forgetOwnFix();
   useLeading.setState(NOTHING_HEARD);
   useZoneVisits.setState({ byGround: {} });
-  const hunt = { id: "h", groundId: "g", status: "live", startedAt: new Date().toISOString(), participants: [ME] };
+  const hunt = {
+    id: "h",
+    groundId: "g",
+    status: "live",
+    startedAt: new Date().toISOString(),
+    participants: [ME],
+  };
   useLiveHunts.setState({ hunts: [hunt as Hunt] });
   setApiData(getGround, { params: { id: "g" } }, { id: "g", areas: [FARM] } as Ground);
   AppState.currentState = "background";
@@ -144,7 +181,10 @@ test("entering a zone warns once, without coverage and with only the device's co
 });
 
 test("help goes ahead of what is queued, is undelivered until answered, and follows the caller", async () => {
-  const stuck = { [`PUT /hunts/h/roll-call/${ANNA.id}`]: noCoverage };
+  const stuck = {
+    "POST /hunts/h/fixes": noCoverage,
+    [`PUT /hunts/h/roll-call/${ANNA.id}`]: noCoverage,
+  };
   answerCalls({ ...stuck, "POST /hunts/h/alarms": noCoverage });
   await fixInPocket(-500);
   await sayStatus(ME, "atStand");
@@ -152,10 +192,16 @@ test("help goes ahead of what is queued, is undelivered until answered, and foll
   await flushOutbox();
   expect(alarmsNow()).toMatchObject({ standing: [], undelivered: [{ payload: { kind: "help" } }] });
 
-  const stored = ({ body }: Heard) => ({ alarms: [alarm({ ...(body as object), callerId: ANNA.id })] });
+  const stored = ({ body }: Heard) => ({
+    alarms: [alarm({ ...(body as object), callerId: ANNA.id })],
+  });
   answerCalls({ ...stuck, "POST /hunts/h/alarms": stored });
   await flushOutbox();
-  expect(alarmsNow()).toMatchObject({ standing: [[{ kind: "help" }]], undelivered: [], unanswered: [] });
+  expect(alarmsNow()).toMatchObject({
+    standing: [[{ kind: "help" }]],
+    undelivered: [],
+    unanswered: [],
+  });
 
   await fixInPocket(-400);
   await flushOutbox();
@@ -164,10 +210,8 @@ test("help goes ahead of what is queued, is undelivered until answered, and foll
 
 test("a device too full to queue a cease-fire still sends it", async () => {
   answerCalls({ "POST /hunts/h/alarms": { alarms: [alarm({ callerId: ANNA.id })] } });
-  const { setItem } = AsyncStorage;
   AsyncStorage.setItem = (key) => Promise.reject(new Error(`No room for ${key}`));
   await callAlarm("h", "ceaseFire");
-  AsyncStorage.setItem = setItem;
   expect(alarmsNow()).toMatchObject({ standing: [[{ kind: "ceaseFire" }]], undelivered: [] });
 });
 

@@ -21,12 +21,18 @@ const alarms = fc
 /** A list, and the same in another order with some of it twice. */
 function retold<Item>(items: fc.Arbitrary<Item[]>) {
   return items.chain((told) =>
-    fc.tuple(fc.constant(told), fc.shuffledSubarray([...told, ...told], { minLength: told.length * 2 })),
+    fc.tuple(
+      fc.constant(told),
+      fc.shuffledSubarray([...told, ...told], { minLength: told.length * 2 }),
+    ),
   );
 }
 
 test("alarms come to the same in whatever order news arrives, and only closing removes one", () => {
-  const news = fc.record({ alarms: fc.array(alarms, { maxLength: 3 }), closedIds: fc.subarray(["a", "b"], { maxLength: 1 }) });
+  const news = fc.record({
+    alarms: fc.array(alarms, { maxLength: 3 }),
+    closedIds: fc.subarray(["a", "b"], { maxLength: 1 }),
+  });
   const standingAfter = (told: KnownAlarms[]) =>
     told.reduce(mergeAlarms, NO_ALARMS).alarms.map((alarm) => ({
       ...alarm,
@@ -49,7 +55,9 @@ test("alarms come to the same in whatever order news arrives, and only closing r
 test("the roll call keeps a hunter's latest word", () => {
   const words = fc
     .array(fc.constantFrom(...ROLL_STATUSES), { minLength: 1 })
-    .map((all) => all.map((status, ms) => ({ huntId: "h", userId: "u", standId: null, status, ts: at(ms) })));
+    .map((all) =>
+      all.map((status, ms) => ({ huntId: "h", userId: "u", standId: null, status, ts: at(ms) })),
+    );
   fc.assert(
     fc.property(retold(words), ([said, shuffled]) => {
       expect(mergeRoll([], shuffled)).toEqual([said.at(-1)]);
@@ -59,7 +67,11 @@ test("the roll call keeps a hunter's latest word", () => {
 });
 
 const EDGE = { lat: 70, lon: 25 };
-const north = (metres: number, accuracyM = 8) => ({ ...travel(EDGE, 0, metres), accuracyM, at: 1000 });
+const north = (metres: number, accuracyM = 8) => ({
+  ...travel(EDGE, 0, metres),
+  accuracyM,
+  at: 1000,
+});
 
 test("a call for help moves for a real step or a much better fix, and not for jitter", () => {
   const sent = { ...EDGE, accuracyM: 40, ts: at(0) };
@@ -72,7 +84,13 @@ test("a call for help moves for a real step or a much better fix, and not for ji
 });
 
 describe("an out-of-bounds zone", () => {
-  const ring = [[24.9, 70], [25.1, 70], [25.1, 70.1], [24.9, 70.1], [24.9, 70]] satisfies [number, number][];
+  const ring = [
+    [24.9, 70],
+    [25.1, 70],
+    [25.1, 70.1],
+    [24.9, 70.1],
+    [24.9, 70],
+  ] satisfies [number, number][];
   // Wholly outside the boundary, so that only its drawn shape is left.
   const farm: Area = {
     ...{ id: "farm", groundId: "g", kind: "outOfBounds", name: "Farm", note: null },
@@ -94,7 +112,9 @@ describe("an out-of-bounds zone", () => {
   });
 
   test("is neither entered nor left by a rough fix", () => {
-    expect(warnings([north(50, 800), north(50), north(-300, 800), north(50)])).toEqual([0, 1, 0, 0]);
+    expect(warnings([north(50, 800), north(50), north(-300, 800), north(50)])).toEqual([
+      0, 1, 0, 0,
+    ]);
   });
 
   test("is not any other area", () => {

@@ -33,6 +33,8 @@ export interface Feature {
   huntStepped?(ctx: Context, hunt: Hunt): Promise<unknown>;
   /** A live hunt goes on in a new one with the same party. Both are live until this has run. */
   huntContinued?(ctx: Context, from: Hunt, to: Hunt): Promise<unknown>;
+  /** A participant switched sharing off, on a phone that had not heard of the hunt's end. */
+  sharingStoppedLate?(ctx: Context, hunt: Hunt, userId: string): Promise<unknown>;
   /** A participant was given another stand. `hunt` is as it was before. */
   standChanged?(ctx: Context, hunt: Hunt, userId: string, standId: string | null): Promise<unknown>;
   /** `hunt` is as it was before. */

@@ -2,6 +2,7 @@ import { leadingPart } from "@hgm/shared/realtime/leading";
 import { statePart } from "../realtime/handler";
 import { leadingRoutes } from "../routes/leading";
 import { closeCeaseFiresAtEnd } from "../services/leading/close";
+import { stopSharingInNext } from "../services/leading/continue";
 import { tellOfNewLeader, tellOfNewStand } from "../services/leading/orders";
 import { noteReached } from "../services/leading/receipts";
 import { leadingStates } from "../services/leading/state";
@@ -12,6 +13,7 @@ export const leadingFeature: Feature = {
   routes: leadingRoutes,
   huntState: [statePart(leadingPart, (ctx, hunt) => leadingStates.get(ctx, hunt.id))],
   huntStepped: closeCeaseFiresAtEnd,
+  sharingStoppedLate: stopSharingInNext,
   standChanged: tellOfNewStand,
   leadHandedOver: tellOfNewLeader,
   noticesSeen: noteReached,

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createDog } from "@hgm/shared/api/dogs";
 import { createPin } from "@hgm/shared/api/grounds";
 import {
   getHunt,
@@ -20,6 +21,7 @@ import { acceptInvite, createInvite } from "@hgm/shared/api/members";
 import { rollStatusOf } from "@hgm/shared/rules/roll-call";
 import type { RollInput } from "@hgm/shared/schemas/leading";
 import { describe, expect, test } from "vitest";
+import { dogsFeature } from "../../src/features/dogs";
 import { CENTRE, fixAt, newTeam, type Person } from "../support/people";
 import { serverForFile } from "../support/server";
 
@@ -90,6 +92,13 @@ describe("the roll call", () => {
     expect(await status()).toBe("onTheWay");
   });
 
+  test("has a hunter who was done check out anew after being sent to a stand", async () => {
+    const { ridge, move, answer, status } = await newScene();
+    await answer({ status: "done" });
+    await move(ridge.id);
+    expect(await status()).toBe("onTheWay");
+  });
+
   test("does not count a hunter as at a stand that they have not heard of", async () => {
     const { mire, ridge, move, answer, status } = await newScene();
     await move(ridge.id);
@@ -146,6 +155,14 @@ describe("continuing in a new hunt", () => {
       .toEqual(["live", "finished"]);
   });
 
+  test("keeps the dogs", async () => {
+    const { admin, member, params } = await newScene();
+    const dog = await member.call(createDog, { body: { name: "Tass" } });
+    await member.call(setParticipation, { params, body: { dogIds: [dog.id] } });
+    const { id } = await admin.call(continueHunt, { params });
+    expect(await dogsFeature.huntDogs!(server.ctx, id)).toEqual([dog.id]);
+  });
+
   test("happens once, however often the leader taps", async () => {
     const { admin, params } = await newScene();
     const replies = await Promise.all([1, 2, 3].map(() => admin.call(continueHunt, { params })));
@@ -162,6 +179,24 @@ describe("continuing in a new hunt", () => {
     const { alarms } = await admin.call(getLeadingState, { params: { id: next.id } });
     expect(alarms.map(({ huntId }) => huntId)).toEqual([next.id, next.id, next.id]);
     expect(await status(next.id)).toBe("done");
+  });
+
+  test("stops sharing for someone who switched it off in the old hunt, without coverage", async () => {
+    const { admin, member, params } = await newScene();
+    const next = { params: { id: (await admin.call(continueHunt, { params })).id } };
+    await member.call(setParticipation, { params, body: { sharing: false } });
+    await expect(
+      member.call(uploadFixes, { ...next, body: { fixes: [fixAt()] } }),
+    ).rejects.toMatchObject({ code: "not_sharing" });
+  });
+
+  test("tells a phone that was away what was lifted in the old hunt", async () => {
+    const { admin, member, params } = await newScene();
+    const id = randomUUID();
+    await member.call(raiseAlarm, { params, body: { id, kind: "ceaseFire" } });
+    await admin.call(closeAlarms, { params, body: { ids: [id] } });
+    await admin.call(continueHunt, { params });
+    expect((await member.call(getLeadingState, { params })).closedIds).toEqual([id]);
   });
 
   test("leaves out whoever has left the party", async () => {

@@ -150,7 +150,10 @@ export function changeParticipation(
     if (!before)
       throw new Refusal(403, "not_invited", "You are not on this hunt. Ask its leader to add you.");
     // A phone may hear of the end late, and switching sharing off must never fail.
-    if (!isOpen(hunt.status) && change.sharing === false && !change.rsvp && !change.dogIds) return;
+    if (!isOpen(hunt.status) && change.sharing === false && !change.rsvp && !change.dogIds) {
+      for (const feature of ctx.features) await feature.sharingStoppedLate?.(ctx, hunt, userId);
+      return;
+    }
     requireOpen(hunt);
 
     // Sharing a position or bringing a dog is as good as a yes.

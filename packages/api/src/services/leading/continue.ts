@@ -4,10 +4,11 @@ import { eq, sql } from "drizzle-orm";
 import { afterCommit, nowDate, type Context } from "../../context";
 import { hunts, invites, participants } from "../../db/schema/hunts";
 import { alarms, continuations, rollEntries } from "../../db/schema/leading";
-import { requireHunt, requireLive } from "../access/hunt";
+import { participantIn, requireHunt, requireLive } from "../access/hunt";
 import { announceHunt } from "../hunts/announce";
 import { editHunt } from "../hunts/edit";
-import { lockHunt } from "../hunts/read";
+import { changeParticipation } from "../hunts/participants";
+import { findHunt, lockHunt } from "../hunts/read";
 import { takeStep } from "../hunts/steps";
 import { flushFixes } from "../positions/fix-store";
 import { newestFixes, publishFixes } from "../positions/positions";
@@ -79,4 +80,12 @@ async function carryOver(ctx: Context, old: Hunt, next: Hunt): Promise<void> {
   await db.update(invites).set({ huntId }).where(eq(invites.huntId, old.id));
   for (const { id } of [old, next]) leadingStates.forget(ctx, id);
   for (const row of moved) announceAlarm(ctx, next, row);
+}
+
+/** Sharing was carried over, so a choice to stop that was still on its way must be too. */
+export async function stopSharingInNext(ctx: Context, old: Hunt, userId: string): Promise<void> {
+  const nextId = await nextHuntId(ctx, old);
+  const next = nextId && (await findHunt(ctx, nextId));
+  if (next && participantIn(next, userId))
+    await changeParticipation(ctx, userId, next.id, { sharing: false });
 }

@@ -29,7 +29,8 @@ export async function tellOfNewStand(
   standId: string | null,
 ): Promise<void> {
   if (hunt.status !== "live") return;
-  if ((await entryOf(ctx, hunt.id, userId))?.status === "atStand")
+  // Also one who was done: they will load again, and must check out anew.
+  if (standId || (await entryOf(ctx, hunt.id, userId))?.status === "atStand")
     await recordRoll(ctx, hunt, userId, { status: "onTheWay", standId });
   if (!partyIdsOf(hunt, hunt.leaderId).includes(userId)) return;
   const [stand] = standId ? await ctx.db.select().from(pins).where(eq(pins.id, standId)) : [];

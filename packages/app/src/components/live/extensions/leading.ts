@@ -1,3 +1,4 @@
+import { AlarmReadiness } from "../../leading/AlarmReadiness";
 import { CheckOut } from "../../leading/CheckOut";
 import { LeadingBanners } from "../../leading/LeadingBanners";
 import {
@@ -22,5 +23,6 @@ export const leadingExtension: LiveExtension = {
   PartyRowDetail: PartyStatus,
   CardDetail: LeadingCard,
   EndDetail: CheckOut,
+  Readiness: AlarmReadiness,
   useLayers: useHelpLayer,
 };

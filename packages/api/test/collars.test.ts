@@ -1,12 +1,20 @@
 import { createClient } from "@hgm/shared/api/client";
 import * as dogs from "@hgm/shared/api/dogs";
 import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
-import { claimPhoneCollar, pairTracker, unpairTracker } from "@hgm/shared/api/trackers";
+import { continueHunt } from "@hgm/shared/api/leading";
+import { getMediaLink, uploadMedia } from "@hgm/shared/api/media";
+import {
+  createPhoneCollar,
+  claimPhoneCollar,
+  pairTracker,
+  unpairTracker,
+} from "@hgm/shared/api/trackers";
 import { describe, expect, it } from "vitest";
 import { provisionCollars } from "../src/services/trackers/provision";
 import { playCollar } from "../src/simulator/collar";
 import { DAY_MINUTES, dogsDay } from "../src/simulator/dogs-day";
 import { collarOf, newDog, readingAt, readingsUntil } from "./support/dogs";
+import { jpegOf } from "./support/media-files";
 import { CENTRE, newPerson, newTeam, type Person } from "./support/people";
 import { serverForFile } from "./support/server";
 
@@ -160,6 +168,22 @@ describe("a dog in a hunt", () => {
     });
   });
 
+  it("shows its photo to the party alone, and stays when the hunt is continued", async () => {
+    const { admin, member, stranger, hunt } = await newTeam(server);
+    const { id, params } = await newDog(server, member, hunt.id);
+    const { key } = await member.call(uploadMedia, { body: await jpegOf(64, 64) });
+    await member.call(dogs.updateDog, { params, body: { photoKey: key } });
+    await expect(admin.call(getMediaLink, { params: { key } })).resolves.toHaveProperty("url");
+    await expect(stranger.call(getMediaLink, { params: { key } })).rejects.toMatchObject({
+      status: 404,
+    });
+
+    const next = await admin.call(continueHunt, { params: { id: hunt.id } });
+    expect((await admin.call(dogs.listHuntDogs, { params: { id: next.id } })).items).toMatchObject([
+      { id, photoKey: key },
+    ]);
+  });
+
   it("alerts its handler once for each occurrence, also across a restart", async () => {
     const { member, hunt } = await newTeam(server);
     const dog = await newDog(server, member, hunt.id);
@@ -206,6 +230,14 @@ describe("pairing", () => {
     await send(fresh, old, readingAt(now() - 30_000));
     expect(await readingsOf(buyer.handler, buyer.dog.params)).toMatchObject([{ ts: fresh.ts }]);
     expect(await readingsOf(seller.handler, seller.dog.params)).toMatchObject([{ ts: old.ts }]);
+  });
+
+  it("starts afresh with a new collar, whatever the server remembers of the old one", async () => {
+    const { handler, dog, status } = await ownDog();
+    await dog.send(readingAt(now() - 5000));
+    const { secret } = await handler.call(createPhoneCollar, dog);
+    await collarOf(server, secret)(readingAt(now(), 0, { barks: null, batteryPct: null }));
+    expect(await status()).toMatchObject({ barksPerMinute: null, batteryPct: null });
   });
 
   it("trades a spare phone's code for a secret once, and ends it with the dog", async () => {

@@ -23,7 +23,8 @@ import { RoundButton } from "../ui/RoundButton";
 
 const NEAR_GROUND_M = 20_000;
 const MAX_ZOOM = 15.5;
-const PADDING = { top: 24, right: 24, bottom: 0, left: 24 };
+/** Keeps the dog clear of the layer chip and the buttons. */
+const PADDING = { top: 32, right: 64, bottom: 0, left: 8 };
 
 interface DogMapProps extends Pick<GroundMapProps, "ownPosition"> {
   dog: Dog;

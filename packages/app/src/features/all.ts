@@ -1,7 +1,6 @@
 import { accountFeature } from "./account";
 import { camerasFeature } from "./cameras";
 import { chatFeature } from "./chat";
-import { diaryFeature } from "./diary";
 import { documentsFeature } from "./documents";
 import { dogsFeature } from "./dogs";
 import { groundsFeature } from "./grounds";
@@ -9,7 +8,6 @@ import { huntsFeature } from "./hunts";
 import { layersFeature } from "./layers";
 import { leadingFeature } from "./leading";
 import { liveFeature } from "./live";
-import { mapFeature } from "./map";
 import { reportsFeature } from "./reports";
 import { watchFeature } from "./watch";
 import { weatherFeature } from "./weather";
@@ -21,14 +19,12 @@ export const FEATURES: AppFeature[] = [
   huntsFeature,
   liveFeature,
   leadingFeature,
+  camerasFeature,
   chatFeature,
   reportsFeature,
-  mapFeature,
   layersFeature,
   weatherFeature,
-  camerasFeature,
   dogsFeature,
-  diaryFeature,
   documentsFeature,
   watchFeature,
   accountFeature,

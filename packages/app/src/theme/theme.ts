@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, StyleSheet, useWindowDimensions } from "react-native";
+import { create } from "zustand";
 import { usePreferences } from "../stores/preferences";
 import { type Colors, darkPalette, lightPalette } from "./colors";
 import { width } from "./tokens";
@@ -11,8 +12,17 @@ export interface Theme {
 const LIGHT: Theme = { dark: false, colors: lightPalette };
 const DARK: Theme = { dark: true, colors: darkPalette };
 
+/**
+ * One listener for the whole app. The web's `useColorScheme` subscribes anew at every render, and
+ * misses a change that comes in between.
+ */
+const useSystemScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState({ scheme: colorScheme }),
+);
+
 export function useTheme(): Theme {
-  const system = useColorScheme();
+  const system = useSystemScheme((state) => state.scheme);
   const chosen = usePreferences((preferences) => preferences.theme);
   return (chosen === "system" ? system : chosen) === "dark" ? DARK : LIGHT;
 }

@@ -1,3 +1,0 @@
-import type { AppFeature } from "./feature";
-
-export const diaryFeature: AppFeature = {};

@@ -13,8 +13,8 @@ const LIGHT: Theme = { dark: false, colors: lightPalette };
 const DARK: Theme = { dark: true, colors: darkPalette };
 
 /**
- * One listener for the whole app. The web's `useColorScheme` subscribes anew at every render, and
- * misses a change that comes in between.
+ * One listener for the whole app. The web's `useColorScheme` misses a change that comes between
+ * a component's first render and its effects.
  */
 const useSystemScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
 Appearance.addChangeListener(({ colorScheme }) =>

@@ -54,6 +54,9 @@ jest.mock("../src/services/notices/system-notices", () => ({
   systemNotices: { ask: async () => true },
 }));
 
+// The first render compiles most of React Native, which takes a minute on a busy machine.
+jest.setTimeout(180_000);
+
 /** Kirkenes, where a compass is about 16° off. */
 const HERE = { lat: 69.7, lon: 30 };
 const NOW = Date.parse("2027-10-05T08:00:00Z");

@@ -12,6 +12,8 @@ services:
       PUBLIC_URL: https://${DOMAIN:?}
       DATABASE_URL: postgres://hunting:${POSTGRES_PASSWORD:?}@database/hunting
       TRUSTED_PROXIES: 1
+    # For trail cameras, set SMTP_PORT=2525, FTP_PORT=2121 and FTP_PUBLIC_IP, and publish these.
+    # ports: ["25:2525", "2121:2121", "50000-50099:50000-50099"]
     volumes:
       - files:/data
     depends_on:

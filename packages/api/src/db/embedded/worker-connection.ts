@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { Duplex } from "node:stream";
 import { setTimeout } from "node:timers/promises";
 import { Worker } from "node:worker_threads";

@@ -118,7 +118,9 @@ function wearVariant(phone: ExpoConfig): ExpoConfig {
   };
   return withAndroidManifest(watch, (mod) => {
     const { manifest } = mod.modResults;
-    manifest["uses-feature"] = [{ $: { "android:name": "android.hardware.type.watch" } }];
+    manifest["uses-feature"] = [
+      { $: { "android:name": "android.hardware.type.watch", "android:required": "true" } },
+    ];
     AndroidConfig.Manifest.addMetaDataItemToMainApplication(
       AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults),
       "com.google.android.wearable.standalone",

@@ -206,7 +206,9 @@ test("1,000 messages and reports outlive link cuts, app restarts and kill -9", a
     expect(heard).toEqual(reported.filter((id) => watcher.announced.has(id)));
   }
 
-  for (const key of [...messages, ...reports].flatMap((one) => one.audioKey ?? one.photoKey ?? [])) {
+  for (const key of [...messages, ...reports].flatMap(
+    (one) => one.audioKey ?? one.photoKey ?? [],
+  )) {
     const { url, size } = await member.call(getMediaLink, { params: { key } });
     expect((await (await fetch(url)).arrayBuffer()).byteLength).toBe(size);
   }

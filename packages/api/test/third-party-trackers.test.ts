@@ -16,13 +16,20 @@ async function handlerOf(trackerSerial: string, tier: Tier = "gpsPlus") {
   const person = await newPerson(server);
   await person.call(purchaseTier, { body: { tier } });
   const params = { id: (await person.call(createDog, { body: { name: "Sako" } })).id };
-  const dog = await person.call(pairTracker, { params, body: { trackerSerial, trackerType: "thirdParty" } });
+  const dog = await person.call(pairTracker, {
+    params,
+    body: { trackerSerial, trackerType: "thirdParty" },
+  });
   const status = async () => (await person.call(getDog, { params })).status;
   return { person, url: dog.ingestUrl!, status };
 }
 
 const post = (url: string, body: unknown) =>
-  fetch(url, { method: "POST", headers: { "content-type": "application/json" }, body: JSON.stringify(body) });
+  fetch(url, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify(body),
+  });
 
 describe("OsmAnd's forms", () => {
   it.skipIf(!existsSync(FRAMES))("decode the sample frames", () => {
@@ -37,13 +44,21 @@ describe("OsmAnd's forms", () => {
     }
   });
 
-  it.each(["1791011720", "1791011720000", "2026-10-03T09:15:20+02:00", "2026-10-03T02:15:20-0500", "2026-10-03+07:15:20"])(
-    "read the time %s",
-    (time) => expect(query(`id=1&timestamp=${time}`).at).toBe(Date.parse("2026-10-03T07:15:20Z")),
+  it.each([
+    "1791011720",
+    "1791011720000",
+    "2026-10-03T09:15:20+02:00",
+    "2026-10-03T02:15:20-0500",
+    "2026-10-03+07:15:20",
+  ])("read the time %s", (time) =>
+    expect(query(`id=1&timestamp=${time}`).at).toBe(Date.parse("2026-10-03T07:15:20Z")),
   );
 
   it("read a decimal comma, and take an invalid or garbled place for no fix", () => {
-    expect(query("id=1&lat=61,5&lon=14,25&batt=81,6")).toMatchObject({ spot: { lat: 61.5, lon: 14.25 }, batteryPct: 82 });
+    expect(query("id=1&lat=61,5&lon=14,25&batt=81,6")).toMatchObject({
+      spot: { lat: 61.5, lon: 14.25 },
+      batteryPct: 82,
+    });
     expect(query("id=1&location=61.5,14.25").spot).toMatchObject({ lat: 61.5, lon: 14.25 });
     expect(query("id=1&lat=61&lon=14&valid=false").spot).toBeNull();
     expect(query("id=1&lat=north&lon=14&batt=50")).toMatchObject({ spot: null, batteryPct: 50 });
@@ -55,7 +70,10 @@ describe("OsmAnd's forms", () => {
 
 describe("a third-party tracker", () => {
   it.each(["free", "pro"] as const)("is refused on %s", async (tier) => {
-    await expect(handlerOf("1", tier)).rejects.toMatchObject({ status: 403, code: "tier_required" });
+    await expect(handlerOf("1", tier)).rejects.toMatchObject({
+      status: 403,
+      code: "tier_required",
+    });
   });
 
   it("counts only at its own handler's address, while that and the tier last", async () => {
@@ -68,7 +86,11 @@ describe("a third-party tracker", () => {
     const reply = await fetch(anna.url + report);
     expect([reply.status, await reply.text()]).toEqual([200, ""]);
     await fetch(anna.url, { method: "POST", body: new URLSearchParams("id=007&batt=69") });
-    expect(await anna.status()).toMatchObject({ fix: { lat: 60.5 }, batteryPct: 69, barksPerMinute: null });
+    expect(await anna.status()).toMatchObject({
+      fix: { lat: 60.5 },
+      batteryPct: 69,
+      barksPerMinute: null,
+    });
 
     const { ingestUrl } = await anna.person.call(renewIngestUrl);
     expect((await fetch(anna.url + report)).status).toBe(401);
@@ -78,12 +100,25 @@ describe("a third-party tracker", () => {
 
   it("is heard but not located when Traccar forwards barks with the old position", async () => {
     const { url, status } = await handlerOf("860000000000017");
-    const [fixTime, deviceTime] = [300_000, 0].map((ago) => new Date(Date.now() - ago).toISOString());
+    const [fixTime, deviceTime] = [300_000, 0].map((ago) =>
+      new Date(Date.now() - ago).toISOString(),
+    );
     const position = { fixTime, valid: true, latitude: 61.2, longitude: 14.5, accuracy: 0 };
     const device = { uniqueId: "860000000000017" };
-    await post(url, { device, position: { ...position, deviceTime: fixTime, attributes: { batteryLevel: 82 } } });
-    await post(url, { device, position: { ...position, deviceTime, attributes: { barkCount: 7, battery: 3.9 } } });
-    expect(await status()).toMatchObject({ state: "barking", fix: { ts: fixTime }, readAt: deviceTime, batteryPct: 82 });
+    await post(url, {
+      device,
+      position: { ...position, deviceTime: fixTime, attributes: { batteryLevel: 82 } },
+    });
+    await post(url, {
+      device,
+      position: { ...position, deviceTime, attributes: { barkCount: 7, battery: 3.9 } },
+    });
+    expect(await status()).toMatchObject({
+      state: "barking",
+      fix: { ts: fixTime },
+      readAt: deviceTime,
+      batteryPct: 82,
+    });
     expect((await post(url, { device: { uniqueId: "a car" }, position })).status).toBe(200);
     expect((await post(url, { position })).status).toBe(400);
   });

@@ -52,7 +52,7 @@ it("generates a Wear OS app that opens on the watch screen", () => {
   );
   const { manifest } = config._internal.modResults.android.manifest;
   expect(manifest["uses-feature"]).toEqual([
-    { $: { "android:name": "android.hardware.type.watch" } },
+    { $: { "android:name": "android.hardware.type.watch", "android:required": "true" } },
   ]);
   expect(JSON.stringify(manifest)).not.toContain("ACCESS_BACKGROUND_LOCATION");
   expect(config.extra.router.root).toBe("./app-wear");

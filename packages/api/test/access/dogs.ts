@@ -23,7 +23,10 @@ export const rows = [
   call(dogs.listDogs, ANYONE),
   call(dogs.createDog, ANYONE, () => ({ body: { name: "Tass" } })),
   call(dogs.getDog, OWNER, ofDog),
-  call(dogs.updateDog, OWNER, async (scene) => ({ ...(await ofDog(scene)), body: { name: "Kira" } })),
+  call(dogs.updateDog, OWNER, async (scene) => ({
+    ...(await ofDog(scene)),
+    body: { name: "Kira" },
+  })),
   call(dogs.deleteDog, OWNER, ofDog),
   call(dogs.followDog, OWNER, ofDog),
   call(dogs.listDogReadings, OWNER, ofDog),

@@ -11,10 +11,16 @@ export function collarOf({ url }: { url: string }, secret: string) {
 }
 
 /** A dog with a spare phone for a collar. `send` reports as that collar. */
-export async function newDog(server: { url: string }, handler: Person, huntId?: string, name = "Tass") {
+export async function newDog(
+  server: { url: string },
+  handler: Person,
+  huntId?: string,
+  name = "Tass",
+) {
   const { id } = await handler.call(createDog, { body: { name } });
   const collar = await handler.call(createPhoneCollar, { params: { id } });
-  if (huntId) await handler.call(setParticipation, { params: { id: huntId }, body: { dogIds: [id] } });
+  if (huntId)
+    await handler.call(setParticipation, { params: { id: huntId }, body: { dogIds: [id] } });
   return { id, params: { id }, ...collar, send: collarOf(server, collar.secret) };
 }
 

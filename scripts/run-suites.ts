@@ -21,10 +21,11 @@ const suites: [name: string, command: string, settings?: Record<string, string>]
   ["browser flows", "playwright test"],
   ["installing from a tarball and from git", "node --import tsx scripts/check-install.ts"],
 ];
+// The other system tests choose their own storage, and have run already.
 if (postgres)
   suites.splice(3, 0, [
     "API tests on PostgreSQL",
-    "bun run --cwd packages/api test",
+    `bun run --cwd packages/api test --exclude "test/system/!(crashes).test.ts"`,
     { TEST_ON: "postgres" },
   ]);
 

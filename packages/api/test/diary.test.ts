@@ -30,7 +30,7 @@ import {
   newTeam,
   type Person,
 } from "./support/people";
-import { newDog, readingAt } from "./support/dogs";
+import { newDog, readingAt, readingsUntil } from "./support/dogs";
 import { newReport } from "./support/records";
 import { serverForFile } from "./support/server";
 
@@ -232,4 +232,25 @@ test("seasons, filters and hunter-hours", async () => {
   await expect(idsOf({ timeZone: "Mordor" })).rejects.toMatchObject({
     details: [{ field: "timeZone" }],
   });
+});
+
+test("a hunter's export holds every fix and reading of their own, and no one else's", async () => {
+  const { admin, member, hunt } = await newTeam(server);
+  const params = { id: hunt.id };
+  const fixes = await walk(member, hunt.id, 12);
+  await walk(admin, hunt.id, 5);
+  const dog = await newDog(server, member);
+  await dog.send(...readingsUntil(Date.now(), 2100, { speedMps: 3 }));
+  await admin.call(endHunt, { params });
+  await admin.call(getDiaryEntry, { params });
+
+  const { tracks, dogs } = JSON.parse(await (await member.fetch("GET", "/me/export")).text());
+
+  expect(tracks).toMatchObject([
+    {
+      subjectId: member.id,
+      fixes: fixes.map(({ ts, lon }) => ({ ts, lon: expect.closeTo(lon, 6) })),
+    },
+  ]);
+  expect(dogs[0].readings).toHaveLength(2100);
 });

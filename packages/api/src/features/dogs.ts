@@ -2,13 +2,14 @@ import { dogsPart } from "@hgm/shared/realtime/dogs";
 import { provisionCollarsCommand } from "../cli/provision-collars";
 import { simulateCollarCommand } from "../cli/simulate-collar";
 import { dogs } from "../db/schema/dogs";
+import { jsonArray, jsonBatches, jsonObject } from "../lib/json-pieces";
 import { statePart } from "../realtime/handler";
 import { dogRoutes } from "../routes/dogs";
 import { trackerRoutes } from "../routes/trackers";
 import { maySeeDogPhoto } from "../services/access/dog";
 import { lostContactJob } from "../services/dogs/alerts";
 import { readDogs, removeDogsOf } from "../services/dogs/dogs";
-import { allReadings } from "../services/dogs/history";
+import { readingBatches } from "../services/dogs/history";
 import { bringDogs, carryDogsOver, dogsOfHunt } from "../services/dogs/party";
 import type { Feature } from "./feature";
 
@@ -23,10 +24,9 @@ export const dogsFeature: Feature = {
   huntDogs: async (ctx, huntId) => (await dogsOfHunt.get(ctx, huntId)).map(({ id }) => id),
   eraseUser: removeDogsOf,
   async exportUser(ctx, userId) {
-    const own = [];
-    for (const { ingestUrl, ...dog } of await readDogs(ctx, userId)) {
-      own.push({ ...dog, readings: await allReadings(ctx, dog.id) });
-    }
-    return { dogs: own };
+    const own = (await readDogs(ctx, userId)).map(({ ingestUrl, ...dog }) =>
+      jsonObject(Object.entries({ ...dog, readings: jsonBatches(readingBatches(ctx, dog.id)) })),
+    );
+    return { dogs: jsonArray(own) };
   },
 };

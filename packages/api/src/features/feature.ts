@@ -7,7 +7,7 @@ import type { Route } from "../http/route";
 import type { Job } from "../jobs/job-runner";
 import type { HuntStatePart, SocketHandler } from "../realtime/handler";
 
-/** What one domain adds to the server. The core calls these and knows no domain by name. */
+/** What one domain adds to the server. The core calls these and knows no domain by name. One that can be large is given as `JsonPieces`. */
 export interface Feature {
   routes?: Route[];
   sockets?: SocketHandler[];

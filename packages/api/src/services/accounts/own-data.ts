@@ -3,6 +3,7 @@ import { type Context, inTransaction, nowDate } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, participants } from "../../db/schema/hunts";
+import { jsonObject } from "../../lib/json-pieces";
 import { Refusal } from "../../lib/refusal";
 import { memberIdsOf } from "../access/ground";
 import { lockGround } from "../grounds/ground-map";
@@ -12,16 +13,17 @@ import { requirePassword } from "./password-change";
 import { closeSessionsOf } from "./sessions";
 import { readUser } from "./users";
 
-/** One JSON document, written a section at a time so that years of tracks never sit in one string. */
-export async function* exportOwnData(ctx: Context, userId: string): AsyncGenerator<Uint8Array> {
-  const head = { exportedAt: nowDate(ctx), account: await readUser(ctx, userId) };
-  yield Buffer.from(JSON.stringify(head).slice(0, -1));
+async function* ownSections(ctx: Context, userId: string): AsyncGenerator<[string, unknown]> {
+  yield ["exportedAt", nowDate(ctx)];
+  yield ["account", await readUser(ctx, userId)];
   for (const feature of ctx.features) {
-    for (const [name, section] of Object.entries((await feature.exportUser?.(ctx, userId)) ?? {})) {
-      yield Buffer.from(`,\n${JSON.stringify(name)}:${JSON.stringify(section ?? null)}`);
-    }
+    yield* Object.entries((await feature.exportUser?.(ctx, userId)) ?? {});
   }
-  yield Buffer.from("}\n");
+}
+
+/** One JSON document, read as fast as it is downloaded, so that years of tracks never sit in memory. */
+export async function* exportOwnData(ctx: Context, userId: string): AsyncGenerator<Uint8Array> {
+  for await (const piece of jsonObject(ownSections(ctx, userId)).pieces) yield Buffer.from(piece);
 }
 
 /** Those of which they are a member or a present guest, in one order for everyone who locks them. */

@@ -1,5 +1,3 @@
-import { exportTrack } from "@hgm/shared/api/diary";
-import { pathOf } from "@hgm/shared/api/endpoint";
 import type { Film, TrackSummary } from "@hgm/shared/schemas/diary";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { and, eq, sql } from "drizzle-orm";
@@ -7,8 +5,10 @@ import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { huntTracks } from "../../db/schema/diary";
 import { inWorker } from "../../lib/in-worker";
+import { jsonArray, jsonLater, jsonObject, type JsonPieces } from "../../lib/json-pieces";
 import { notFound } from "../../lib/refusal";
 import type trackGpx from "../../workers/track-gpx.worker";
+import type trackJson from "../../workers/track-json.worker";
 import { tracksVisibleTo } from "../access/records";
 import { announceEntry, requireTracks } from "./finished-hunt";
 import { trackOf } from "./pack";
@@ -90,16 +90,25 @@ export async function eraseOwnTrack(
   await announceEntry(ctx, hunt, [`/hunts/${huntId}/film`]);
 }
 
-/** Years of fixes would not fit in one reply, so each track names the call that gives it as GPX. */
-export async function tracksOwnedBy(ctx: Context, userId: string): Promise<object[]> {
-  const { huntId, fixCount, distanceM } = huntTracks;
+/** For "export my data": each track with every fix. Only one track is unpacked at a time. */
+export async function tracksOwnedBy(ctx: Context, userId: string): Promise<JsonPieces> {
+  const { huntId, fixCount, distanceM, archive } = huntTracks;
   const tracks = await ctx.db
     .select({ huntId, ...SUBJECT, fixCount, distanceM })
     .from(huntTracks)
     .innerJoin(users, OWNER)
     .where(ownedBy(userId));
-  return tracks.map((track) => ({
-    ...track,
-    gpx: pathOf(exportTrack, { id: track.huntId, subjectId: track.subjectId }),
-  }));
+  return jsonArray(
+    tracks.map((track) => {
+      const fixes = jsonLater(async () => {
+        const [stored] = await ctx.db
+          .select({ archive })
+          .from(huntTracks)
+          .where(and(trackOf(track.huntId, track.subjectId), ownedBy(userId)));
+        // It may have been erased during the download.
+        return stored ? inWorker<typeof trackJson>(ctx, "track-json", stored.archive) : "[]";
+      });
+      return jsonObject(Object.entries({ ...track, fixes }));
+    }),
+  );
 }

@@ -120,15 +120,12 @@ export async function exportTrack(
 }
 
 /** For "export my data": every reading, as it was sent. */
-export async function allReadings(ctx: Context, dogId: string): Promise<unknown[]> {
-  const rows: unknown[] = [];
-  for (let next = 0, count = PIECE; count === PIECE;) {
+export async function* readingBatches(ctx: Context, dogId: string): AsyncGenerator<object[]> {
+  for (let next = 0; ; ) {
     const piece = await loadReadings(ctx, dogId, gte(ts, new Date(next)), { first: PIECE });
-    for (const { at, spot, batteryPct, barks } of piece) {
-      rows.push({ ts: new Date(at).toISOString(), ...spot, batteryPct, barks });
-      next = at + 1;
-    }
-    count = piece.length;
+    const last = piece.at(-1);
+    if (!last) return;
+    yield piece.map(({ at, spot, batteryPct, barks }) => ({ ts: new Date(at), ...spot, batteryPct, barks }));
+    next = last.at + 1;
   }
-  return rows;
 }

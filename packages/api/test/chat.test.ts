@@ -3,6 +3,7 @@ import * as chat from "@hgm/shared/api/chat";
 import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
 import { getMediaLink, uploadMedia } from "@hgm/shared/api/media";
 import { acceptInvite, createInvite, removeMember } from "@hgm/shared/api/members";
+import { listNotices } from "@hgm/shared/api/notices";
 import { ChatSync } from "@hgm/shared/chat/chat-sync";
 import { threadIdOf } from "@hgm/shared/chat/thread-id";
 import { unreadCount } from "@hgm/shared/chat/thread-log";
@@ -283,4 +284,24 @@ describe("a device", () => {
     sync.catchUp();
     await expect.poll(() => sync.logs).toEqual({});
   });
+});
+
+test("those whose app has not taken a message get one quiet notice for each thread", async () => {
+  const waiting = async (person) =>
+    (await person.call(listNotices, { query: { waiting: "true" } })).items
+      .filter(({ kind }) => kind.startsWith("chat_"))
+      .map(({ kind, urgency }) => `${kind} ${urgency}`)
+      .sort();
+  await say(anna, "Moose");
+  await mark(cia, { receivedSeq: 1, readSeq: 0 });
+  await say(anna, "Towards you", { recipientId: bo.id });
+  await say(anna, "Now", { recipientId: bo.id });
+
+  await expect
+    .poll(() => waiting(bo), { timeout: 20_000 })
+    .toEqual(["chat_direct quiet", "chat_team quiet"]);
+  for (const person of [anna, cia, atHome]) expect(await waiting(person)).toEqual([]);
+
+  await mark(bo, { receivedSeq: 1, readSeq: 0 });
+  expect(await waiting(bo)).toEqual(["chat_direct quiet"]);
 });

@@ -18,6 +18,8 @@ export interface NoticeWording {
   body?: string;
   /** Where a tap leads. */
   href?: Href;
+  /** Not shown while the app is in front, where the news itself arrives. */
+  awayOnly?: boolean;
 }
 
 /**

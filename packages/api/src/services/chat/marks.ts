@@ -3,13 +3,16 @@ import type { MarkInput } from "@hgm/shared/schemas/chat";
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { messages, threadMarks, threads } from "../../db/schema/chat";
+import { notices } from "../../db/schema/notices";
 import { emit } from "../../realtime/audience";
 import { requireThread } from "../access/chat";
+import { retractNotices } from "../notices/notices";
+import { missedKeyPrefix } from "./missed";
 
 /** Senders further back than this learn of a receipt when they next open the thread. */
 const RECEIPTS_TOLD_FOR = 500;
 
-type Moved = MarkInput & { readBefore: number; senderIds: string[] };
+type Moved = MarkInput & { readBefore: number; senderIds: string[]; missedKey: string | null };
 
 /**
  * Every reader marks every message, which makes this the chat's busiest call. So it is one
@@ -42,10 +45,16 @@ export async function moveMark(
         select distinct sender_id::text from ${messages}
         where thread_id = ${threadId} and seq <= moved.received_seq
           and seq > greatest(before.received_seq, moved.received_seq - ${RECEIPTS_TOLD_FOR}::int)
-      ) as "senderIds"
+      ) as "senderIds",
+      (
+        select key from ${notices}
+        where user_id = ${userId} and moved.received_seq > coalesce(before.received_seq, 0)
+          and key = ${missedKeyPrefix(threadId)}::text || coalesce(before.received_seq, 0)
+      ) as "missedKey"
     from moved left join before on true`);
   const [mark] = rows;
   if (!mark) return;
+  if (mark.missedKey) await retractNotices(ctx, [userId], mark.missedKey);
 
   const userIds = mark.senderIds.filter((id) => id !== userId && readers.includes(id));
   if (userIds.length > 0) {

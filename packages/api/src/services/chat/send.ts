@@ -10,6 +10,7 @@ import { badField, Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
 import { requireChatPlace, type ChatCircle } from "../access/chat";
 import { attachMedia } from "../media/attach";
+import { noticeIfMissed } from "./missed";
 import { readMessages, toMessage } from "./read-messages";
 
 const UNIQUE_VIOLATION = "23505";
@@ -53,6 +54,7 @@ async function deliver(ctx: Context, userId: string, input: MessageInput): Promi
     throw new Refusal(409, "id_taken", "Another message has this id.");
   }
   emit(ctx, { userIds: readers }, messageEvent, message);
+  noticeIfMissed(ctx, message);
   return message;
 }
 

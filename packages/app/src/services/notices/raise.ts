@@ -35,6 +35,7 @@ async function show(key: string, notice: Notice): Promise<boolean> {
     const hunting = isInHunt() || useConnection.getState().state !== "online";
     return systemNotices.show(key, wording, hunting && !alert ? "quiet" : notice.urgency);
   }
+  if (wording.awayOnly) return true;
   const { title, body, href } = wording;
   toast(body ?? title, {
     title: body ? title : undefined,

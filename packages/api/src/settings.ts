@@ -5,9 +5,7 @@ import { SetupError } from "./lib/setup-error";
 export type Env = Record<string, string | undefined>;
 
 export const portSetting = z.coerce.number().int().min(0).max(65_535);
-export const urlSetting = z
-  .url({ protocol: /^https?$/ })
-  .transform((url) => url.replace(/\/+$/, ""));
+const urlSetting = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
 
 const settingsSchema = z.object({
   HOST: z.string().default("127.0.0.1"),

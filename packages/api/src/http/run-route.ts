@@ -12,7 +12,7 @@ import type { Call, Http, Route } from "./route";
 const DEFAULT_BODY_BYTES = 1024 * 1024;
 const callsByUser = rateLimit({ burst: 1000, perSecond: 100 });
 
-export function callerAddress(ctx: Context, request: IncomingMessage): string {
+function callerAddress(ctx: Context, request: IncomingMessage): string {
   const hops = ctx.settings.TRUSTED_PROXIES;
   const forwarded = hops
     ? String(request.headers["x-forwarded-for"] ?? "")

@@ -15,7 +15,7 @@ interface Scene {
 const SEARCH = { speedMps: 2.6, barksPerMinute: 0, turnDeg: 45, covered: true };
 
 /** An elkhound's morning. After it, the battery is flat. */
-export const SCENES = [
+const SCENES = [
   { ...SEARCH, name: "search", minutes: 8 },
   { ...SEARCH, name: "chase", minutes: 4, speedMps: 4.5, barksPerMinute: 40, turnDeg: 16 },
   { ...SEARCH, name: "standing bay", minutes: 6, speedMps: 0, barksPerMinute: 70 },

@@ -17,7 +17,7 @@ export interface Edge extends BBox {
  */
 const MAX_COMPARISONS = 26_000_000;
 
-export function edgesOf(rings: Ring[]): Edge[] {
+function edgesOf(rings: Ring[]): Edge[] {
   return rings.flatMap((ring, ringIndex) => {
     const corners = ring.filter((corner, index) => !sameCorner(corner, ring[index - 1]));
     return corners.slice(1).map((to, index) => {

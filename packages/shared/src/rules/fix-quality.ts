@@ -8,7 +8,7 @@ export interface Placed extends LatLon {
 }
 
 /** A clock may run this far ahead; such a fix counts as taken on arrival. */
-export const FUTURE_TOLERANCE_MS = 30_000;
+const FUTURE_TOLERANCE_MS = 30_000;
 /** Faster than a car on a forest road, which is how hunters and dogs move at their fastest. */
 const TOP_SPEED_MS = 50;
 const JUMP_SLACK_M = 500;
@@ -23,7 +23,7 @@ export function isFuture(at: number, now: number): boolean {
 }
 
 /** Whether nothing could have travelled between two fixes in the time between them. */
-export function isJump(a: Placed, b: Placed): boolean {
+function isJump(a: Placed, b: Placed): boolean {
   const reach = (TOP_SPEED_MS * Math.abs(b.at - a.at)) / 1000;
   return distanceM(a, b) > JUMP_SLACK_M + reach + a.accuracyM + b.accuracyM;
 }

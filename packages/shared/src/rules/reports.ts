@@ -1,7 +1,7 @@
 import type { Report, ReportFields } from "../schemas/reports";
 
 /** A report made without coverage is still taken this long after its hunt's end. */
-export const LATE_REPORT_MS = 48 * 3_600_000;
+const LATE_REPORT_MS = 48 * 3_600_000;
 /** A phone's clock may be this far past the hunt's end. */
 const END_SLACK_MS = 1000;
 /** Or this far before its start, after which the report is about another day. */

@@ -15,7 +15,7 @@ import {
 } from "./shot-sector";
 
 /** Past either of these, the user's own fix is too poor to rule anyone out. */
-export const POOR_ACCURACY_M = 50;
+const POOR_ACCURACY_M = 50;
 export const POOR_AGE_MS = 30_000;
 
 /** How fast someone unseen is taken to move: a hunter at a jog, a dog on a chase. */

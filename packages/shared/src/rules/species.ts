@@ -1,7 +1,5 @@
 import { SPECIES_TABLE, type SpeciesRow } from "./species-table";
 
-export type SpeciesGroup = keyof typeof SPECIES_TABLE;
-
 const NAME_COLUMN: Record<string, number> = { en: 1, sv: 2, nb: 3, da: 4, fi: 5 };
 const ROWS: SpeciesRow[] = Object.values(SPECIES_TABLE).flat();
 const ROW_BY_KEY = new Map(ROWS.map((row) => [row[0], row]));
@@ -11,10 +9,6 @@ export const SPECIES_KEYS: readonly string[] = ROWS.map(([key]) => key);
 
 /** Offered first until a hunter has recent species of their own. */
 export const COMMON_SPECIES = ["moose", "roe_deer", "wild_boar", "red_deer", "red_fox", "unknown"];
-
-export function speciesIn(group: SpeciesGroup): string[] {
-  return SPECIES_TABLE[group].map(([key]) => key);
-}
 
 function fold(text: string): string {
   return text

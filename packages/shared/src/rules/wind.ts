@@ -3,7 +3,7 @@ import type { LatLon } from "../schemas/common";
 import type { Conditions, Forecast, WindReport } from "../schemas/weather";
 
 /** Beaufort 0: scent drifts no particular way. */
-export const CALM_BELOW_MS = 0.3;
+const CALM_BELOW_MS = 0.3;
 
 export const SCENT_CONE_WIDTH_DEG = 30;
 const SCENT_METRES_PER_MS = 100;

@@ -5,9 +5,9 @@ import type { Area } from "../schemas/ground";
 import type { Placed } from "./fix-quality";
 
 /** A rougher fix, as from a mast, cannot tell which side of a line someone is on. */
-export const ZONE_ACCURACY_M = 100;
+const ZONE_ACCURACY_M = 100;
 /** A fix wanders, so someone who sits at a zone's edge has left it only once they are this far off. */
-export const ZONE_LEFT_M = 50;
+const ZONE_LEFT_M = 50;
 
 /** For each zone that a hunter has been warned of, where they last were inside it. */
 export type ZoneVisits = Record<string, LatLon>;

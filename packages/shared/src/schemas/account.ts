@@ -4,7 +4,7 @@ import { userText, uuid } from "./common";
 export const tierSchema = z.enum(["free", "pro", "gpsPlus"]);
 export type Tier = z.infer<typeof tierSchema>;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

@@ -8,7 +8,7 @@ export const MEDIA_KINDS = ["image", "video"] as const;
 export type CameraMediaKind = (typeof MEDIA_KINDS)[number];
 
 /** The last two have no viewing copy, and can only be downloaded. */
-export const COPY_STATES = ["pending", "ready", "needsFfmpeg", "failed"] as const;
+const COPY_STATES = ["pending", "ready", "needsFfmpeg", "failed"] as const;
 export type CopyState = (typeof COPY_STATES)[number];
 
 const wallTime = z

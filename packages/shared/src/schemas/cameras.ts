@@ -21,7 +21,7 @@ export const CAMERA_LIMITS = {
 } as const;
 
 /** The four ways in. */
-export const DOORS = ["http", "smtp", "ftp", "card"] as const;
+const DOORS = ["http", "smtp", "ftp", "card"] as const;
 export type Door = (typeof DOORS)[number];
 
 const settings = {
@@ -113,7 +113,7 @@ export type CameraSecrets = z.infer<typeof cameraSecretsSchema>;
 
 export const OUTCOMES = ["stored", "repeat", "report", "refused"] as const;
 
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   "cut_off",
   "not_media",
   "damaged",

@@ -6,7 +6,7 @@ import { groundSchema } from "./ground";
 import { reportSchema, speciesText } from "./reports";
 import { huntWindSchema } from "./weather";
 
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_NOTES_LENGTH = 10_000;
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -31,7 +31,7 @@ export type DiaryFilter = z.output<typeof diaryFilterSchema>;
 export const diaryQuery = diaryFilterSchema.extend(pageQuery.shape);
 
 /** Animals of one species, by what became of them. */
-export const speciesTotalSchema = z.object({
+const speciesTotalSchema = z.object({
   species: z.string(),
   killed: z.number(),
   wounded: z.number(),
@@ -85,7 +85,7 @@ const subjectSchema = z.object({
   name: z.string(),
 });
 
-export const trackSummarySchema = subjectSchema.extend({
+const trackSummarySchema = subjectSchema.extend({
   distanceM: z.number(),
   /** The caller's own, or their dog's: theirs to export or erase. */
   own: z.boolean(),

@@ -14,7 +14,7 @@ export const trackerTypeSchema = z.enum(["own", "thirdParty"]);
 export type TrackerType = z.infer<typeof trackerTypeSchema>;
 
 /** What is known of a dog now. A collar can be heard without knowing where it is. */
-export const dogStatusSchema = z.object({
+const dogStatusSchema = z.object({
   state: dogStateSchema,
   stateSince: instant,
   /** When the newest reading was taken: the moment that `state` and the figures describe. */
@@ -83,7 +83,7 @@ export const MAX_TRACK_HOURS = 26;
 export const trackQuery = z.object({ from: instant, to: instant });
 export type TrackQuery = z.output<typeof trackQuery>;
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   lat: latitude,
   lon: longitude,
   ts: instant,

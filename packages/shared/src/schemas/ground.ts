@@ -43,7 +43,7 @@ export type PinKind = z.infer<typeof pinKindSchema>;
 const bearing = z.number().min(0).max(360);
 
 /** The directions from `fromDeg` clockwise to `toDeg`, by true north. */
-export const sectorSchema = z.object({ fromDeg: bearing, toDeg: bearing });
+const sectorSchema = z.object({ fromDeg: bearing, toDeg: bearing });
 export type NoShootSector = z.infer<typeof sectorSchema>;
 
 export const pinInputSchema = z.object({

@@ -6,10 +6,10 @@ export const MAX_PARTY = 300;
 export const huntStatusSchema = z.enum(["planned", "live", "finished", "cancelled"]);
 export type HuntStatus = z.infer<typeof huntStatusSchema>;
 
-export const rsvpSchema = z.enum(["pending", "yes", "no"]);
+const rsvpSchema = z.enum(["pending", "yes", "no"]);
 export type Rsvp = z.infer<typeof rsvpSchema>;
 
-export const participantSchema = z.object({
+const participantSchema = z.object({
   huntId: uuid,
   userId: uuid,
   displayName: z.string(),

@@ -8,7 +8,7 @@ export type Country = z.infer<typeof countrySchema>;
 const upToZoom = z.number().int().nullable();
 
 /** For each use, the highest tile zoom at which the terms allow it, or null for none. */
-export const termsSchema = z.object({
+const termsSchema = z.object({
   /** Keeping a tile beyond the lifetime that the agency gave it. */
   cache: upToZoom,
   download: upToZoom,

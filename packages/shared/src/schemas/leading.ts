@@ -4,10 +4,10 @@ import { fixInputSchema } from "./fix";
 
 export const MAX_ALARMS_PER_HUNTER = 100;
 
-export const alarmKindSchema = z.enum(["ceaseFire", "help"]);
+const alarmKindSchema = z.enum(["ceaseFire", "help"]);
 export type AlarmKind = z.infer<typeof alarmKindSchema>;
 
-export const alarmPositionSchema = fixInputSchema.omit({ batteryPct: true });
+const alarmPositionSchema = fixInputSchema.omit({ batteryPct: true });
 export type AlarmPosition = z.infer<typeof alarmPositionSchema>;
 
 export const alarmInputSchema = z.object({
@@ -22,7 +22,7 @@ export const alarmInputSchema = z.object({
 export type AlarmInput = z.infer<typeof alarmInputSchema>;
 
 /** A call for a cease-fire or for help. */
-export const alarmSchema = z.object({
+const alarmSchema = z.object({
   id: uuid,
   huntId: uuid,
   kind: alarmKindSchema,

@@ -7,11 +7,10 @@ export const SEXES = ["male", "female"] as const;
 export const AGE_CLASSES = ["young", "yearling", "adult"] as const;
 export const OUTCOMES = ["killed", "missed", "wounded"] as const;
 export const SEARCH_RESULTS = ["found", "notFound"] as const;
-export const MAX_COUNT = 9999;
+const MAX_COUNT = 9999;
 export const MAX_REPORTS_PER_HUNT = 5000;
-export const MAX_WEIGHT_KG = 2000;
+const MAX_WEIGHT_KG = 2000;
 
-export type ReportType = (typeof REPORT_TYPES)[number];
 export type SearchResult = (typeof SEARCH_RESULTS)[number];
 
 /** A key from the species table, or free text for any other. */

@@ -49,7 +49,7 @@ export const readingBatchSchema = z.object({
   }),
 });
 
-export const readingFaultSchema = z.object({
+const readingFaultSchema = z.object({
   index: z.number(),
   field: z.string(),
   message: z.string(),

@@ -20,7 +20,7 @@ export type WatchOffer = z.infer<typeof watchOfferSchema>;
 
 const fixSchema = z.object({ lat: latitude, lon: longitude, ts: instant });
 
-export const watchSubjectSchema = z.object({
+const watchSubjectSchema = z.object({
   id: uuid,
   type: z.enum(SUBJECT_TYPES),
   name: z.string(),

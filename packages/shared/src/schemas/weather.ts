@@ -2,7 +2,7 @@ import { z } from "zod";
 import { instant, latitude, latLonSchema, longitude, uuid } from "./common";
 
 /** The weather at one time. What the source left out is null, never a guess. */
-export const conditionsSchema = z.object({
+const conditionsSchema = z.object({
   ts: instant,
   temperatureC: z.number().nullable(),
   /** For an hourly entry, what falls in the hour that starts at `ts`. */
@@ -16,14 +16,14 @@ export const conditionsSchema = z.object({
 });
 export type Conditions = z.infer<typeof conditionsSchema>;
 
-export const forecastSchema = z.object({
+const forecastSchema = z.object({
   fetchedAt: instant,
   current: conditionsSchema,
   hourly: z.array(conditionsSchema),
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
-export const MAX_REPORTED_WIND_MS = 60;
+const MAX_REPORTED_WIND_MS = 60;
 
 export const windReportInputSchema = z.object({
   id: uuid,

@@ -38,9 +38,3 @@ export function checkedKey(key: string): string {
 export function errorCodeOf(error: unknown): unknown {
   return error instanceof Error && "code" in error ? error.code : undefined;
 }
-
-/** Whether a write failed because the disk, a quota or the bucket is full. */
-export function isStorageFull(error: unknown): boolean {
-  const code = errorCodeOf(error);
-  return code === "ENOSPC" || code === "EDQUOT";
-}

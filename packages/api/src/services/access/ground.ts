@@ -39,11 +39,7 @@ export async function huntingIdsOf(ctx: Context, groundId: string): Promise<stri
   return rows.map(({ userId }) => userId);
 }
 
-export const ADMIN_ONLY = new Refusal(
-  403,
-  "admin_only",
-  "Only an admin of the ground can do this.",
-);
+const ADMIN_ONLY = new Refusal(403, "admin_only", "Only an admin of the ground can do this.");
 
 /**
  * The caller's role, if it is enough. `map` also lets in the guests of a planned or live hunt.

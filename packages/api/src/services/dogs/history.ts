@@ -121,11 +121,16 @@ export async function exportTrack(
 
 /** For "export my data": every reading, as it was sent. */
 export async function* readingBatches(ctx: Context, dogId: string): AsyncGenerator<object[]> {
-  for (let next = 0; ; ) {
+  for (let next = 0; ;) {
     const piece = await loadReadings(ctx, dogId, gte(ts, new Date(next)), { first: PIECE });
     const last = piece.at(-1);
     if (!last) return;
-    yield piece.map(({ at, spot, batteryPct, barks }) => ({ ts: new Date(at), ...spot, batteryPct, barks }));
+    yield piece.map(({ at, spot, batteryPct, barks }) => ({
+      ts: new Date(at),
+      ...spot,
+      batteryPct,
+      barks,
+    }));
     next = last.at + 1;
   }
 }

@@ -161,7 +161,7 @@ async function announceHuntsOf(ctx: Context, groundId: string): Promise<void> {
 }
 
 /** Checks no rights. */
-export function eraseGround(ctx: Context, groundId: string): Promise<void> {
+function eraseGround(ctx: Context, groundId: string): Promise<void> {
   return inTransaction(ctx, async (ctx) => {
     await lockGround(ctx, groundId);
     await announceGroundMap(ctx, groundId);

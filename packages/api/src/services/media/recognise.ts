@@ -23,7 +23,7 @@ export interface Recognised {
   durationS?: number;
 }
 
-export const MAX_PHOTO_PIXELS = 120_000_000;
+const MAX_PHOTO_PIXELS = 120_000_000;
 /** Encoders pad a recording, and a recorder stops a moment after it is told to. */
 const VOICE_NOTE_GRACE_S = 1;
 const PDF_TAIL_BYTES = 64 * 1024;

@@ -11,7 +11,7 @@ const ATTACHING_MS = 10 * 60_000;
 const BATCH = 50;
 
 /** Deletes the uploads that nothing refers to: never attached, or left by a deleted owner. */
-export async function sweepMedia(ctx: Context): Promise<void> {
+async function sweepMedia(ctx: Context): Promise<void> {
   const before = (ms: number) => lt(media.touchedAt, new Date(ctx.clock.now() - ms));
   const owners = ctx.features.flatMap((feature) => feature.mediaOwners ?? []);
   const unused = and(

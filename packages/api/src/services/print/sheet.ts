@@ -7,7 +7,7 @@ import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Ground, Pin } from "@hgm/shared/schemas/ground";
 import type { Paper } from "@hgm/shared/schemas/layers";
 
-export const DPI = 300;
+const DPI = 300;
 export const PIXELS_PER_POINT = DPI / 72;
 const METRES_PER_POINT = 0.0254 / 72;
 

@@ -4,7 +4,7 @@ export const BURST_GAP_MS = MINUTE_MS;
 /** A branch in the wind can trigger a camera all night; that must not become one endless card. */
 export const MAX_BURST_FRAMES = 100;
 /** The usual gap between independent events in camera-trap studies. */
-export const VISIT_GAP_MS = 30 * MINUTE_MS;
+const VISIT_GAP_MS = 30 * MINUTE_MS;
 
 export interface Frame {
   takenAt: number;

@@ -46,7 +46,7 @@ export async function refreshHunt(ctx: Context, huntId: string): Promise<void> {
     const party = partyOf(hunt).map(({ userId }) => userId);
     sendHere(
       ctx,
-      emission({ huntId, userIds: party }, huntStateEvent, {
+      emission({ huntId, groundId: hunt.groundId, userIds: party }, huntStateEvent, {
         id: huntId,
         huntId,
         status: hunt.status,

@@ -1,8 +1,9 @@
+import { deleteMyAccount } from "@hgm/shared/api/account";
 import { createPin, listGrounds } from "@hgm/shared/api/grounds";
 import * as api from "@hgm/shared/api/hunts";
 import { listNotices, markNoticesSeen } from "@hgm/shared/api/notices";
 import { afterEach, expect, it } from "vitest";
-import { CENTRE, fixAt, newGround, newPlannedHunt, newTeam } from "../support/people";
+import { CENTRE, fixAt, newGround, newPlannedHunt, newTeam, PASSWORD } from "../support/people";
 import { serverForFile } from "../support/server";
 
 const server = serverForFile();
@@ -147,4 +148,24 @@ it("hands waiting notices to a phone in a pocket until it confirms them", async 
   expect(await upload()).toHaveLength(2);
   await member.call(markNoticesSeen, { body });
   expect(await upload()).toEqual([]);
+});
+
+it("tells a member who has joined the ground of a hunt that they are not on", async () => {
+  const { admin, member, ground } = await newTeam(server);
+  const hunt = await newPlannedHunt(admin, ground.id, []);
+  const socket = await member.connect();
+  await socket.emitWithAck("join", { groundId: ground.id });
+  await admin.call(api.startHunt, { params: hunt });
+  await expect
+    .poll(() => socket.heard("hunt:state"))
+    .toMatchObject([{ id: hunt.id, status: "live" }]);
+});
+
+it("takes a deleted account's name out of the others' notices", async () => {
+  const { admin, member, ground } = await newTeam(server);
+  const noticesOfAdmin = async () => JSON.stringify(await admin.call(listNotices, { query: {} }));
+  await answer(member, await newPlannedHunt(admin, ground.id, [member]), { rsvp: "yes" });
+  expect(await noticesOfAdmin()).toContain("Bertil");
+  await member.call(deleteMyAccount, { body: { password: PASSWORD } });
+  expect(await noticesOfAdmin()).not.toContain("Bertil");
 });

@@ -6,6 +6,7 @@ import { hunts, participants, positionFixes } from "../../db/schema/hunts";
 import { notices } from "../../db/schema/notices";
 import { announceHunt } from "../hunts/announce";
 import { huntIdsOf } from "../hunts/read";
+import { dropNoticesNaming } from "../notices/notices";
 
 const fixesOf = (userId: string, huntIds: string[]) =>
   and(inArray(positionFixes.huntId, huntIds), eq(positionFixes.subjectId, userId));
@@ -50,5 +51,6 @@ export async function exportMemberships(
 export async function forgetHunter(ctx: Context, userId: string): Promise<void> {
   // By subject alone, since they may have left a hunt that still holds their fixes.
   await ctx.db.delete(positionFixes).where(eq(positionFixes.subjectId, userId));
+  await dropNoticesNaming(ctx, userId);
   for (const huntId of await huntIdsOf(ctx, userId)) await announceHunt(ctx, huntId);
 }

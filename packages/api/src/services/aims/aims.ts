@@ -95,7 +95,7 @@ async function tellThoseInSector(ctx: Context, hunt: Hunt, aim: ShotAim): Promis
       urgency: "alert",
       title: `You are in ${name}'s line of fire`,
       body: `They are ${metres} m away.`,
-      params: { huntId: hunt.id, name, distanceM: metres },
+      params: { huntId: hunt.id, name, namedId: aim.userId, distanceM: metres },
       staleAt: new Date(aim.expiresAt),
     });
   }

@@ -58,7 +58,7 @@ export function tellParty(
 export async function tellLeaderOfAnswer(
   ctx: Context,
   hunt: Hunt,
-  { displayName: name, rsvp }: Participant,
+  { userId: namedId, displayName: name, rsvp }: Participant,
 ): Promise<void> {
   if (!hunt.leaderId || rsvp === "pending") return;
   const { title, params } = about(hunt);
@@ -66,7 +66,7 @@ export async function tellLeaderOfAnswer(
     kind: "hunt_answered",
     title,
     body: rsvp === "yes" ? `${name} is coming.` : `${name} cannot come.`,
-    params: { ...params, name, rsvp },
+    params: { ...params, name, namedId, rsvp },
     urgency: "quiet",
   });
 }

@@ -53,7 +53,7 @@ export async function tellOfNewLeader(ctx: Context, hunt: Hunt, heirId: string):
   await tellDuring(ctx, hunt, partyIdsOf(hunt, heirId), {
     kind: "lead_changed",
     body: `${name} now leads the hunt.`,
-    params: { name },
+    params: { name, namedId: heirId },
     urgency: "quiet",
   });
 }

@@ -1,7 +1,7 @@
 import { noticeEvent } from "@hgm/shared/realtime/notices";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { Notice } from "@hgm/shared/schemas/notice";
-import { and, desc, eq, gt, inArray, isNull, or, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
 import { afterCommit, inBackground, inTransaction, nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { notices } from "../../db/schema/notices";
@@ -44,22 +44,20 @@ export async function notify(
   { urgency = "normal", ...draft }: NoticeDraft,
 ): Promise<Notice[]> {
   if (userIds.length === 0) return [];
-  const createdAt = nowDate(ctx);
-  const rows = await ctx.db
-    .insert(notices)
-    .values([...new Set(userIds)].map((userId) => ({ ...draft, userId, urgency, createdAt })))
-    .onConflictDoNothing()
-    .returning();
+  // Read first, so that one account that has just been deleted does not cost the others theirs.
   const people = await ctx.db
     .select({ id: users.id, pushToken: users.pushToken })
     .from(users)
-    .where(
-      inArray(
-        users.id,
-        rows.map((row) => row.userId),
-      ),
-    );
+    .where(inArray(users.id, [...userIds]));
+  if (people.length === 0) return [];
   const pushTokens = new Map(people.map(({ id, pushToken }) => [id, pushToken]));
+  const present = [...new Set(userIds)].filter((userId) => pushTokens.has(userId));
+  const createdAt = nowDate(ctx);
+  const rows = await ctx.db
+    .insert(notices)
+    .values(present.map((userId) => ({ ...draft, userId, urgency, createdAt })))
+    .onConflictDoNothing()
+    .returning();
   return rows.map((row) => {
     const { userId } = row;
     const notice = toNotice(row);
@@ -83,6 +81,15 @@ export async function retractNotices(ctx: Context, userIds: string[], key: strin
     .set({ staleAt: nowDate(ctx) })
     .where(and(inArray(notices.userId, userIds), eq(notices.key, key)));
   for (const userId of userIds) waitingRows.forget(ctx, userId);
+}
+
+/** A notice that names a hunter has their id in `params.namedId`, and goes with their account. */
+export async function dropNoticesNaming(ctx: Context, userId: string): Promise<void> {
+  const dropped = await ctx.db
+    .delete(notices)
+    .where(sql`${notices.params} ->> 'namedId' = ${userId}`)
+    .returning({ readerId: notices.userId });
+  for (const { readerId } of dropped) waitingRows.forget(ctx, readerId);
 }
 
 /** At most 20: alerts first, and the newest first. */

@@ -3,7 +3,7 @@ import { contains } from "@hgm/shared/geo/outline";
 import { snapToLines } from "@hgm/shared/geo/snap";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { MAX_PARCEL_RADIUS_M, type Parcel } from "@hgm/shared/schemas/parcels";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { i18n } from "../../i18n/i18n";
 import { api } from "../../services/api";
 import { errorText } from "../../services/errors";
@@ -33,7 +33,8 @@ export function useParcelDrawing(draft: EditorState["draft"]): ParcelDrawing {
   const latest = useRef(draft);
   const known = useRef<Parcel[]>([]);
   const taps = useRef(Promise.resolve());
-  useEffect(() => void (latest.current = draft));
+  // At commit: a later effect could put an older draft back over a parcel that was picked meanwhile.
+  useLayoutEffect(() => void (latest.current = draft));
   const target = draft?.target;
   useEffect(() => setNews(undefined), [target]);
 

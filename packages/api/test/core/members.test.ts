@@ -73,6 +73,21 @@ describe("invites", () => {
   });
 });
 
+it.each(["ground", "hunt"])(
+  "keeps someone who is removed from a %s from coming back by the same code",
+  async (place) => {
+    const { admin, stranger, ground, hunt } = await newTeam(server);
+    const { code } = await invite(admin, ground, {
+      maxUses: 10,
+      huntId: place === "hunt" ? hunt.id : null,
+    });
+    await accept(stranger, code);
+    if (place === "ground") await remove(admin, ground, stranger);
+    else await admin.call(removeParticipant, { params: { id: hunt.id, userId: stranger.id } });
+    await expect(accept(stranger, code)).rejects.toMatchObject({ code: "invite_unknown" });
+  },
+);
+
 describe("the last admin", () => {
   it("can neither leave nor step down", async () => {
     const { admin, ground } = await newTeam(server);

@@ -15,6 +15,7 @@ import { announceHunt } from "../hunts/announce";
 import { dropParticipant } from "../hunts/participants";
 import { huntIdsOf, readHunts } from "../hunts/read";
 import { byName, lockGround } from "./ground-map";
+import { revokeUsedInvites } from "./known-invites";
 
 const membershipOf = (groundId: string, userId: string): SQL | undefined =>
   and(eq(memberships.groundId, groundId), eq(memberships.userId, userId));
@@ -144,6 +145,7 @@ export function dismissMember(
     const adminId = await otherAdminOf(ctx, groundId, userId);
     await ctx.db.delete(memberships).where(membershipOf(groundId, userId));
     await revokeInvitesBy(ctx, groundId, userId);
+    if (callerId !== userId) await revokeUsedInvites(ctx, eq(invites.groundId, groundId));
     await announceMembers(ctx, groundId, userId);
     await leaveOpenHunts(ctx, groundId, userId, callerId === userId ? adminId : callerId);
     cutSockets(ctx, userRoom(userId));

@@ -9,11 +9,12 @@ import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../../context";
 import { pins } from "../../db/schema/grounds";
-import { hunts, participants } from "../../db/schema/hunts";
+import { hunts, invites, participants } from "../../db/schema/hunts";
 import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
 import { groundRoles } from "../access/ground";
 import { participantIn, requireOpen } from "../access/hunt";
+import { revokeUsedInvites } from "../grounds/known-invites";
 import { announceHunt } from "./announce";
 import { editHunt } from "./edit";
 import { tell, tellLeaderOfAnswer } from "./hunt-notices";
@@ -95,6 +96,7 @@ export async function admitToHunt(ctx: Context, hunt: Hunt, userId: string): Pro
 export async function dropParticipant(ctx: Context, hunt: Hunt, userId: string): Promise<void> {
   await chooseDogs(ctx, hunt, userId, []);
   await ctx.db.delete(participants).where(participantAt(hunt.id, userId));
+  await revokeUsedInvites(ctx, eq(invites.huntId, hunt.id));
   emitChanged(ctx, { userIds: [userId] }, ["/hunts", `/grounds/${hunt.groundId}?`]);
 }
 

@@ -91,3 +91,11 @@ describe("a reminder that both the phone and the server send", () => {
     expect(shown().map(({ content }) => content.title)).toEqual(["Licence", "Opening day"]);
   });
 });
+
+it("raises an alert that another device has seen, once, and does not confirm it again", async () => {
+  const seen = notice({ urgency: "alert", seenAt: "2027-10-05T07:00:01Z" });
+  await deliverNotices([seen, seen]);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(shown()).toMatchObject([{ trigger: { channelId: "alert" } }]);
+  expect(heard).toEqual([]);
+});

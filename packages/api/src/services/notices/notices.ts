@@ -23,16 +23,30 @@ function toNotice({ userId, staleAt, createdAt, seenAt, ...notice }: NoticeRow):
   return { ...notice, createdAt: createdAt.toISOString(), seenAt: seenAt?.toISOString() ?? null };
 }
 
-const waiting = (ctx: Context): SQL | undefined =>
-  and(isNull(notices.seenAt), or(isNull(notices.staleAt), gt(notices.staleAt, nowDate(ctx))));
+/** Seen on one device, such as a browser at the cabin, an alert is still owed to the pocket. */
+const ALERT_LINGERS_MS = 3_600_000;
+
+const lingersFrom = (ctx: Context): Date => new Date(ctx.clock.now() - ALERT_LINGERS_MS);
+
+const fresh = (ctx: Context): SQL | undefined =>
+  or(isNull(notices.staleAt), gt(notices.staleAt, nowDate(ctx)));
+
+const waiting = (ctx: Context): SQL | undefined => and(isNull(notices.seenAt), fresh(ctx));
+
+const lingering = (ctx: Context): SQL | undefined =>
+  and(eq(notices.urgency, "alert"), gt(notices.seenAt, lingersFrom(ctx)), fresh(ctx));
 
 /** Every background fix asks for these, and the answer is nearly always "none". */
 const waitingRows = sharedCache("waiting notices", (ctx, userId) =>
   ctx.db
     .select()
     .from(notices)
-    .where(and(eq(notices.userId, userId), waiting(ctx)))
-    .orderBy(desc(eq(notices.urgency, "alert")), desc(notices.createdAt))
+    .where(and(eq(notices.userId, userId), or(waiting(ctx), lingering(ctx))))
+    .orderBy(
+      desc(eq(notices.urgency, "alert")),
+      desc(isNull(notices.seenAt)),
+      desc(notices.createdAt),
+    )
     .limit(20)
     .execute(),
 );
@@ -92,11 +106,12 @@ export async function dropNoticesNaming(ctx: Context, userId: string): Promise<v
   for (const { readerId } of dropped) waitingRows.forget(ctx, readerId);
 }
 
-/** At most 20: alerts first, and the newest first. */
+/** For a phone in a pocket, which skips those it has shown. At most 20, alerts first. */
 export async function waitingNotices(ctx: Context, userId: string): Promise<Notice[]> {
   const now = nowDate(ctx);
   return (await waitingRows.get(ctx, userId))
     .filter(({ staleAt }) => !staleAt || staleAt > now)
+    .filter(({ seenAt }) => !seenAt || seenAt > lingersFrom(ctx))
     .map(toNotice);
 }
 

@@ -63,5 +63,6 @@ export async function raiseNotice(notice: Notice): Promise<void> {
   const atCabin = leavesItToAnother(useLiveHunts.getState(), String(notice.params.huntId));
   if (atCabin && notice.urgency === "alert") return;
   // Not waited for: on a dead link it would hold up the next notice. If lost, it is sent again.
-  if (told) api.call(markNoticesSeen, { body: { ids: [notice.id] } }).catch(() => {});
+  if (told && !notice.seenAt)
+    api.call(markNoticesSeen, { body: { ids: [notice.id] } }).catch(() => {});
 }

@@ -3,6 +3,7 @@ import {
   areaInputSchema,
   areaSchema,
   groundInputSchema,
+  newGroundSchema,
   groundSchema,
   groundSummarySchema,
   pinInputSchema,
@@ -22,7 +23,7 @@ export const createGround = endpoint({
   method: "post",
   path: "/grounds",
   summary: "Create a ground, with the caller as admin",
-  body: groundInputSchema,
+  body: newGroundSchema,
   reply: groundSchema,
   status: 201,
 });

@@ -50,3 +50,6 @@ export const problemSchema = z.object({
   details: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;
+
+/** Made by the client. Sent again with the same key, a call updates what the first one created. */
+export const requestKeySchema = uuid.optional();

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { latitude, longitude, nameText, noteText, uuid } from "./common";
+import { latitude, longitude, nameText, noteText, requestKeySchema, uuid } from "./common";
 import { outlineSchema } from "./geometry";
 
 export const GROUND_LIMITS = {
@@ -68,6 +68,7 @@ export const pinSchema = z.object({
 export type Pin = z.infer<typeof pinSchema>;
 
 export const groundInputSchema = z.object({ name: nameText, boundary: outlineSchema });
+export const newGroundSchema = groundInputSchema.extend({ requestKey: requestKeySchema });
 
 const groundBase = z.object({
   id: uuid,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instant, nameText, pageQuery, uuid } from "./common";
+import { instant, nameText, pageQuery, requestKeySchema, uuid } from "./common";
 
 export const MAX_PARTY = 300;
 
@@ -45,7 +45,11 @@ const planSchema = z.object({ title: nameText, startAt: instant, endAt: instant 
 export const END_BEFORE_START = "The end must be after the start";
 
 export const huntInputSchema = planSchema
-  .extend({ groundId: uuid, participants: inviteesSchema.default([]) })
+  .extend({
+    groundId: uuid,
+    participants: inviteesSchema.default([]),
+    requestKey: requestKeySchema,
+  })
   .refine((hunt) => !(Date.parse(hunt.endAt) <= Date.parse(hunt.startAt)), {
     path: ["endAt"],
     message: END_BEFORE_START,

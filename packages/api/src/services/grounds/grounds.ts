@@ -7,6 +7,7 @@ import { areas, grounds, memberships } from "../../db/schema/grounds";
 import { hunts, positionFixes } from "../../db/schema/hunts";
 import { pageOfAll } from "../../lib/paging";
 import { overLimit, Refusal } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { cutSockets, groundRoom } from "../../realtime/audience";
 import { groundRoles, requireGround } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
@@ -90,27 +91,28 @@ export async function requireRoomForGround(ctx: Context, userId: string): Promis
 export async function addGround(
   ctx: Context,
   userId: string,
-  { name, boundary }: GroundInput,
+  { name, boundary, requestKey }: GroundInput & { requestKey?: string },
 ): Promise<Ground> {
-  await requireRoomForGround(ctx, userId);
+  const id = idFor(requestKey, userId);
+  if (!(await ctx.db.$count(grounds, eq(grounds.id, id)))) await requireRoomForGround(ctx, userId);
   const { hectares } = await surveyDrawing(ctx, "boundary", {
     drawn: boundary,
     boundary,
     shapes: [],
   });
-  const groundId = await inTransaction(ctx, async (ctx) => {
+  const isNew = await inTransaction(ctx, async (ctx) => {
     const now = nowDate(ctx);
     const [ground] = await ctx.db
       .insert(grounds)
-      .values({ name, boundary, hectares, createdBy: userId, createdAt: now })
+      .values({ id, name, boundary, hectares, createdBy: userId, createdAt: now })
+      .onConflictDoNothing()
       .returning({ id: grounds.id });
-    await ctx.db
-      .insert(memberships)
-      .values({ groundId: ground!.id, userId, role: "admin", joinedAt: now });
-    await announceGroundMap(ctx, ground!.id);
-    return ground!.id;
+    if (!ground) return false;
+    await ctx.db.insert(memberships).values({ groundId: id, userId, role: "admin", joinedAt: now });
+    await announceGroundMap(ctx, id);
+    return true;
   });
-  return readGround(ctx, userId, groundId);
+  return isNew ? readGround(ctx, userId, id) : changeGround(ctx, userId, id, { name, boundary });
 }
 
 /** Areas are clipped from their shapes as drawn, so one that the boundary lost comes back with it. */

@@ -9,6 +9,7 @@ import type { z } from "zod";
 import { inTransaction, type Context } from "../../context";
 import { hunts, participants } from "../../db/schema/hunts";
 import { badField } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { memberIdsOf, requireGround } from "../access/ground";
 import { requireHunt, requireOpen } from "../access/hunt";
@@ -30,25 +31,29 @@ export async function planHunt(
 ): Promise<Hunt> {
   const { groundId, title } = input;
   await requireGround(ctx, userId, groundId, "member");
-  const huntId = await inTransaction(ctx, async (ctx) => {
+  const id = idFor(input.requestKey, userId, groundId);
+  const isNew = await inTransaction(ctx, async (ctx) => {
     const [row] = await ctx.db
       .insert(hunts)
       .values({
+        id,
         groundId,
         title,
         startAt: new Date(input.startAt),
         endAt: new Date(input.endAt),
         leaderId: userId,
       })
+      .onConflictDoNothing()
       .returning();
-    const { id } = row!;
+    if (!row) return false;
     await ctx.db.insert(participants).values({ huntId: id, userId, rsvp: "yes" });
     await placeInvitees(ctx, await lockHunt(ctx, id), input.participants);
     await announceHunt(ctx, id);
     await announceNextHunt(ctx, groundId);
-    return id;
+    return true;
   });
-  return requireHunt(ctx, userId, huntId, "viewer");
+  // The plan may have been edited between the tries.
+  return isNew ? requireHunt(ctx, userId, id, "viewer") : changePlan(ctx, userId, id, input);
 }
 
 export function changePlan(

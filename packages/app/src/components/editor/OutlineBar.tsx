@@ -8,6 +8,7 @@ import { Fragment, type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { currentLocale } from "../../i18n/format";
 import { useGroundEdit } from "../../services/map/use-ground-edit";
+import { newId } from "../../services/new-id";
 import { Banner } from "../ui/Banner";
 import { Chip } from "../ui/Chip";
 import { ErrorBanner } from "../ui/Loaded";
@@ -97,6 +98,7 @@ export function OutlineBar(props: OutlineBarProps): ReactElement {
   const { target, area, drawing, outline, fault, fit, send } = task;
   const { t } = useTranslation("map");
   const [isNaming, setNaming] = useState(false);
+  const [requestKey] = useState(newId);
   const addGround = useGroundEdit(createGround);
   const addArea = useGroundEdit(createArea);
   const redraw = useGroundEdit(updateGround);
@@ -166,7 +168,9 @@ export function OutlineBar(props: OutlineBarProps): ReactElement {
         <GroundNameSheet
           onClose={() => setNaming(false)}
           onSave={async (name) =>
-            onCreated(await addGround.mutateAsync({ body: { name, boundary: outline } }))
+            onCreated(
+              await addGround.mutateAsync({ body: { name, boundary: outline, requestKey } }),
+            )
           }
         />
       )}

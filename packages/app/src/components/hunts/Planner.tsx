@@ -7,6 +7,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/use-form";
 import { api } from "../../services/api";
+import { newId } from "../../services/new-id";
 import { systemNotices } from "../../services/notices/system-notices";
 import { setApiData, useApiList } from "../../services/queries";
 import { invalidate } from "../../services/query-client";
@@ -47,6 +48,7 @@ function usualTimes(day: string | undefined): { startAt: string; endAt: string }
 export function Planner({ groundId, groundName, hunt, day, children }: PlannerProps): ReactElement {
   const { t } = useTranslation(["hunts", "common"]);
   const me = useUser();
+  const [requestKey] = useState(newId);
   const stands = useStands(groundId);
   const members = useApiList(listMembers, { params: { id: groundId } });
   const [changesByGround, setChangesByGround] = useState<Record<string, PartyChanges>>({});
@@ -63,7 +65,7 @@ export function Planner({ groundId, groundName, hunt, day, children }: PlannerPr
     submit: async (body) => {
       const saved = await (hunt
         ? api.call(updateHunt, { params: { id: hunt.id }, body })
-        : api.call(createHunt, { body }));
+        : api.call(createHunt, { body: { ...body, requestKey } }));
       setApiData(getHunt, { params: { id: saved.id } }, saved);
       void invalidate("/hunts?", "/grounds?");
       void systemNotices.ask();

@@ -7,6 +7,7 @@ import { queryStorage } from "../src/services/query-storage";
 import { holdSession } from "../src/services/session/held-session";
 import { originOf, useChosenServer } from "../src/services/session/server-address";
 import { beginSession, signOut } from "../src/services/session/sign-in";
+import { vault } from "../src/services/session/vault";
 import { useSession } from "../src/stores/session";
 import { ANNA, answerCalls, type Heard, refusal, SERVER, SESSION } from "./support/backend";
 
@@ -17,6 +18,7 @@ const lost = () => Promise.reject(new Error("No coverage"));
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  await vault.erase("unrevoked");
   useChosenServer.setState({ address: SERVER });
   await holdSession(SESSION);
 });
@@ -76,6 +78,20 @@ describe("the session", () => {
       [SERVER, "access-1"],
       [SERVER, undefined],
       [other, undefined],
+    ]);
+  });
+
+  it("is revoked at its own server when coverage returns after signing out", async () => {
+    jest.useFakeTimers();
+    answerCalls({ "POST /auth/logout": lost });
+    await signOut();
+    expect(useSession.getState().session).toBeNull();
+    await holdSession({ ...RENEWED, server: "https://other.example.org" });
+    const heard = answerCalls({ "POST /auth/logout": { ok: true } });
+    await jest.advanceTimersByTimeAsync(120_000);
+    jest.useRealTimers();
+    expect(heard).toEqual([
+      { call: "POST /auth/logout", server: SERVER, body: { refreshToken: "refresh-1" } },
     ]);
   });
 

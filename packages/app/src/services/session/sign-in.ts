@@ -1,9 +1,9 @@
-import { logOut } from "@hgm/shared/api/auth";
 import type { Session } from "@hgm/shared/schemas/account";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { api, serverUrl } from "../api";
+import { serverUrl } from "../api";
 import { queryClient } from "../query-client";
 import { currentSession, holdSession } from "./held-session";
+import { revokeSession } from "./revoke";
 
 /** Stored keys with this prefix belong to the device. All others go with the user. */
 const DEVICE_PREFIX = "device:";
@@ -33,15 +33,10 @@ export async function beginSession(session: Session): Promise<void> {
   await holdSession({ ...session, server });
 }
 
-/** How long signing out waits for the server to revoke the tokens. It also works offline. */
-const REVOKE_WAIT_MS = 3000;
-
+/** It also works offline, and on a device that is too full to note the session for later. */
 export async function signOut(): Promise<void> {
   const session = await currentSession();
-  if (session) {
-    const body = { refreshToken: session.refreshToken };
-    await api.call(logOut, { body }, { timeout: REVOKE_WAIT_MS }).catch(() => {});
-  }
+  if (session) await revokeSession(session).catch(() => {});
   await holdSession(null);
   await clearDevice();
 }

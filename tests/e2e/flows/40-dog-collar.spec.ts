@@ -106,4 +106,8 @@ test("one browser is the collar, and others see the dog move, bark and be found"
   await button(collar, "Hold for 3 seconds to unlock").hover();
   await collar.mouse.down();
   await expect(collar.getByTestId("touch-lock")).toBeHidden(SLOW);
+  await collar.mouse.up();
+
+  await collar.goto("/app/");
+  await expect(collar.getByTestId("collar-link")).toContainText("Reporting to the handler", SLOW);
 });

@@ -1,10 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useSegments } from "expo-router";
+import { DarkTheme, DefaultTheme, Redirect, Stack, ThemeProvider, useSegments } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { Fragment, type ReactElement, type ReactNode, useEffect } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "../../services/query-client";
+import { useCollar } from "../../stores/collar";
 import { useSession } from "../../stores/session";
 import { makeStyles, useTheme, useWide } from "../../theme/theme";
 import { SignInScreen } from "../auth/SignInScreen";
@@ -31,7 +32,9 @@ const SIGNED_IN_SLOTS: FrameSlots = {
 /** Sign in takes a screen's place and keeps its address, so a link still leads where it should. */
 function SignedInOnly({ children }: { children: ReactNode }): ReactNode {
   const userId = useSession((state) => state.session?.user.id);
-  return userId ? <Fragment key={userId}>{children}</Fragment> : <SignInScreen />;
+  const isCollar = useCollar((collar) => collar.phase === "paired");
+  if (userId) return <Fragment key={userId}>{children}</Fragment>;
+  return isCollar ? <Redirect href="/collar" /> : <SignInScreen />;
 }
 
 export function AppFrame(): ReactElement {

@@ -2,7 +2,9 @@ import { useEffect, useState } from "react";
 import { Appearance, Platform } from "react-native";
 import { FEATURES } from "../../features/all";
 import { applyLanguage, i18n } from "../../i18n/i18n";
+import { isCollar } from "../../services/collar/uplink";
 import { currentSession, followOtherWindows } from "../../services/session/held-session";
+import { revokeLeftSessions } from "../../services/session/revoke";
 import { useChosenServer } from "../../services/session/server-address";
 import { whenClearing } from "../../services/session/sign-in";
 import { usePreferences } from "../../stores/preferences";
@@ -22,8 +24,9 @@ export function useStartup(): boolean {
   useEffect(() => {
     for (const { clear } of FEATURES) if (clear) whenClearing(clear);
     followOtherWindows();
+    revokeLeftSessions().catch(() => {});
     void Promise.allSettled([
-      currentSession(),
+      currentSession().then(async (session) => session ?? isCollar()),
       useChosenServer.persist.rehydrate(),
       Promise.resolve(usePreferences.persist.rehydrate()).then(applyPreferences),
     ]).then(() => setReady(true));

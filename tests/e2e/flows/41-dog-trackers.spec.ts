@@ -1,11 +1,15 @@
 import { readFile } from "node:fs/promises";
 import { createDog } from "@hgm/shared/api/dogs";
+import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
 import { createPhoneCollar } from "@hgm/shared/api/trackers";
 import { centreOf } from "@hgm/shared/geo/outline";
 import { playCollar } from "../../../packages/api/src/simulator/collar";
 import { dogsDay } from "../../../packages/api/src/simulator/dogs-day";
+import { collarOf } from "../../../packages/api/test/support/dogs";
 import { expect, test } from "../support/fixtures";
+import { aimAt, away, labelsOn, watchDevice } from "../support/live";
 import { checkScreen } from "../support/looks";
+import { CENTRE } from "../support/world";
 
 test("acceptance 12: Free is refused a third-party tracker, and offered GPS Plus", async ({
   world,
@@ -76,4 +80,34 @@ test("a dog's day shows its distance and barking, and exports as GPX", async ({
   const desktop = await open(anna, `/dogs/${id}`, { desktop: true, locale: "fi-FI" });
   await expect(desktop.getByTestId("dog-state")).toContainText("Seisontahaukku");
   await checkScreen(desktop, "dogs-dog-desktop");
+});
+
+test("a collar dog counts in the shot check, and runs in the film", async ({
+  world,
+  open,
+  server,
+}) => {
+  const { people, hunt } = await world.liveHunt("Anna Berg");
+  const [anna] = people;
+  const params = { id: hunt.id };
+  const { id } = await anna.call(createDog, { body: { name: "Tass" } });
+  const { secret } = await anna.call(createPhoneCollar, { params: { id } });
+  await anna.call(setParticipation, { params, body: { dogIds: [id] } });
+  const report = (bearing: number) =>
+    collarOf(server, secret)({ ts: new Date().toISOString(), ...away(bearing, 300), accuracyM: 5 });
+
+  const page = await open(anna, "/hunt", { at: CENTRE, before: watchDevice });
+  await report(90);
+  await aimAt(page, 90);
+  await expect(page.getByTestId("shot-danger")).toContainText(/Tass.*300 m/);
+  await checkScreen(page, "aim-dog");
+  await page.getByTestId("aim-bearing").fill("270");
+  await expect(page.getByTestId("shot-noneKnown")).toBeVisible();
+  await report(92);
+
+  await anna.call(endHunt, { params });
+  await page.goto(`/app/diary/${hunt.id}`);
+  await page.getByTestId("play-report").click();
+  await labelsOn(page).toContainEqual(expect.stringContaining("Tass"));
+  await checkScreen(page, "film-dog");
 });

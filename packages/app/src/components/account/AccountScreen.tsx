@@ -9,6 +9,7 @@ import { api, serverUrl } from "../../services/api";
 import { errorText } from "../../services/errors";
 import { saveFile } from "../../services/files/save-file";
 import { useApi } from "../../services/queries";
+import { useConnection } from "../../stores/connection";
 import { usePreferences } from "../../stores/preferences";
 import { useUser } from "../../stores/session";
 import { FeatureLinks, FeatureParts } from "../frame/FeatureParts";
@@ -36,7 +37,11 @@ const THEMES = ["system", "light", "dark"] as const;
 function InsuranceRow(): ReactElement {
   const { t } = useTranslation(["account", "common"]);
   const { data, error } = useApi(getInsurance, {}, { offline: true });
-  const unknown = error ? errorText(error) : t("common:loading");
+  // On a dead link the call takes long to fail, and each new try forgets the last failure.
+  const offline = useConnection(({ state }) => state === "offline");
+  const unknown = error
+    ? errorText(error)
+    : t(offline ? "common:errors.network" : "common:loading");
   return (
     <Row
       icon="shield-checkmark-outline"

@@ -9,6 +9,7 @@ import { galleryHref } from "../../services/cameras/paths";
 import { unseenOf, unseenText, useCameras } from "../../services/cameras/use-cameras";
 import { Badge } from "../ui/Badge";
 import { RowGroup } from "../ui/Card";
+import { Inline } from "../ui/Layout";
 import { Row } from "../ui/Row";
 import { Thumb } from "./Thumb";
 
@@ -30,13 +31,14 @@ export function CamerasCard({ ground }: { ground: Ground }): ReactElement {
         leading={latest && <Thumb url={latest.thumbUrl} style={styles.thumb} />}
         title={t("title")}
         subtitle={silent ? t("silent.title", { name: silent.name }) : t("subtitle")}
-        trailing={
-          count > 0 && (
-            <Badge tone="green" label={t("unseen", { count, shown: unseenText(count) })} />
-          )
-        }
         onPress={() => router.push(galleryHref(ground.id))}
-      />
+      >
+        {count > 0 && (
+          <Inline>
+            <Badge tone="green" label={t("unseen", { count, shown: unseenText(count) })} />
+          </Inline>
+        )}
+      </Row>
     </RowGroup>
   );
 }

@@ -11,6 +11,7 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
+import { Inline } from "../ui/Layout";
 import { Loaded } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
@@ -62,9 +63,14 @@ export function DogsScreen(): ReactElement {
                   title={dog.name}
                   subtitle={summaryText(dog, now)}
                   leading={<DogPicture dog={dog} />}
-                  trailing={dog.huntId ? <Badge tone="green" label={t("inHunt")} /> : undefined}
                   onPress={() => open(dog)}
-                />
+                >
+                  {dog.huntId ? (
+                    <Inline>
+                      <Badge tone="green" label={t("inHunt")} />
+                    </Inline>
+                  ) : null}
+                </Row>
               ))}
             </RowGroup>
           )

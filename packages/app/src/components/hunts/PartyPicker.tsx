@@ -1,7 +1,7 @@
 import type { Pin } from "@hgm/shared/schemas/ground";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
@@ -15,6 +15,9 @@ import { Text } from "../ui/Text";
 import type { Candidate, PartyChanges } from "./party-draft";
 import { SharedStands } from "./SharedStands";
 import { StandSheet } from "./StandSheet";
+
+/** With less room than this for the name, the stand goes on a line of its own. */
+const NAME_PX = 170;
 
 interface PartyPickerProps {
   candidates: Candidate[];
@@ -31,6 +34,7 @@ export function PartyPicker({
   onChange,
 }: PartyPickerProps): ReactElement {
   const { t } = useTranslation("hunts");
+  const { fontScale } = useWindowDimensions();
   const [placing, setPlacing] = useState<Candidate>();
   const party = candidates.filter(({ invited, declined }) => invited && !declined);
   const inviteAll = (): void =>
@@ -51,11 +55,11 @@ export function PartyPicker({
           const leads = userId === leaderId;
           const stand = stands.find(({ id }) => id === standId)?.name ?? t("noStand");
           return (
-            <Inline key={userId} gap="hair" testID="invitee">
+            <Inline key={userId} wrap gap="hair" justify="flex-end" testID="invitee">
               <Tappable
                 role="checkbox"
                 aria-checked={invited}
-                style={{ flex: 1 }}
+                style={{ flexGrow: 1, flexBasis: NAME_PX * fontScale }}
                 onPress={() => onChange({ [userId]: { invited: leads || !invited } })}
               >
                 <Row
@@ -71,7 +75,7 @@ export function PartyPicker({
                 />
               </Tappable>
               {invited && stands.length > 0 && (
-                <View style={{ maxWidth: "48%", padding: space.xs, paddingRight: space.sm }}>
+                <View style={{ maxWidth: "100%", padding: space.xs, paddingRight: space.sm }}>
                   <Chip
                     icon="flag-outline"
                     label={stand}

@@ -52,7 +52,7 @@ export function LiveDock(props: PartyProps): ReactElement {
       ) : (
         goal && <GuideCard goal={goal} />
       )}
-      <Inline gap="hair" align="flex-start" justify="space-around" style={styles.through}>
+      <Inline gap="hair" align="flex-start" justify="space-around" style={styles.buttons}>
         {!wide && (
           <RoundButton
             large
@@ -91,7 +91,8 @@ function Scrolling({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  through: { pointerEvents: "box-none" },
+  // Five buttons for gloves need all of a small phone's width.
+  buttons: { marginHorizontal: -space.md + space.hair, pointerEvents: "box-none" },
   scroll: { flexGrow: 0, margin: -space.sm },
   shadowRoom: { padding: space.sm },
 });

@@ -81,7 +81,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.green,
   },
   label: {
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs + space.hair,
     paddingVertical: 1,
     borderRadius: radius.button,
     backgroundColor: colors.surface,

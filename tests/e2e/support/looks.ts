@@ -50,3 +50,50 @@ export async function expectNothingClipped(page: Page) {
   );
   expect(clipped).toEqual([]);
 }
+
+/** Texts that spill out of a box around them, lose lines, or have a word broken in two. */
+export function misfitTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    function linesOf(node: Node, start: number, end: number) {
+      const range = document.createRange();
+      range.setStart(node, start);
+      range.setEnd(node, end);
+      return [...range.getClientRects()];
+    }
+
+    function spills(word: DOMRect, text: HTMLElement) {
+      for (let box: HTMLElement | null = text; box; box = box.parentElement) {
+        const { overflowX, display } = getComputedStyle(box);
+        // What lies beyond the side of a rail is reached by scrolling it.
+        if (overflowX === "auto" || overflowX === "scroll") return false;
+        const { left, right, width } = box.getBoundingClientRect();
+        if (display !== "inline" && width > 0 && (word.left < left - 2 || word.right > right + 2))
+          return true;
+      }
+      return false;
+    }
+
+    function faultOf(text: HTMLElement) {
+      const { textOverflow, webkitLineClamp, overflowY } = getComputedStyle(text);
+      const isCut =
+        text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4;
+      // A preview is meant to end in an ellipsis. A title is not.
+      if (textOverflow === "ellipsis" || webkitLineClamp !== "none") {
+        if (isCut) return text.role === "heading" ? "shortened" : undefined;
+      } else if (isCut && overflowY === "hidden") return "cut";
+      for (const node of text.childNodes) {
+        if (node.nodeType !== Node.TEXT_NODE) continue;
+        for (const { index, 0: word } of node.textContent!.matchAll(/\p{L}+|\d+/gu)) {
+          const lines = linesOf(node, index, index + word.length);
+          if (lines.some((line) => spills(line, text))) return "spills";
+          const isCode = /[/@]|\d\p{L}/u.test(text.innerText);
+          if (!isCode && new Set(lines.map(({ top }) => top)).size > 1) return "word broken";
+        }
+      }
+    }
+
+    return [...document.querySelectorAll<HTMLElement>("[dir=auto]")]
+      .filter((text) => text.checkVisibility() && !text.closest("[aria-hidden=true]"))
+      .flatMap((text) => (faultOf(text) ? [`${faultOf(text)}: ${text.innerText}`] : []));
+  });
+}

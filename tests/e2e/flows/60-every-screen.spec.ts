@@ -1,0 +1,73 @@
+import { readdirSync } from "node:fs";
+import { listCameras } from "@hgm/shared/api/cameras";
+import { listThreads } from "@hgm/shared/api/chat";
+import { listDogs } from "@hgm/shared/api/dogs";
+import { getGround } from "@hgm/shared/api/grounds";
+import { listHunts } from "@hgm/shared/api/hunts";
+import { createInvite } from "@hgm/shared/api/members";
+import { centreOf } from "@hgm/shared/geo/outline";
+import { test } from "../support/demo";
+import { expect } from "../support/fixtures";
+import { checkScreen, misfitTexts } from "../support/looks";
+import type { Person } from "../support/world";
+
+/** The web build ignores the system's text size: this is a 390 × 844 phone with all at 130%. */
+const LARGE_TEXT = { width: 300, height: 650 };
+
+/** From the route files, so that a new screen is checked without being listed. */
+const ROUTES = readdirSync(new URL("../../../packages/app/app", import.meta.url), {
+  recursive: true,
+  encoding: "utf8",
+})
+  .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$|\+/g, "") || "/")
+  .sort();
+
+/** Where the visitor stands, and the address at which a route shows the demo's data. */
+async function lookAround({ call }: Person) {
+  const hunts = (await call(listHunts, {})).items;
+  const [live, planned, past] = ["live", "planned", "finished"].map((wanted) =>
+    hunts.findLast(({ status }) => status === wanted)!,
+  );
+  const params = { id: live!.groundId };
+  const at = centreOf((await call(getGround, { params })).boundary);
+  const values: Record<string, string | undefined> = {
+    grounds: params.id,
+    hunts: planned!.id,
+    diary: past!.id,
+    dogs: (await call(listDogs, {})).items[0]!.id,
+    cameras: (await call(listCameras, { params })).items[0]!.id,
+    chat: (await call(listThreads, { query: { huntId: live!.id } })).items.find(
+      ({ peerId }) => !peerId,
+    )!.threadId,
+    invite: (await call(createInvite, { params, body: {} })).code,
+  };
+  const special: Record<string, string> = {
+    "/hunts/[id]/live": `/hunts/${live!.id}/live`,
+    "/hunts/new": `/hunts/new?groundId=${params.id}`,
+    "/chat/[thread]/point": `/chat/${values.chat}/point?lat=${at.lat}&lon=${at.lon}`,
+  };
+  const addressOf = (route: string) =>
+    special[route] ?? route.replace(/(\w+)\/\[\w+]/g, (_, kind) => `${kind}/${values[kind]}`);
+  return { at, addressOf };
+}
+
+test("every screen loads, fits and is accessible in Finnish with large text", async ({
+  open,
+  visitor,
+}) => {
+  test.setTimeout(600_000);
+  const { at, addressOf } = await lookAround(visitor);
+  const page = await open(visitor, "/", { locale: "fi-FI", viewport: LARGE_TEXT, at });
+  for (const route of ROUTES) {
+    await test.step(route, async () => {
+      await page.goto(`/app${addressOf(route)}`);
+      await expect(page.locator("[dir=auto]").filter({ visible: true }).first()).toBeVisible();
+      await checkScreen(page, `every${route.replace(/\W+/g, "-")}`);
+      expect
+        .soft(await page.getByTestId(/^(failed|crash|chat-closed)$/).allInnerTexts(), route)
+        .toEqual([]);
+      expect.soft(await misfitTexts(page), route).toEqual([]);
+    });
+  }
+});

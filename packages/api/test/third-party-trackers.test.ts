@@ -5,6 +5,7 @@ import { pairTracker, renewIngestUrl } from "@hgm/shared/api/trackers";
 import type { Tier } from "@hgm/shared/schemas/account";
 import { describe, expect, it } from "vitest";
 import { readOsmAndJson, readOsmAndQuery } from "../src/services/trackers/osmand";
+import { readTraccarForwarding } from "../src/services/trackers/traccar";
 import { newPerson } from "./support/people";
 import { serverForFile } from "./support/server";
 
@@ -65,6 +66,32 @@ describe("OsmAnd's forms", () => {
     const unknown = { device_id: "1", location: { battery: { level: -1 } } };
     expect(readOsmAndJson(unknown, 0).readings).toMatchObject([{ spot: null, batteryPct: null }]);
     expect(() => query("id=1&timestamp=yesterday")).toThrow("timestamp");
+  });
+});
+
+describe("a report with its numbers spelled another way", () => {
+  it("keeps a position in quotes, and takes an empty one for none", () => {
+    const at = (latitude: string) =>
+      readOsmAndJson({ device_id: "1", location: { coords: { latitude, longitude: "14,25" } } }, 0)
+        .readings[0]!.spot;
+    expect(at("61.5")).toMatchObject({ lat: 61.5, lon: 14.25 });
+    expect(at("")).toBeNull();
+  });
+
+  it("is no fix when it says so in quotes", () => {
+    const position = {
+      fixTime: "2026-10-03T07:15:20Z",
+      valid: "false",
+      latitude: 61,
+      longitude: 14,
+    };
+    const { readings } = readTraccarForwarding({ device: { uniqueId: "1" }, position });
+    expect(readings).toMatchObject([{ spot: null }]);
+  });
+
+  it("never takes a latitude's decimals for the longitude", () => {
+    expect(query("id=1&location=61,5,14,25").spot).toMatchObject({ lat: 61.5, lon: 14.25 });
+    expect(query("id=1&location=61,5,14").spot).toBeNull();
   });
 });
 

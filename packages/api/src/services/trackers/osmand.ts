@@ -1,7 +1,16 @@
 import type { Reading, Spot } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
 import { badField, parseInput } from "../../lib/refusal";
-import { lenient, spotOf, timeOf, wholeBarks, percentage, type TrackerReport } from "./report";
+import {
+  decimal,
+  lenient,
+  number,
+  spotOf,
+  timeOf,
+  wholeBarks,
+  percentage,
+  type TrackerReport,
+} from "./report";
 
 /** Traccar's rule: a number below this is Unix seconds, and from there on milliseconds. */
 const LAST_UNIX_SECOND = 2_147_483_647;
@@ -12,7 +21,7 @@ export function readOsmAndQuery(query: URLSearchParams, now: number): TrackerRep
   const serial = text("id") ?? text("deviceid");
   if (!serial) throw badField("id", "The tracker's serial is missing");
 
-  const [lat, lon] = text("location")?.split(",") ?? [text("lat"), text("lon")];
+  const [lat, lon] = pairOf(text("location")) ?? [text("lat"), text("lon")];
   const valid = ["true", "1"].includes(text("valid")?.toLowerCase() ?? "true");
   const reading: Reading = {
     at: queryTime(text("timestamp"), now),
@@ -23,9 +32,12 @@ export function readOsmAndQuery(query: URLSearchParams, now: number): TrackerRep
   return { serial, readings: [reading], form: "osmand" };
 }
 
-/** Some senders format numbers in their user's language, with a decimal comma. */
-function decimal(text: string | undefined): number | undefined {
-  return text?.trim() ? Number(text.replace(",", ".")) : undefined;
+/** With decimal commas, `61,5,14,25` has four parts. Three could be read two ways, so are no fix. */
+function pairOf(location: string | undefined): string[] | undefined {
+  const parts = location?.split(",");
+  if (!parts || parts.length === 2) return parts;
+  if (parts[0]?.includes(".")) return parts.slice(0, 2);
+  return parts.length === 4 ? [parts.slice(0, 2).join(), parts.slice(2).join()] : [];
 }
 
 function queryTime(text: string | undefined, now: number): number {
@@ -34,8 +46,6 @@ function queryTime(text: string | undefined, now: number): number {
   const count = Number(text);
   return Math.round(count < LAST_UNIX_SECOND ? count * 1000 : count);
 }
-
-const number = lenient(z.number());
 
 const jsonForm = z.object({
   device_id: z.union([z.string(), z.number()]),

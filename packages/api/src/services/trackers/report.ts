@@ -1,7 +1,7 @@
 import type { Reading, Spot } from "@hgm/shared/dogs/reading";
 import { instant, latLonSchema } from "@hgm/shared/schemas/common";
 import { readingSchema } from "@hgm/shared/schemas/trackers";
-import type { z } from "zod";
+import { z } from "zod";
 import { badField } from "../../lib/refusal";
 
 /** What one request from a third-party tracker says. */
@@ -17,6 +17,16 @@ export function lenient<Schema extends z.ZodType>(
 ): z.ZodType<z.output<Schema> | undefined> {
   return schema.optional().catch(undefined);
 }
+
+/** Some senders format numbers in their user's language, with a decimal comma. */
+export function decimal(text: string | undefined): number | undefined {
+  return text?.trim() ? Number(text.replace(",", ".")) : undefined;
+}
+
+/** A number in JSON, which some senders put in quotes. */
+export const number = lenient(
+  z.preprocess((value) => (typeof value === "string" ? decimal(value) : value), z.number()),
+);
 
 /** An ISO 8601 time, or `yyyy-MM-dd HH:mm:ss`. One without a zone is read as UTC. */
 export function timeOf(text: string, field: string): number {

@@ -1,16 +1,22 @@
 import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
 import { z } from "zod";
 import { parseInput } from "../../lib/refusal";
-import { lenient, percentage, spotOf, timeOf, wholeBarks, type TrackerReport } from "./report";
-
-const number = lenient(z.number());
+import {
+  lenient,
+  number,
+  percentage,
+  spotOf,
+  timeOf,
+  wholeBarks,
+  type TrackerReport,
+} from "./report";
 
 const forwarding = z.object({
   device: z.object({ uniqueId: z.string() }),
   position: z.object({
     deviceTime: z.string().nullish(),
     fixTime: z.string(),
-    valid: lenient(z.boolean()),
+    valid: lenient(z.union([z.boolean(), z.stringbool()])),
     latitude: number,
     longitude: number,
     accuracy: number,

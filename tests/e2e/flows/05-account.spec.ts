@@ -99,3 +99,33 @@ test("the operator's reset link lets a user back in", async ({ open, world, serv
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByTestId("grounds-empty")).toBeVisible();
 });
+
+test("offline, the cover is said to be unknown, and signing out is revoked later", async ({
+  open,
+  world,
+  newWire,
+}) => {
+  const anna = await world.person();
+  const wire = await newWire();
+  await world.ground(anna);
+  const page = await open(anna, "/", {
+    wire,
+    // A call that never ends, as on a dead link.
+    before: (page) => page.route("**/insurance", () => {}),
+  });
+  await expect(page.getByTestId("ground-card")).toBeVisible();
+  // The screen's last part must have arrived before the link is cut.
+  const lastPart = page.waitForResponse(/DownloadedMaps/);
+  await page.getByTestId("tab-account").click();
+  await (await lastPart).finished();
+  await expect(page.getByTestId("insurance")).toContainText("Loading");
+  wire.cut();
+  await expect(page.getByTestId("insurance")).toContainText("No contact with the server");
+
+  await page.getByTestId("sign-out").click();
+  await expect(page.getByTestId("sign-in")).toBeVisible();
+  await anna.call(getMe);
+  wire.mend();
+  await page.reload();
+  await expect.poll(() => anna.call(getMe).catch(({ status }) => status)).toBe(401);
+});

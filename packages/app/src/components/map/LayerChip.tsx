@@ -3,6 +3,7 @@ import type { Feed } from "@hgm/map/feed";
 import { layersIn } from "@hgm/shared/rules/layers";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useTight } from "../../hooks/use-tight";
 import type { Catalogue } from "../../services/layers/catalogue";
 import { type Kind, kindOf, shortfallsOf } from "../../services/layers/selection";
 import { shortfallText } from "../../services/layers/wording";
@@ -10,6 +11,7 @@ import { type MapStyle, useBaseMapChoice } from "../../stores/base-map";
 import { RowGroup } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import type { IconName } from "../ui/Icon";
+import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
@@ -95,16 +97,17 @@ export function LayerChip(props: LayerStanding): ReactElement {
   const { t } = useTranslation("layers");
   const [isOpen, setOpen] = useState(false);
   const name = t(`style.${useBaseMapChoice((choice) => choice.style)}`);
+  const isTight = useTight();
+  const button = {
+    icon: "layers-outline",
+    label: name,
+    "aria-label": `${t("title")}: ${name}`,
+    testID: "layer-chip",
+    onPress: () => setOpen(true),
+  } as const;
   return (
     <>
-      <Chip
-        floating
-        icon="layers-outline"
-        label={name}
-        aria-label={`${t("title")}: ${name}`}
-        testID="layer-chip"
-        onPress={() => setOpen(true)}
-      />
+      {isTight ? <RoundButton {...button} /> : <Chip floating {...button} />}
       {isOpen && <LayerMenu {...props} onClose={() => setOpen(false)} />}
     </>
   );

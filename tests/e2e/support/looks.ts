@@ -26,12 +26,25 @@ export async function screenshot(page: Page, name: string) {
   await page.screenshot({ path: `.cache/screens/${name}.png` });
 }
 
+/** A page that is still starting can miss the change, so it is made again until it shows. */
+async function switchTheme(page: Page, colorScheme: "dark" | "light") {
+  let isRetry = false;
+  await expect(async () => {
+    if (isRetry) {
+      await page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    isRetry = true;
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme, { timeout: 4000 });
+  }).toPass({ timeout: 30_000 });
+}
+
 /** Pictures the screen and runs the accessibility check, in the dark theme and in the light. */
 export async function checkScreen(page: Page, name: string) {
   await settle(page);
   for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
+    await switchTheme(page, colorScheme);
     await screenshot(page, `${name}-${colorScheme}`);
     await expectAccessible(page);
   }

@@ -18,11 +18,16 @@ export async function threadHistory(
   { limit, cursor, after }: z.output<typeof historyQuery>,
 ): Promise<HistoryPage> {
   const readers = await requireThread(ctx, userId, threadId);
-  const [rows, marks, [thread]] = await Promise.all([
+  const [thread] = await ctx.db.select().from(threads).where(eq(threads.id, threadId));
+  const { lastSeq = 0, messageCount = 0 } = thread ?? {};
+  // Only deletions leave gaps in the numbers, so the page lies above this. Without it, a planner
+  // whose statistics are behind would sort the whole thread.
+  const floor = Math.min(lastSeq, cursor ?? lastSeq) - (lastSeq - messageCount) - limit - 2;
+  const [rows, marks] = await Promise.all([
     readMessages(ctx, {
       where: and(
         eq(messages.threadId, threadId),
-        gt(messages.seq, after),
+        gt(messages.seq, Math.max(after, floor)),
         cursor === undefined ? undefined : lt(messages.seq, cursor),
       ),
       orderBy: desc(messages.seq),
@@ -32,12 +37,11 @@ export async function threadHistory(
       .select({ userId: threadMarks.userId, receivedSeq: threadMarks.receivedSeq })
       .from(threadMarks)
       .where(eq(threadMarks.threadId, threadId)),
-    ctx.db.select({ total: threads.messageCount }).from(threads).where(eq(threads.id, threadId)),
   ]);
   const items = rows.slice(0, limit).reverse().map(toMessage);
   return {
     items,
-    total: thread?.total ?? 0,
+    total: messageCount,
     nextCursor: rows.length > limit ? String(items[0]?.seq) : undefined,
     receipts: marks.filter((mark) => mark.userId !== userId && readers.includes(mark.userId)),
   };

@@ -1,4 +1,4 @@
-import { Appearance, StyleSheet, useWindowDimensions } from "react-native";
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from "react-native";
 import { create } from "zustand";
 import { usePreferences } from "../stores/preferences";
 import { type Colors, darkPalette, lightPalette } from "./colors";
@@ -17,9 +17,18 @@ const DARK: Theme = { dark: true, colors: darkPalette };
  * a component's first render and its effects.
  */
 const useSystemScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) =>
-  useSystemScheme.setState({ scheme: colorScheme }),
-);
+if (Platform.OS === "web") {
+  // A query of our own: the one behind `Appearance` is shared, and reading it can swallow a change.
+  window
+    .matchMedia("(prefers-color-scheme: dark)")
+    .addEventListener("change", ({ matches }) =>
+      useSystemScheme.setState({ scheme: matches ? "dark" : "light" }),
+    );
+} else {
+  Appearance.addChangeListener(({ colorScheme }) =>
+    useSystemScheme.setState({ scheme: colorScheme }),
+  );
+}
 
 export function useTheme(): Theme {
   const system = useSystemScheme((state) => state.scheme);

@@ -1,4 +1,3 @@
-import { readdirSync } from "node:fs";
 import { listCameras } from "@hgm/shared/api/cameras";
 import { listThreads } from "@hgm/shared/api/chat";
 import { listDogs } from "@hgm/shared/api/dogs";
@@ -9,19 +8,11 @@ import { centreOf } from "@hgm/shared/geo/outline";
 import { test } from "../support/demo";
 import { expect } from "../support/fixtures";
 import { checkScreen, misfitTexts } from "../support/looks";
+import { ROUTES } from "../support/routes";
 import type { Person } from "../support/world";
 
 /** The web build ignores the system's text size: this is a 390 × 844 phone with all at 130%. */
 const LARGE_TEXT = { width: 300, height: 650 };
-
-/** From the route files, so that a new screen is checked without being listed. */
-const ROUTES = readdirSync(new URL("../../../packages/app/app", import.meta.url), {
-  recursive: true,
-  encoding: "utf8",
-})
-  .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
-  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$|\+/g, "") || "/")
-  .sort();
 
 /** Where the visitor stands, and the address at which a route shows the demo's data. */
 async function lookAround({ call }: Person) {

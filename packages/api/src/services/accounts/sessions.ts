@@ -1,8 +1,9 @@
 import type { Session } from "@hgm/shared/schemas/account";
-import { and, eq, lte, ne, type SQL } from "drizzle-orm";
+import { and, eq, inArray, lte, ne, type SQL } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { nowDate, perServer, type Context } from "../../context";
 import { sessions, users } from "../../db/schema/accounts";
+import { readTogether } from "../../lib/read-together";
 import { Refusal } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 import { cutSockets, sessionRoom } from "../../realtime/audience";
@@ -22,9 +23,13 @@ interface RefreshClaims {
 const UNAUTHORIZED = new Refusal(401, "unauthorized", "Sign in, or refresh the access token.");
 const SESSION_OVER = new Refusal(401, "session_over", "This session has ended. Sign in again.");
 
+const sessionRows = readTogether(
+  ({ db }, ids) => db.select({ id: sessions.id }).from(sessions).where(inArray(sessions.id, ids)),
+  ({ id }) => id,
+);
 const openSessions = sharedCache(
   "session",
-  async (ctx, id) => (await ctx.db.$count(sessions, eq(sessions.id, id))) > 0,
+  async (ctx, id) => (await sessionRows(ctx, id)).length > 0,
   50_000,
 );
 const checkedTokens = perServer(

@@ -3,6 +3,7 @@ import { and, desc, eq, inArray } from "drizzle-orm";
 import type { Context } from "../../context";
 import { dogs, huntDogs, type DogRow } from "../../db/schema/dogs";
 import { hunts } from "../../db/schema/hunts";
+import { readTogether } from "../../lib/read-together";
 import { sharedCache } from "../../lib/shared-cache";
 import { findHunt } from "../hunts/read";
 
@@ -11,17 +12,26 @@ export interface DogFacts extends DogRow {
   outings: { huntId: string; broughtAt: Date }[];
 }
 
+const dogRows = readTogether(
+  ({ db }, ids) => db.select().from(dogs).where(inArray(dogs.id, ids)),
+  ({ id }) => id,
+);
+
+const openOutings = readTogether(
+  ({ db }, dogIds) =>
+    db
+      .select({ dogId: huntDogs.dogId, huntId: huntDogs.huntId, broughtAt: huntDogs.broughtAt })
+      .from(huntDogs)
+      .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
+      .where(and(inArray(huntDogs.dogId, dogIds), inArray(hunts.status, ["planned", "live"])))
+      .orderBy(desc(huntDogs.broughtAt)),
+  ({ dogId }) => dogId,
+);
+
 /** What each of a collar's reports needs to know of its dog. */
 export const dogFacts = sharedCache("dog", async (ctx, dogId): Promise<DogFacts | undefined> => {
-  const [dog] = await ctx.db.select().from(dogs).where(eq(dogs.id, dogId));
-  if (!dog) return undefined;
-  const outings = await ctx.db
-    .select({ huntId: huntDogs.huntId, broughtAt: huntDogs.broughtAt })
-    .from(huntDogs)
-    .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
-    .where(and(eq(huntDogs.dogId, dogId), inArray(hunts.status, ["planned", "live"])))
-    .orderBy(desc(huntDogs.broughtAt));
-  return { ...dog, outings };
+  const [dog] = await dogRows(ctx, dogId);
+  return dog && { ...dog, outings: await openOutings(ctx, dogId) };
 });
 
 export interface LiveOuting {

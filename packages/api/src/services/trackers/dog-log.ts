@@ -8,10 +8,11 @@ import {
 } from "@hgm/shared/dogs/state";
 import { recall } from "@hgm/shared/dogs/status";
 import type { DogStatus } from "@hgm/shared/schemas/dogs";
-import { and, eq, gte } from "drizzle-orm";
+import { and, eq, gte, inArray } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { perServer, type Context } from "../../context";
 import { dogStatuses, trackerReadings } from "../../db/schema/dogs";
+import { readTogether } from "../../lib/read-together";
 import { notFound } from "../../lib/refusal";
 import { loadReadings } from "./reading-store";
 
@@ -50,8 +51,13 @@ export function inTurn<Result>(
   return result;
 }
 
+const statusRows = readTogether(
+  ({ db }, dogIds) => db.select().from(dogStatuses).where(inArray(dogStatuses.dogId, dogIds)),
+  ({ dogId }) => dogId,
+);
+
 export async function loadLog(ctx: Context, dogId: string, serial: string): Promise<DogLog> {
-  const [row] = await ctx.db.select().from(dogStatuses).where(eq(dogStatuses.dogId, dogId));
+  const [row] = await statusRows(ctx, dogId);
   if (!row) throw notFound("dog");
   const { revision, status, told } = row;
   if (!status) return { revision, status, told, recent: [], memory: null };

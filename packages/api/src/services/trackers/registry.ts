@@ -1,9 +1,10 @@
 import { normaliseCode } from "@hgm/shared/rules/typed-code";
 import type { TrackerType } from "@hgm/shared/schemas/dogs";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import type { Context } from "../../context";
 import { dogStatuses, trackers, type TrackerRow } from "../../db/schema/dogs";
 import { hashOfSecret } from "../../lib/device-secret";
+import { readTogether } from "../../lib/read-together";
 import { Refusal } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 
@@ -11,14 +12,22 @@ export function trackerKey(type: TrackerType, serial: string): string {
   return `${type}:${normaliseCode(serial)}`;
 }
 
-const trackersBy = (column: "key" | "secretHash") =>
-  sharedCache(`tracker by ${column}`, async (ctx, value): Promise<TrackerRow | undefined> => {
-    const [tracker] = await ctx.db.select().from(trackers).where(eq(trackers[column], value));
+export const trackersByKey = sharedCache(
+  "tracker by key",
+  async ({ db }, key): Promise<TrackerRow | undefined> => {
+    const [tracker] = await db.select().from(trackers).where(eq(trackers.key, key));
     return tracker;
-  });
+  },
+);
 
-export const trackersByKey = trackersBy("key");
-const trackersBySecret = trackersBy("secretHash");
+const rowsBySecret = readTogether(
+  ({ db }, hashes) => db.select().from(trackers).where(inArray(trackers.secretHash, hashes)),
+  ({ secretHash }) => secretHash,
+);
+const trackersBySecret = sharedCache(
+  "tracker by secret",
+  async (ctx, hash) => (await rowsBySecret(ctx, hash))[0],
+);
 
 export function forgetTracker(ctx: Context, { key, secretHash }: TrackerRow): void {
   trackersByKey.forget(ctx, key);

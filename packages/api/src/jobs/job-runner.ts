@@ -36,7 +36,12 @@ export function wakeJob(ctx: Context, { name }: Pick<Job, "name">): void {
 
 export async function startJobs(ctx: Context): Promise<void> {
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => ctx.pool.query(text, values) },
+    db: {
+      // pg-boss marks a run as done without waiting, which can come after the database has closed.
+      // That is left unanswered: a failure would be an unhandled rejection, and the run is only a sweep.
+      executeSql: (text, values) =>
+        ctx.pool.ending ? new Promise(() => {}) : ctx.pool.query(text, values),
+    },
     archiveCompletedAfterSeconds: 600,
     deleteAfterHours: 1,
   });

@@ -12,11 +12,8 @@ import { spawnServer } from "../support/server-process";
 
 async function storedFixTimes(server, hunt) {
   const { ctx, stop } = await openContext(server.env);
-  const rows = await ctx.db
-    .select()
-    .from(positionFixes)
-    .where(eq(positionFixes.huntId, hunt.id))
-    .finally(stop);
+  const rows = await ctx.db.select().from(positionFixes).where(eq(positionFixes.huntId, hunt.id));
+  await stop();
   return rows.map(({ ts }) => ts.toISOString());
 }
 

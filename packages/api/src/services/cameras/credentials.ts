@@ -1,9 +1,10 @@
-import { createHash, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import type { CameraSecrets } from "@hgm/shared/schemas/cameras";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { type CameraRow, cameras } from "../../db/schema/cameras";
 import type { Reception, Sender } from "../../gateways/camera-listeners/listener";
+import { hashOfSecret } from "../../lib/device-secret";
 import { randomCode } from "../../lib/random-code";
 import { rateLimit } from "../../lib/rate-limit";
 import { Refusal } from "../../lib/refusal";
@@ -16,7 +17,6 @@ import { cameraHost } from "./settings";
 type Hashes = Pick<CameraRow, "tokenHash" | "passwordHash" | "mailboxHash">;
 
 /** The secrets are random, not chosen, so a quick hash is enough. */
-const hashOf = (secret: string) => createHash("sha256").update(secret).digest("hex");
 /** They are typed on a camera's keypad, which is often stuck in capitals. */
 const asTyped = (text: string) => text.trim().toLowerCase();
 /** Many cameras insist on a mail address as the user name. */
@@ -37,9 +37,9 @@ export function newSecrets(ctx: Context): { secrets: CameraSecrets; hashes: Hash
   return {
     secrets: { ingestToken, password, mailAddress: `${mailbox}@${cameraHost(ctx)}` },
     hashes: {
-      tokenHash: hashOf(ingestToken),
-      passwordHash: hashOf(password),
-      mailboxHash: hashOf(mailbox),
+      tokenHash: hashOfSecret(ingestToken),
+      passwordHash: hashOfSecret(password),
+      mailboxHash: hashOfSecret(mailbox),
     },
   };
 }
@@ -63,7 +63,7 @@ async function turnAway(ctx: Context, channel: Channel, reason: "camera_login" |
 
 export async function channelForToken(ctx: Context, id: string, token = ""): Promise<Channel> {
   const camera = await cameraWith(ctx, "id", id);
-  if (camera?.tokenHash === hashOf(token)) return { camera, door: "http" };
+  if (camera?.tokenHash === hashOfSecret(token)) return { camera, door: "http" };
   if (camera) await turnAway(ctx, { camera, door: "http" }, "camera_login");
   throw new Refusal(401, "unauthorized", "Send the camera's ingest token as bearer.");
 }
@@ -96,13 +96,13 @@ export function receptionOf(ctx: Context): Reception {
     async signIn({ door, login, password, encrypted }) {
       const camera = await cameraWith(ctx, "login", localPartOf(login));
       if (!camera) throw new DeliveryRefusal("camera_login");
-      if (camera.passwordHash !== hashOf(asTyped(password))) {
+      if (camera.passwordHash !== hashOfSecret(asTyped(password))) {
         throw await turnAway(ctx, { camera, door }, "camera_login");
       }
       return admit(ctx, { camera, door }, encrypted);
     },
     async findMailbox(address, encrypted) {
-      const camera = await cameraWith(ctx, "mailboxHash", hashOf(localPartOf(address)));
+      const camera = await cameraWith(ctx, "mailboxHash", hashOfSecret(localPartOf(address)));
       if (!camera)
         throw new Refusal(404, "not_found", "No such camera. This server relays no mail.");
       return admit(ctx, { camera, door: "smtp" }, encrypted);

@@ -1,7 +1,9 @@
 // Bundles the command and its workers for Node. Run by Bun.
-import { readdirSync, rmSync } from "node:fs";
+import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import root from "../../../package.json";
+import { COVERAGE_FILE } from "../src/paths";
+import { workOutCoverage } from "../src/services/layers/country-outlines";
 
 const source = join(import.meta.dirname, "../src");
 const outdir = join(import.meta.dirname, "../dist");
@@ -22,3 +24,4 @@ await Bun.build({
   external: [...Object.keys(root.dependencies), "pg-native"],
   define: { "process.env.NODE_ENV": '"production"' },
 });
+writeFileSync(COVERAGE_FILE, JSON.stringify(workOutCoverage()));

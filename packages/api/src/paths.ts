@@ -5,6 +5,8 @@ const inPackage = (path: string): string => fileURLToPath(new URL(`../${path}`, 
 
 export const MIGRATIONS_DIR = inPackage("drizzle");
 export const ASSETS_DIR = inPackage("assets");
+/** Written by the build. */
+export const COVERAGE_FILE = inPackage("dist/coverage.json");
 export const WEB_APP_DIR = inPackage("../app/dist");
 
 /** The bundle of `src/workers/<name>.worker.ts`. Node cannot start a worker from TypeScript. */

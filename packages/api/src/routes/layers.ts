@@ -19,7 +19,7 @@ const printRate = rateLimit({ burst: 50, perSecond: 0.1 });
 
 export const layerRoutes = [
   route(calls.listLayers, ({ ctx, query }) => describeLayers(ctx, query)),
-  route(calls.getCoverage, ({ ctx }) => gatewayOf(ctx).coverage()),
+  route(calls.getCoverage, ({ ctx }) => gatewayOf(ctx).coverage),
   route(calls.getLayerStatus, async ({ ctx, userId, params, query }) => ({
     up: await layerIsUp(ctx, userId, params.layerId, query),
   })),

@@ -2,10 +2,10 @@ import { boxAround } from "@hgm/shared/geo/tiles";
 import { countriesIn } from "@hgm/shared/rules/layers";
 import { planDownload, MAX_DOWNLOAD_TILES } from "@hgm/shared/rules/map-download";
 import { describe, expect, it } from "vitest";
+import { workOutCoverage } from "../../src/services/layers/country-outlines";
 import { layerSettingsSchema } from "../../src/services/layers/settings";
 import { setUpLayers } from "../../src/services/layers/setup";
 import { parseEnv } from "../../src/settings";
-import workOutCoverage from "../../src/workers/coverage.worker";
 import { LAYER_KEYS } from "../support/agencies/server";
 
 const coverage = workOutCoverage();

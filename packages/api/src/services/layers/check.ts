@@ -74,7 +74,7 @@ async function checkTiles(gateway: Gateway, layer: Layer): Promise<Verdict> {
 async function checkFile(path: string): Promise<Verdict> {
   try {
     const tile = anyFileTile(path);
-    await decodeTile(Buffer.from(readFileTile({ path, tile }) ?? []));
+    await decodeTile(readFileTile({ path, tile }) ?? new Uint8Array());
     return { state: "ok", detail: `read from ${path}, down to zoom ${tile.z}` };
   } catch (error) {
     return failed(
@@ -104,15 +104,9 @@ function whyOff(settings: LayerSettings, { id, country }: Layer | Service): Verd
 
 /** Tries every service that is set up, past the cache, and says what to do about each failure. */
 export async function checkLayers(settings: LayerSettings): Promise<Finding[]> {
-  const nowhere = { top: 0, rows: [] };
   const gateway = createGateway(settings, {
     now: Date.now,
     onRest: () => {},
-    // With no neighbours, tiles come as the agency sent them.
-    coverage: async () => ({
-      zoom: 0,
-      countries: { se: nowhere, dk: nowhere, fi: nowhere, no: nowhere },
-    }),
     readParcels: async (reply) => readParcels(reply),
     readFileTile: async (wanted) => readFileTile(wanted),
   });

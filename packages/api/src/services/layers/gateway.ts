@@ -1,8 +1,10 @@
+import { readFileSync } from "node:fs";
 import type { Coverage } from "@hgm/shared/schemas/layers";
 import { LRUCache } from "lru-cache";
 import { createAgencyClient, type AgencyClient } from "../../gateways/agencies/client";
 import type { AgencyClientOptions } from "../../gateways/agencies/client";
 import { singleFlight } from "../../gateways/agencies/single-flight";
+import { COVERAGE_FILE } from "../../paths";
 import type { ParcelPage, ParcelReply, RawParcel } from "../parcels/readers";
 import type { TileInFile } from "./geopackage";
 import type { LayerSettings } from "./settings";
@@ -14,7 +16,6 @@ const PARCEL_CORNERS_KEPT = 300_000;
 
 /** Work that would hold up live positions, which a server therefore does in workers. */
 export interface HeavyWork {
-  coverage(): Promise<Coverage>;
   readParcels(reply: ParcelReply): Promise<ParcelPage | undefined>;
   readFileTile(wanted: TileInFile): Promise<Uint8Array | undefined>;
 }
@@ -22,6 +23,7 @@ export interface HeavyWork {
 /** The way to the mapping agencies, as the operator has set it up. */
 export interface Gateway extends LayerSetup, HeavyWork {
   agencies: AgencyClient;
+  coverage: Coverage;
   now(): number;
   /** Shares one fetch between callers, and remembers it for a few minutes. */
   recentParcels(key: string, fetch: () => Promise<RawParcel[]>): Promise<RawParcel[]>;
@@ -41,6 +43,7 @@ export function createGateway(
   return {
     ...tools,
     ...setUpLayers(settings),
+    coverage: JSON.parse(readFileSync(COVERAGE_FILE, "utf8")) as Coverage,
     agencies: createAgencyClient({ ...settings, ...tools }),
     recentParcels: (key, fetch) =>
       once(key, async () => {

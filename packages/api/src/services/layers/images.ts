@@ -5,9 +5,9 @@ const MAX_TILE_PIXELS = 2048 * 2048;
 const PNG_START = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-export function imageTypeOf(bytes: Buffer): "image/png" | "image/jpeg" | undefined {
-  if (bytes.subarray(0, PNG_START.length).equals(PNG_START)) return "image/png";
-  if (bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) return "image/jpeg";
+export function imageTypeOf(bytes: Uint8Array): "image/png" | "image/jpeg" | undefined {
+  if (PNG_START.equals(bytes.subarray(0, PNG_START.length))) return "image/png";
+  if (JPEG_START.equals(bytes.subarray(0, JPEG_START.length))) return "image/jpeg";
   return undefined;
 }
 
@@ -19,7 +19,7 @@ export interface Pixels {
 }
 
 /** Decodes the whole tile, since map servers send errors as XML and links cut pictures short. */
-export async function decodeTile(bytes: Buffer): Promise<Pixels> {
+export async function decodeTile(bytes: Uint8Array): Promise<Pixels> {
   if (!imageTypeOf(bytes)) throw new AgencyFault("bad_reply", "its reply is not a PNG or JPEG");
   try {
     const { data, info } = await sharp(bytes, {

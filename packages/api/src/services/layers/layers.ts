@@ -1,11 +1,10 @@
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
-import { layerSchema, type Coverage, type NationalLayer } from "@hgm/shared/schemas/layers";
+import { layerSchema, type NationalLayer } from "@hgm/shared/schemas/layers";
 import { featureSettings, perServer, type Context } from "../../context";
 import { AgencyFault } from "../../gateways/agencies/fault";
 import { inWorker } from "../../lib/in-worker";
 import { pageOfAll } from "../../lib/paging";
 import { Refusal } from "../../lib/refusal";
-import type workOutCoverage from "../../workers/coverage.worker";
 import type { readParcels } from "../parcels/readers";
 import { createGateway } from "./gateway";
 import type { readFileTile } from "./geopackage";
@@ -13,21 +12,15 @@ import { layerSettingsSchema } from "./settings";
 
 export const layerSettings = featureSettings(layerSettingsSchema);
 
-export const gatewayOf = perServer((ctx) => {
-  let coverage: Promise<Coverage> | undefined;
-  return createGateway(layerSettings(ctx), {
+export const gatewayOf = perServer((ctx) =>
+  createGateway(layerSettings(ctx), {
     now: () => ctx.clock.now(),
     onRest: (service, { message }) =>
       ctx.log.warn({ service, cause: message }, "A map service is failing; try check-layers"),
-    coverage: () =>
-      (coverage ??= inWorker<typeof workOutCoverage>(ctx, "coverage", undefined).catch((error) => {
-        coverage = undefined;
-        throw error;
-      })),
     readParcels: (reply) => inWorker<typeof readParcels>(ctx, "parcels", reply),
     readFileTile: (wanted) => inWorker<typeof readFileTile>(ctx, "geopackage", wanted),
-  });
-});
+  }),
+);
 
 export function describeLayers(ctx: Context, query: PageQuery): Page<NationalLayer> {
   // The schema lets only its own fields through, and so no address or key.

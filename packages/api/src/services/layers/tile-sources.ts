@@ -24,14 +24,13 @@ export interface SourceTile {
  * Finland and Denmark paint the land beyond their frontier opaque white, which would hide the
  * Swedish map below. Norway's tiles are clear abroad already.
  */
-async function liesOverNeighbour(gateway: Gateway, layer: Layer, tile: Tile): Promise<boolean> {
+function liesOverNeighbour(gateway: Gateway, layer: Layer, tile: Tile): boolean {
   if (layer.kind !== "topo" || layer.country === "no") return false;
   const below = gateway.layers.filter(
     ({ kind, country, available }) =>
       kind === "topo" && available && COUNTRIES.indexOf(country) < COUNTRIES.indexOf(layer.country),
   );
-  if (below.length === 0) return false;
-  const countries = countriesIn(await gateway.coverage(), tileBox(tile));
+  const countries = countriesIn(gateway.coverage, tileBox(tile));
   return below.some(({ country }) => countries.includes(country));
 }
 
@@ -46,7 +45,7 @@ async function fromAgency(gateway: Gateway, layer: Layer, service: Service, tile
     ...reply,
     pixels: await decodeTile(reply.bytes),
   }));
-  const cleared = (await liesOverNeighbour(gateway, layer, tile)) && (await withoutWhite(pixels));
+  const cleared = liesOverNeighbour(gateway, layer, tile) && (await withoutWhite(pixels));
   return {
     bytes: cleared || bytes,
     lifetimeMs: lifetimeMs(headers, gateway.now()) ?? usualLifetime(layer),

@@ -33,7 +33,7 @@ async function parcelsFrom(
 /** Near a frontier both countries are asked. An empty list means that all of them answered. */
 export async function parcelsAt(ctx: Context, query: ParcelQuery): Promise<Page<Parcel>> {
   const gateway = gatewayOf(ctx);
-  const countries = countriesIn(await gateway.coverage(), boxAround(query, query.radiusM));
+  const countries = countriesIn(gateway.coverage, boxAround(query, query.radiusM));
   if (countries.length === 0) {
     const message = "Parcels are mapped in Denmark, Finland, Norway and Sweden only.";
     throw new Refusal(404, "not_mapped", message);

@@ -64,7 +64,7 @@ async function makePrint(
   const background = chooseBackground(
     sheet,
     gateway.layers,
-    await gateway.coverage(),
+    gateway.coverage,
     options.borders,
   );
   const layers = await fetchLayers(ctx, userId, background.layers);

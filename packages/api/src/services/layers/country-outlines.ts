@@ -2,7 +2,7 @@ import type { Country, Coverage } from "@hgm/shared/schemas/layers";
 import type { MultiPolygon, Polygon } from "geojson";
 import { feature } from "topojson-client";
 import atlas from "world-atlas/countries-10m.json";
-import { coverageOf } from "../services/layers/country-cells";
+import { coverageOf } from "./country-cells";
 
 /** The neighbours are here so that their land is not taken for our countries' waters. */
 const LANDS: Record<string, Country | undefined> = {
@@ -16,8 +16,8 @@ const LANDS: Record<string, Country | undefined> = {
   Estonia: undefined,
 };
 
-/** Works out the countries' cells from Natural Earth's outlines. */
-export default function workOutCoverage(): Coverage {
+/** Works out the countries' cells from Natural Earth's outlines. It takes a second, so the build does it. */
+export function workOutCoverage(): Coverage {
   const countries = atlas.objects.countries;
   const all = countries?.type === "GeometryCollection" ? countries.geometries : [];
   return coverageOf(

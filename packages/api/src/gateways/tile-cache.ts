@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, opendir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { LRUCache } from "lru-cache";
+import { paced, sortPaced } from "../lib/paced";
 
 const MEMORY_BYTES = 32 * 1024 * 1024;
 /** A file takes whole blocks, and a clear tile is far smaller than one. */
@@ -45,11 +46,12 @@ export function openTileCache(
   async function takeStock() {
     await mkdir(folder, { recursive: true });
     const found = [];
-    for (const name of await readdir(folder)) {
+    for await (const { name } of await opendir(folder)) {
       const file = await stat(join(folder, name)).catch(() => undefined);
       if (file) found.push({ name, size: file.size, writtenAt: file.mtimeMs });
     }
-    for (const { name, size } of found.sort((a, b) => a.writtenAt - b.writtenAt)) {
+    const oldestFirst = await sortPaced(found, (a, b) => a.writtenAt - b.writtenAt);
+    for await (const { name, size } of paced(oldestFirst)) {
       if (!files.has(name)) files.set(name, size);
     }
   }

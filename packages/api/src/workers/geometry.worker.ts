@@ -7,22 +7,15 @@ import {
   type OutlineFault,
 } from "@hgm/shared/geo/outline";
 import type { Outline } from "@hgm/shared/schemas/geometry";
+import { pack, unpack, type Packed } from "../lib/long-json";
 
-export interface Survey {
-  /** The outline that the user has just drawn, which may be faulty. */
-  drawn: Outline;
-  boundary: Outline;
-  /** Each is clipped to the boundary. */
-  shapes: Outline[];
-}
-
-export default function survey({
-  drawn,
-  boundary,
-  shapes,
-}: Survey): { fault: OutlineFault } | { hectares: number; clippings: Clipping[] } {
+/** Takes the outline to check, the boundary, and then the shapes to clip to it. */
+export default async function survey(
+  outlines: Packed<Outline>,
+): Promise<{ fault: OutlineFault } | { hectares: number; clippings: Packed<Clipping> }> {
+  const [drawn, boundary, ...shapes] = (await unpack(outlines)) as [Outline, Outline, ...Outline[]];
   const fault = outlineFault(drawn);
-  return fault
-    ? { fault }
-    : { hectares: hectaresOf(drawn), clippings: shapes.map((shape) => clipTo(shape, boundary)) };
+  if (fault) return { fault };
+  const clippings = await pack(shapes.map((shape) => clipTo(shape, boundary)));
+  return { hectares: hectaresOf(drawn), clippings };
 }

@@ -1,13 +1,27 @@
 // Reads a GPX file off the main thread: one with years of tracks takes seconds.
 import { isUtf8 } from "node:buffer";
-import { type HuntingMap, huntingMapOf } from "@hgm/shared/gpx/hunting-map";
+import { readFile } from "node:fs/promises";
+import {
+  type FileArea,
+  type FilePin,
+  type HuntingMap,
+  huntingMapOf,
+} from "@hgm/shared/gpx/hunting-map";
 import { type GpxFault, readGpx } from "@hgm/shared/gpx/read";
+import type { Outline } from "@hgm/shared/schemas/geometry";
 import { decodeBuffer } from "encoding-sniffer";
+import { pack, type Packed } from "../lib/long-json";
 
-export default function readUpload(bytes: Uint8Array): HuntingMap | { fault: GpxFault } {
-  const text = decodeBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), {
-    defaultEncoding: "utf-8",
-  });
+interface PackedMap extends Omit<HuntingMap, "pins" | "areas" | "boundary"> {
+  counts: { pins: number; areas: number };
+  pins: Packed<FilePin>;
+  areas: Packed<FileArea>;
+  boundary: Packed<Outline | null>;
+}
+
+export default async function readUpload(path: string): Promise<PackedMap | { fault: GpxFault }> {
+  const bytes = await readFile(path);
+  const text = decodeBuffer(bytes, { defaultEncoding: "utf-8" });
   const file = readGpx(text);
   if ("fault" in file) return file;
   const map = huntingMapOf(file);
@@ -18,5 +32,11 @@ export default function readUpload(bytes: Uint8Array): HuntingMap | { fault: Gpx
     const message = `The text of "${garbled.name}" is not in the encoding that the file declares. Save the file as UTF-8`;
     return { fault: { code: "gpx_encoding", message } };
   }
-  return map;
+  return {
+    ...map,
+    counts: { pins: map.pins.length, areas: map.areas.length },
+    pins: await pack(map.pins),
+    areas: await pack(map.areas),
+    boundary: await pack([map.boundary]),
+  };
 }

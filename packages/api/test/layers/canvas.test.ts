@@ -54,5 +54,7 @@ it("puts each part of a picture where libvips does", async () => {
   const canvas = canvasOf(27, 27, 255);
   paint(canvas, { data: Buffer.from(data), ...raw }, { ...canvas, x: 0, y: 0 });
   const theirs = await sharp(data, { raw }).resize(27, 27, { kernel: "linear" }).raw().toBuffer();
-  expect(Math.max(...theirs.map((value, at) => Math.abs(value - canvas.data[at]!)))).toBeLessThan(4);
+  expect(Math.max(...theirs.map((value, at) => Math.abs(value - canvas.data[at]!)))).toBeLessThan(
+    4,
+  );
 });

@@ -18,11 +18,19 @@ interface Engine {
 }
 
 const RETRY_START_AFTER_MS = 2000;
+const PIECE_BYTES = 128 * 1024;
 
 /** As a PostgreSQL that is down would refuse, so that callers are told to try later. */
 function cannotOpen(reason: unknown): Error {
   const message = `The embedded database does not start: ${(reason as Error).message}`;
   return Object.assign(new Error(message), { code: "ECONNREFUSED" });
+}
+
+/** In pieces, as from a network, since the driver parses at once whatever it is given. */
+function deliver(socket: Duplex, reply: Uint8Array, done: () => void): void {
+  if (reply.length) socket.push(reply.subarray(0, PIECE_BYTES));
+  if (reply.length <= PIECE_BYTES) done();
+  else setImmediate(deliver, socket, reply.subarray(PIECE_BYTES), done);
 }
 
 function launch(folder: string, onExit: () => void): Promise<Engine> {
@@ -78,10 +86,7 @@ export function embeddedServer(folder: string): EmbeddedServer {
         // Copied out of Buffer's shared pool, all of which would be posted otherwise.
         engine.ask(
           new Uint8Array(Buffer.concat(chunks.map(({ chunk }) => chunk as Buffer))),
-          (reply) => {
-            if (reply.length) socket.push(reply);
-            done();
-          },
+          (reply) => deliver(socket, reply, done),
         );
       },
       final(done) {

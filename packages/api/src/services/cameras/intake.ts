@@ -7,10 +7,10 @@ import { fileTypeFromBuffer } from "file-type";
 import { type Context, nowDate } from "../../context";
 import type { CameraRow } from "../../db/schema/cameras";
 import { rateLimit } from "../../lib/rate-limit";
+import { spool } from "../../lib/spool";
 import { logDelivery } from "./delivery-log";
 import { type Format, FORMATS, inspect } from "./formats/inspect";
-import { DeliveryRefusal } from "./refusals";
-import { spool } from "./spool";
+import { cutOff, DeliveryRefusal } from "./refusals";
 import { noteContact, noteReport } from "./status";
 import { type Arrival, findRepeat, requireRoom, storeMedia } from "./store";
 
@@ -59,7 +59,7 @@ async function receive(content: Readable, path: string) {
   const hash = createHash("sha256");
   let head = Buffer.alloc(0);
   let format: Format | undefined;
-  const bytes = await spool(content, path, async (chunk, size) => {
+  async function check(chunk: Buffer, size: number) {
     if (head.length < HEAD_BYTES) {
       head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES - head.length)]);
       format = await formatOf(head);
@@ -67,8 +67,9 @@ async function receive(content: Readable, path: string) {
     if (!format && size > HEAD_BYTES) throw new DeliveryRefusal("not_media");
     if (format && size > format.maxBytes) throw new DeliveryRefusal("media_too_large");
     hash.update(chunk);
-  });
-  if (bytes === 0) throw new DeliveryRefusal("cut_off");
+  }
+  const bytes = await spool(content, path, { check, cutOff });
+  if (bytes === 0) throw cutOff();
   return { head, format, bytes, sha256: hash.digest("hex") };
 }
 

@@ -5,9 +5,9 @@ import { CAMERA_LIMITS, type Receipt } from "@hgm/shared/schemas/cameras";
 import { Joiner, Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 import { type AttachmentStream, MailParser, type MessageText } from "mailparser";
 import { type Context, nowDate } from "../../context";
+import { spool } from "../../lib/spool";
 import { type Channel, record, refuse, refusedAs, requireSomeTaken, takeFile } from "./intake";
-import { DeliveryRefusal } from "./refusals";
-import { spool } from "./spool";
+import { cutOff, DeliveryRefusal } from "./refusals";
 import { noteReport } from "./status";
 
 const TEXT_BYTES = 64 * 1024;
@@ -104,8 +104,11 @@ async function takeParts(ctx: Context, channel: Channel, path: string): Promise<
 export async function takeMail(ctx: Context, channel: Channel, message: Readable): Promise<void> {
   const receipts = await ctx.files
     .withScratchFile(async (path) => {
-      await spool(message, path, (_chunk, size) => {
-        if (size > CAMERA_LIMITS.mailBytes) throw new DeliveryRefusal("mail_too_large");
+      await spool(message, path, {
+        cutOff,
+        check(_chunk, size) {
+          if (size > CAMERA_LIMITS.mailBytes) throw new DeliveryRefusal("mail_too_large");
+        },
       });
       return takeParts(ctx, channel, path);
     })

@@ -30,3 +30,5 @@ export class DeliveryRefusal extends Refusal {
     super(REFUSALS[reason][0], reason, REFUSALS[reason][1]);
   }
 }
+
+export const cutOff = (): DeliveryRefusal => new DeliveryRefusal("cut_off");

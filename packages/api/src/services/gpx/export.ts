@@ -1,6 +1,7 @@
-import type { writeGpx } from "@hgm/shared/gpx/write";
 import type { Context } from "../../context";
 import { inWorker } from "../../lib/in-worker";
+import { pack } from "../../lib/long-json";
+import type writeStands from "../../workers/gpx-write.worker";
 import { requireGround } from "../access/ground";
 import { readGroundMap } from "../grounds/ground-map";
 
@@ -8,11 +9,9 @@ export async function exportStands(
   ctx: Context,
   userId: string,
   groundId: string,
-): Promise<{ name: string; gpx: string }> {
+): Promise<{ name: string; gpx: Uint8Array<ArrayBuffer> }> {
   await requireGround(ctx, userId, groundId, "member");
   const { name, pins } = await readGroundMap(ctx, groundId);
-  const waypoints = pins
-    .filter(({ kind }) => kind === "stand")
-    .map(({ name, lat, lon, note }) => ({ name, lat, lon, note, type: "stand" }));
-  return { name, gpx: await inWorker<typeof writeGpx>(ctx, "gpx-write", { name, waypoints }) };
+  const stands = await pack(pins.filter(({ kind }) => kind === "stand"));
+  return { name, gpx: await inWorker<typeof writeStands>(ctx, "gpx-write", { name, stands }) };
 }

@@ -1,99 +1,41 @@
-import type { IncomingMessage } from "node:http";
-import { hectaresOf } from "@hgm/shared/geo/outline";
 import type { FileArea, FilePin, HuntingMap } from "@hgm/shared/gpx/hunting-map";
 import type { Outline } from "@hgm/shared/schemas/geometry";
-import {
-  GPX_MAX_BYTES,
-  type GpxImport,
-  type GpxPreview,
-  type GpxReading,
-} from "@hgm/shared/schemas/gpx";
+import type { GpxImport, GpxReading } from "@hgm/shared/schemas/gpx";
 import { GROUND_LIMITS } from "@hgm/shared/schemas/ground";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { areas, grounds, pins } from "../../db/schema/grounds";
-import { readBody } from "../../http/read-body";
-import { inWorker } from "../../lib/in-worker";
+import { pack } from "../../lib/long-json";
+import { mapPaced, paced } from "../../lib/paced";
 import { badField, overLimit } from "../../lib/refusal";
-import type readUpload from "../../workers/gpx-read.worker";
-import { requireGround } from "../access/ground";
 import { editGround } from "../grounds/edit";
+import { pinsOf } from "../grounds/ground-map";
 import { redrawBoundary } from "../grounds/grounds";
 import { requireRoomForPins } from "../grounds/pins";
 import { surveyDrawing } from "../grounds/survey";
 
-/** The embedded database serves one statement at a time, so none should be long. */
-const ROWS_PER_INSERT = 2000;
-
-async function receive(
-  ctx: Context,
-  userId: string,
-  groundId: string,
-  upload: IncomingMessage,
-): Promise<HuntingMap> {
-  await requireGround(ctx, userId, groundId, "admin");
-  const file = await inWorker<typeof readUpload>(
-    ctx,
-    "gpx-read",
-    await readBody(upload, GPX_MAX_BYTES),
-  );
-  if ("fault" in file) throw badField("file", file.fault.message, file.fault.code);
-  if (file.pins.length > GROUND_LIMITS.pins)
-    throw overLimit(GROUND_LIMITS.pins, "waypoints in a file");
-  if (file.areas.length > GROUND_LIMITS.areas)
-    throw overLimit(GROUND_LIMITS.areas, "areas in a file");
-  return file;
-}
-
-export async function previewFile(
-  ctx: Context,
-  userId: string,
-  groundId: string,
-  upload: IncomingMessage,
-): Promise<GpxPreview> {
-  const file = await receive(ctx, userId, groundId, upload);
-  const count = (kind: string): number =>
-    [...file.pins, ...file.areas].filter((one) => one.kind === kind).length;
-  return {
-    waypoints: file.pins.length,
-    skipped: file.skipped,
-    typed: file.hasTypes
-      ? {
-          stands: count("stand"),
-          pins: count("pin"),
-          subareas: count("subarea"),
-          zones: count("outOfBounds"),
-        }
-      : null,
-    boundaryHectares: file.boundary && hectaresOf(file.boundary),
-  };
-}
-
 /** Those whose key is neither among the present ones' nor an earlier candidate's. */
-function unseen<Item, Candidate extends Item>(
+async function unseen<Item, Candidate extends Item>(
   present: Item[],
   candidates: Candidate[],
   keyOf: (item: Item) => string,
-): Candidate[] {
-  const seen = new Set(present.map(keyOf));
-  return candidates.filter((candidate) => seen.size < seen.add(keyOf(candidate)).size);
+): Promise<Candidate[]> {
+  const seen = new Set<string>();
+  for await (const item of paced(present)) seen.add(keyOf(item));
+  const isNew = await mapPaced(candidates, (one) => seen.size < seen.add(keyOf(one)).size);
+  return candidates.filter((_, at) => isNew[at]);
 }
 
 /** A waypoint is on the map already if a pin or stand of its name is there, to about 10 cm. */
 async function addPins(ctx: Context, groundId: string, wanted: FilePin[]): Promise<number> {
-  const present = await ctx.db
-    .select({ name: pins.name, lat: pins.lat, lon: pins.lon })
-    .from(pins)
-    .where(eq(pins.groundId, groundId));
-  const fresh = unseen(
-    present,
+  const fresh = await unseen<FilePin, FilePin>(
+    await pinsOf(ctx.db, groundId),
     wanted,
     ({ name, lat, lon }) => `${Math.round(lat * 1e6)} ${Math.round(lon * 1e6)} ${name}`,
   );
   await requireRoomForPins(ctx, groundId, fresh.length);
-  for (let from = 0; from < fresh.length; from += ROWS_PER_INSERT) {
-    // As one parameter: building a parameter for each value takes several times as long.
-    const rows = JSON.stringify(fresh.slice(from, from + ROWS_PER_INSERT));
+  // As one parameter: building a parameter for each value takes several times as long.
+  for (const rows of (await pack(fresh)).runs) {
     await ctx.db.execute(sql`
       insert into ${pins} (ground_id, kind, name, lat, lon, note)
       select ${groundId}::uuid, kind, name, lat, lon, note
@@ -112,7 +54,7 @@ async function addAreas(
     .select({ kind: areas.kind, geometry: areas.drawnGeometry })
     .from(areas)
     .where(eq(areas.groundId, groundId));
-  const fresh = unseen(present, wanted, ({ kind, geometry }) =>
+  const fresh = await unseen(present, wanted, ({ kind, geometry }) =>
     JSON.stringify([kind, geometry.coordinates]),
   );
   const [ground] = await ctx.db
@@ -128,14 +70,19 @@ async function addAreas(
   const rows = fresh
     .map((area, index) => ({
       ...area,
-      groundId,
       drawnGeometry: area.geometry,
       ...clippings[index]!,
     }))
     .filter(({ kind, geometry }) => geometry || kind === "outOfBounds");
   if (present.length + rows.length > GROUND_LIMITS.areas)
     throw overLimit(GROUND_LIMITS.areas, "areas on a ground");
-  if (rows.length > 0) await ctx.db.insert(areas).values(rows);
+  for (const run of (await pack(rows)).runs) {
+    await ctx.db.execute(sql`
+      insert into ${areas} (ground_id, kind, name, note, geometry, drawn_geometry, clipped)
+      select ${groundId}::uuid, kind, name, note, geometry, "drawnGeometry", clipped
+      from json_to_recordset(${run}::json)
+        as file(kind text, name text, note text, geometry json, "drawnGeometry" json, clipped boolean)`);
+  }
   return {
     added: rows.length,
     clipped: rows.filter((row) => row.clipped).length,
@@ -149,21 +96,18 @@ export async function importFile(
   ctx: Context,
   userId: string,
   groundId: string,
-  upload: IncomingMessage,
+  file: HuntingMap,
   choice: { as: GpxReading; boundary: "keep" | "replace" },
 ): Promise<GpxImport> {
-  const file = await receive(ctx, userId, groundId, upload);
   const { as } = choice;
   const boundary = choice.boundary === "replace" ? file.boundary : undefined;
   if (boundary === null) throw badField("boundary", "The file holds no valid boundary");
 
   return editGround(ctx, userId, groundId, async (ctx) => {
     if (boundary) await redrawBoundary(ctx, groundId, boundary);
-    const added = await addPins(
-      ctx,
-      groundId,
-      as === "types" ? file.pins : file.pins.map((pin) => ({ ...pin, kind: as })),
-    );
+    const wanted =
+      as === "types" ? file.pins : await mapPaced(file.pins, (pin) => ({ ...pin, kind: as }));
+    const added = await addPins(ctx, groundId, wanted);
     const { duplicates, ...counts } = await addAreas(
       ctx,
       groundId,

@@ -1,7 +1,10 @@
-import type { Ground } from "@hgm/shared/schemas/ground";
-import { eq } from "drizzle-orm";
+import type { Ground, Pin } from "@hgm/shared/schemas/ground";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import type { Database } from "../../db/open-database";
 import { areas, grounds, pins } from "../../db/schema/grounds";
+import { roughLength } from "../../lib/long-json";
+import { sortPaced } from "../../lib/paced";
 import { notFound } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 import { emitChanged } from "../../realtime/audience";
@@ -17,6 +20,14 @@ const collator = new Intl.Collator("sv", { numeric: true });
 /** Counted as JSON. It is thousands of usual grounds, and about three times as many bytes of memory. */
 const CACHED_MAP_CHARACTERS = 48_000_000;
 
+/** As the driver reads them: Drizzle would convert all the rows once more, in one long turn. */
+export async function pinsOf(db: Database, groundId: string): Promise<Pin[]> {
+  const { rows } = await db.execute<Pin>(sql`
+    select id, ground_id as "groundId", kind, name, lat, lon, note, no_shoot_sectors as "noShootSectors"
+    from ${pins} where ground_id = ${groundId}`);
+  return rows;
+}
+
 const maps = sharedCache(
   "ground",
   async ({ db }, id): Promise<GroundMap> => {
@@ -26,11 +37,11 @@ const maps = sharedCache(
       ...ground,
       createdAt: ground.createdAt.toISOString(),
       areas: (await db.select().from(areas).where(eq(areas.groundId, id))).sort(byName),
-      pins: (await db.select().from(pins).where(eq(pins.groundId, id))).sort(byName),
+      pins: await sortPaced(await pinsOf(db, id), byName),
     };
   },
   CACHED_MAP_CHARACTERS,
-  (map) => JSON.stringify(map).length,
+  roughLength,
 );
 
 /** A ground with its areas and pins, shared between callers: do not change it. Checks no rights. */

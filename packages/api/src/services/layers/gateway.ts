@@ -4,6 +4,7 @@ import { LRUCache } from "lru-cache";
 import { createAgencyClient, type AgencyClient } from "../../gateways/agencies/client";
 import type { AgencyClientOptions } from "../../gateways/agencies/client";
 import { singleFlight } from "../../gateways/agencies/single-flight";
+import { roughLength } from "../../lib/long-json";
 import { COVERAGE_FILE } from "../../paths";
 import type { ParcelPage, ParcelReply, RawParcel } from "../parcels/readers";
 import type { TileInFile } from "./geopackage";
@@ -12,7 +13,8 @@ import { setUpLayers, type LayerSetup } from "./setup";
 
 /** Long enough for a download to draw all its tiles from one request, and for a second tap. */
 const PARCELS_KEPT_MS = 10 * 60_000;
-const PARCEL_CORNERS_KEPT = 300_000;
+/** Counted as JSON: about 300,000 corners. */
+const PARCEL_CHARACTERS_KEPT = 11_000_000;
 
 /** Work that would hold up live positions, which a server therefore does in workers. */
 export interface HeavyWork {
@@ -36,9 +38,9 @@ export function createGateway(
   const once = singleFlight<RawParcel[]>();
   const kept = new LRUCache<string, RawParcel[]>({
     ttl: PARCELS_KEPT_MS,
-    maxSize: PARCEL_CORNERS_KEPT,
-    sizeCalculation: (parcels) =>
-      parcels.reduce((sum, { outline }) => sum + outline.coordinates.flat(2).length, 50),
+    maxSize: PARCEL_CHARACTERS_KEPT,
+    // An empty answer takes room too.
+    sizeCalculation: (parcels) => 2000 + roughLength(parcels, PARCEL_CHARACTERS_KEPT),
   });
   return {
     ...tools,

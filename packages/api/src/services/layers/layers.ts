@@ -3,9 +3,10 @@ import { layerSchema, type NationalLayer } from "@hgm/shared/schemas/layers";
 import { featureSettings, perServer, type Context } from "../../context";
 import { AgencyFault } from "../../gateways/agencies/fault";
 import { inWorker } from "../../lib/in-worker";
+import { unpack } from "../../lib/long-json";
 import { pageOfAll } from "../../lib/paging";
 import { Refusal } from "../../lib/refusal";
-import type { readParcels } from "../parcels/readers";
+import type readPage from "../../workers/parcels.worker";
 import { createGateway } from "./gateway";
 import type { readFileTile } from "./geopackage";
 import { layerSettingsSchema } from "./settings";
@@ -17,7 +18,10 @@ export const gatewayOf = perServer((ctx) =>
     now: () => ctx.clock.now(),
     onRest: (service, { message }) =>
       ctx.log.warn({ service, cause: message }, "A map service is failing; try check-layers"),
-    readParcels: (reply) => inWorker<typeof readParcels>(ctx, "parcels", reply),
+    async readParcels(reply) {
+      const page = await inWorker<typeof readPage>(ctx, "parcels", reply);
+      return page && { ...page, parcels: await unpack(page.parcels) };
+    },
     readFileTile: (wanted) => inWorker<typeof readFileTile>(ctx, "geopackage", wanted),
   }),
 );

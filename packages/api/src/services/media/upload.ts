@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { stat, writeFile } from "node:fs/promises";
 import type { IncomingMessage } from "node:http";
 import { MEDIA_MAX_BYTES, type UploadedMedia } from "@hgm/shared/schemas/media";
 import { and, eq, sum } from "drizzle-orm";
 import { nowDate, type Context } from "../../context";
 import { media } from "../../db/schema/media";
 import { Refusal } from "../../lib/refusal";
+import { spoolBody } from "../../lib/spool";
 import { describeMedia, fileKeyOf } from "./records";
 import { recognise, tooLarge } from "./recognise";
 
@@ -20,13 +20,10 @@ export async function storeUpload(
   userId: string,
   request: IncomingMessage,
 ): Promise<UploadedMedia> {
-  if (Number(request.headers["content-length"]) > MAX_UPLOAD_BYTES)
-    throw tooLarge(MAX_UPLOAD_BYTES);
   await checkAllowance(ctx, userId);
 
   return ctx.files.withScratchFile(async (path) => {
-    await writeFile(path, limited(request));
-    const { size } = await stat(path);
+    const size = await spoolBody(request, path, MAX_UPLOAD_BYTES, tooLarge);
     const { extension, converted, ...facts } = await recognise(path, size);
     const row = {
       ...facts,
@@ -55,19 +52,4 @@ async function checkAllowance(ctx: Context, userId: string): Promise<void> {
   if ((waiting?.bytes ?? 0) < MAX_UNATTACHED_BYTES) return;
   const message = `You have ${MAX_UNATTACHED_BYTES / 2 ** 20} MB of uploads that belong to nothing. They are cleared within a day.`;
   throw new Refusal(409, "too_many_uploads", message);
-}
-
-async function* limited(request: IncomingMessage): AsyncGenerator<Buffer> {
-  let size = 0;
-  try {
-    // The connection must outlive a refusal, to carry it.
-    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-      size += (chunk as Buffer).length;
-      if (size > MAX_UPLOAD_BYTES) break;
-      yield chunk;
-    }
-  } catch {
-    throw new Refusal(400, "upload_cut_off", "The upload was cut off.");
-  }
-  if (size > MAX_UPLOAD_BYTES) throw tooLarge(MAX_UPLOAD_BYTES);
 }

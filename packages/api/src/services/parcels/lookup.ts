@@ -5,6 +5,7 @@ import { countriesIn } from "@hgm/shared/rules/layers";
 import type { Page } from "@hgm/shared/schemas/common";
 import type { Parcel, ParcelQuery } from "@hgm/shared/schemas/parcels";
 import type { Context } from "../../context";
+import { mapPaced } from "../../lib/paced";
 import { Refusal } from "../../lib/refusal";
 import type { Gateway } from "../layers/gateway";
 import { gatewayOf, notSetUp, refuseFault } from "../layers/layers";
@@ -23,10 +24,12 @@ async function parcelsFrom(
     .catch((error) => refuseFault(id, error));
   const { attribution } = gateway.layers.find((layer) => layer.id === `${country}-borders`)!;
   // Agencies answer by bounding box, so a neighbour that wraps around the point comes too.
+  const isNear = await mapPaced(
+    inBox,
+    ({ outline }) => contains(outline, query) || snapToLines(query, [outline], query.radiusM),
+  );
   return inBox
-    .filter(
-      ({ outline }) => contains(outline, query) || snapToLines(query, [outline], query.radiusM),
-    )
+    .filter((_, at) => isNear[at])
     .map((parcel) => ({ ...parcel, id: `${country}:${parcel.id}`, country, attribution }));
 }
 

@@ -4,12 +4,13 @@ import pLimit from "p-limit";
 import { nowDate, perServer, type Context } from "../../context";
 import { AgencyFault } from "../../gateways/agencies/fault";
 import { inWorker } from "../../lib/in-worker";
+import { pack } from "../../lib/long-json";
 import { Refusal } from "../../lib/refusal";
+import type printGround from "../../workers/print.worker";
 import { gatewayOf } from "../layers/layers";
 import type { Layer } from "../layers/setup";
 import { obtainTile } from "../layers/tiles";
 import { chooseBackground } from "./background";
-import type { drawPdf } from "./draw-pdf";
 import { layOutSheet, type PrintedGround } from "./sheet";
 
 /** A print holds its tiles and its canvas in memory, so only a few are made at once. */
@@ -35,7 +36,9 @@ async function fetchLayers(
   const deadline = AbortSignal.timeout(FETCH_DEADLINE_MS);
   async function bytesOf(layer: Layer, tile: Tile) {
     try {
-      return deadline.aborted ? undefined : (await obtainTile(ctx, userId, layer, tile)).bytes;
+      if (deadline.aborted) return undefined;
+      // A blob reaches the worker without a copy, which for all tiles at once would be a long one.
+      return new Blob([(await obtainTile(ctx, userId, layer, tile)).bytes]);
     } catch (error) {
       if (!(error instanceof AgencyFault)) throw error;
     }
@@ -61,12 +64,7 @@ async function makePrint(
 ): Promise<Print> {
   const gateway = gatewayOf(ctx);
   const sheet = layOutSheet(ground, options.paper);
-  const background = chooseBackground(
-    sheet,
-    gateway.layers,
-    gateway.coverage,
-    options.borders,
-  );
+  const background = chooseBackground(sheet, gateway.layers, gateway.coverage, options.borders);
   const layers = await fetchLayers(ctx, userId, background.layers);
 
   const date = nowDate(ctx).toISOString().slice(0, 10);
@@ -75,12 +73,14 @@ async function makePrint(
     .filter(({ fetched }) => fetched.length > 0)
     .map(({ layer }) => layer.printCredit.replace("{date}", month));
   const missing = layers.flatMap((layer) => layer.missing);
-  const pdf = await queuesOf(ctx).drawing(() =>
-    inWorker<typeof drawPdf>(ctx, "print", {
-      // Only what is drawn, since copying it to the worker holds up this thread.
+  const pdf = await queuesOf(ctx).drawing(async () =>
+    inWorker<typeof printGround>(ctx, "print", {
       ground: {
-        ...ground,
-        pins: ground.pins.map(({ kind, name, lat, lon }) => ({ kind, name, lat, lon })),
+        name: ground.name,
+        hectares: ground.hectares,
+        boundary: await pack([ground.boundary]),
+        areas: await pack(ground.areas),
+        pins: await pack(ground.pins),
       },
       sheet,
       date,

@@ -9,18 +9,23 @@ const TILES_AT_A_TIME = 3;
 
 export interface FetchedTile {
   tile: Tile;
-  bytes: Uint8Array;
+  bytes: Blob;
 }
 
 async function paintTile(canvas: Canvas, sheet: Sheet, { tile, bytes }: FetchedTile) {
   const { x, y, width, height } = tileOnPaper(sheet, tile);
-  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
-  paint(canvas, { data, ...info }, {
-    x: (x - sheet.frame.x) * PIXELS_PER_POINT,
-    y: (y - sheet.frame.y) * PIXELS_PER_POINT,
-    width: width * PIXELS_PER_POINT,
-    height: height * PIXELS_PER_POINT,
-  });
+  const decoded = sharp(await bytes.arrayBuffer()).raw();
+  const { data, info } = await decoded.toBuffer({ resolveWithObject: true });
+  paint(
+    canvas,
+    { data, ...info },
+    {
+      x: (x - sheet.frame.x) * PIXELS_PER_POINT,
+      y: (y - sheet.frame.y) * PIXELS_PER_POINT,
+      width: width * PIXELS_PER_POINT,
+      height: height * PIXELS_PER_POINT,
+    },
+  );
 }
 
 /** The frame's picture as a JPEG. Tiles go onto one canvas, so more layers take no more memory. */

@@ -8,9 +8,10 @@ import { serverSecrets } from "./db/schema/accounts";
 import { ALL_FEATURES } from "./features/all";
 import { Bus } from "./gateways/bus";
 import { openFileStore } from "./gateways/file-store/open";
+import { joinServers } from "./gateways/join-servers";
 import { LocalPushSender } from "./gateways/push-sender";
-import { linkThroughRedis } from "./gateways/redis-link";
 import { createLogger } from "./lib/logger";
+import { fixesTopic } from "./services/positions/feeds";
 import { localUrl, readSettings, type Env } from "./settings";
 
 export interface Opened {
@@ -66,7 +67,7 @@ export async function openContext(env: Env, clock: Clock = Date): Promise<Opened
       },
     };
     for (const feature of ctx.features) feature.settings?.(ctx);
-    if (settings.REDIS_URL) await linkThroughRedis(ctx, settings.REDIS_URL);
+    if (settings.REDIS_URL) await joinServers(ctx, settings.REDIS_URL, fixesTopic.name);
     return { ctx, stop };
   } catch (error) {
     await stop();

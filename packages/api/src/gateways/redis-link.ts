@@ -1,14 +1,22 @@
-import { randomUUID } from "node:crypto";
 import { Redis } from "ioredis";
 import type { Context } from "../context";
 import { SetupError } from "../lib/setup-error";
-import { gapTopic } from "./bus";
 
-const DOUBT_EVERY_MS = 5000;
+/** A Redis that hangs, or a cable that is pulled, closes no connection. */
+const PING_EVERY_MS = 2000;
+const SILENT_FOR_MS = 10_000;
 
-/** Joins this server's bus to the other servers' through Redis. */
-export async function linkThroughRedis(ctx: Context, url: string): Promise<void> {
-  const self = randomUUID();
+export interface RedisLink {
+  isUp(): boolean;
+  send(line: string): void;
+}
+
+/** Passes lines of text between servers by Redis's pub/sub. A server hears its own too. */
+export async function openRedisLink(
+  ctx: Context,
+  url: string,
+  { hear, onReturn }: { hear(line: string): void; onReturn(): void },
+): Promise<RedisLink> {
   // Channels ignore Redis's database numbers, so two installations are told apart by a shared key.
   const channel = `hunting-group-map:${ctx.keyFor("bus channel").toString("hex", 0, 8)}`;
   // What is said while Redis is away would be stale on its return, so nothing is queued.
@@ -16,41 +24,30 @@ export async function linkThroughRedis(ctx: Context, url: string): Promise<void>
     lazyConnect: true,
     enableOfflineQueue: false,
     autoResubscribe: false,
+    autoResendUnfulfilledCommands: false,
+    socketTimeout: SILENT_FOR_MS,
     retryStrategy: () => 500,
   });
   const receiver = sender.duplicate();
   const links = [sender, receiver];
   const isUp = (): boolean => links.every((link) => link.status === "ready");
-  // The timer below reports an outage once, where these would report each attempt.
+  // These would report each attempt to reconnect, where the caller reports the outage.
   for (const link of links) link.on("error", () => {});
-  ctx.onStop(async () => {
-    await sender.ping().catch(() => {});
+  const pings = setInterval(
+    () => links.forEach((link) => link.ping().catch(() => {})),
+    PING_EVERY_MS,
+  );
+  ctx.onStop(() => {
+    clearInterval(pings);
     for (const link of links) link.disconnect();
   });
 
-  receiver.on("message", (_channel, text) => {
-    const [from, name, payload] = JSON.parse(text) as [string, string, unknown];
-    if (from !== self) ctx.bus.deliver({ name }, payload);
-  });
+  receiver.on("message", (_channel, line) => hear(line));
   await Promise.all(links.map((link) => link.connect())).catch(() => {
     throw new SetupError("Redis cannot be reached at REDIS_URL.");
   });
   await receiver.subscribe(channel);
-  ctx.bus.forward = (name, payload) => {
-    sender.publish(channel, JSON.stringify([self, name, payload])).catch(() => {});
-  };
-
-  const heal = async (): Promise<void> => {
-    if (!isUp()) return;
-    await receiver.subscribe(channel);
-    ctx.log.info("Redis is back");
-    ctx.bus.publish(gapTopic, { healed: true });
-  };
-  for (const link of links) link.on("ready", () => heal().catch(() => {}));
-  const doubt = setInterval(() => {
-    if (isUp()) return;
-    ctx.log.warn("Redis cannot be reached");
-    ctx.bus.deliver(gapTopic, { healed: false });
-  }, DOUBT_EVERY_MS);
-  ctx.onStop(() => clearInterval(doubt));
+  for (const link of links)
+    link.on("ready", () => isUp() && receiver.subscribe(channel).then(onReturn, () => {}));
+  return { isUp, send: (line) => void sender.publish(channel, line).catch(() => {}) };
 }

@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import { getMe, logOut } from "@hgm/shared/api/auth";
 import { getGround, updateGround } from "@hgm/shared/api/grounds";
 import { endHunt, getHunt, listPositions } from "@hgm/shared/api/hunts";
+import { closeAlarms, raiseAlarm } from "@hgm/shared/api/leading";
 import { removeMember } from "@hgm/shared/api/members";
 import { listNotices } from "@hgm/shared/api/notices";
+import { alarmsClosedEvent } from "@hgm/shared/realtime/leading";
 import pg from "pg";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { freshStorage } from "../support/data-dir";
@@ -14,6 +16,7 @@ import { startRedis } from "../support/programs";
 import { spawnServer } from "../support/server-process";
 
 const { TEST_DATABASE_URL, TEST_S3_URL, TEST_REDIS } = process.env;
+const LISTENERS = "from pg_stat_activity where datname = current_database() and query like 'listen %'";
 
 describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers", () => {
   let redis, storages, east, west;
@@ -35,6 +38,12 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
     await Promise.all([east?.stop(), west?.stop(), redis.remove()]);
     await Promise.all(storages.map((storage) => storage.remove()));
   });
+
+  async function inDatabase(text, values = []) {
+    const database = new pg.Client(east.env.DATABASE_URL);
+    await database.connect();
+    return (await database.query(text, values).finally(() => database.end())).rows;
+  }
 
   /** The admin is on the east server, and the member on the west. */
   async function splitHunt() {
@@ -105,9 +114,43 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
     expect(subjectsOf(await member.join(hunt.id))).toEqual([admin.id, member.id].sort());
   });
 
-  it("keep rights and positions true while Redis is away, and resume when it is back", async () => {
+  /** Sends one of each urgent thing from the east, and expects the west to hear each once. */
+  async function expectUrgentThingsToCross({ admin, hunt, atEast, atWest }) {
+    const [ceaseFire, help] = [randomUUID(), randomUUID()];
+    await admin.call(raiseAlarm, { params: hunt, body: { id: ceaseFire, kind: "ceaseFire" } });
+    await admin.call(raiseAlarm, { params: hunt, body: { id: help, kind: "help" } });
+    await atEast.emitWithAck("aim", { huntId: hunt.id, ...fixAt(), bearingDeg: 90 });
+    // Together, far more than one notification of the database holds.
+    const messages = ["Two\nlines", ...["🦌", "🐕", "🐗"].map((sign) => sign.repeat(1000))];
+    await Promise.all(
+      messages.map((text) =>
+        atEast.emitWithAck("message", { id: randomUUID(), huntId: hunt.id, kind: "text", text }),
+      ),
+    );
+    await admin.call(closeAlarms, { params: hunt, body: { ids: [ceaseFire] } });
+
+    await expect.poll(() => atWest.heard(alarmsClosedEvent.name)).toEqual([{ closedIds: [ceaseFire] }]);
+    expect(atWest.heard("alarm").map(({ id }) => id)).toEqual([ceaseFire, help]);
+    expect(atWest.heard("aim")).toMatchObject([{ bearingDeg: 90 }]);
+    expect(atWest.heard("message").map(({ text }) => text)).toEqual(messages);
+  }
+
+  it("pass alarms, aims and messages while Redis hangs, and repeat none when it wakes", async () => {
+    const split = await splitHunt();
+    process.kill(redis.pid, "SIGSTOP");
+    await expectUrgentThingsToCross(split).finally(() => process.kill(redis.pid, "SIGCONT"));
+    // A fix goes by Redis alone, so it arrives behind all that Redis held.
+    await split.sendFix(split.atEast);
+    await expect.poll(() => subjectsOf(split.atWest)).toEqual([split.admin.id]);
+    expect(split.atWest.heard("alarm")).toHaveLength(2);
+  });
+
+  it("keep rights, alarms and positions true while Redis is away, and resume when it is back", async () => {
     const [kept, broken] = [await splitHunt(), await splitHunt()];
     await redis.kill();
+    await inDatabase(`select pg_terminate_backend(pid, 5000) ${LISTENERS}`);
+    await expect.poll(() => inDatabase(`select pid ${LISTENERS}`)).toHaveLength(2);
+    await expectUrgentThingsToCross(kept);
     await broken.admin.call(removeMember, {
       params: { id: broken.ground.id, userId: broken.member.id },
     });
@@ -135,13 +178,7 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
   it("do a due job's work once, though both run it at their start", async () => {
     const { member, hunt } = await newTeam(east);
     await Promise.all([east.kill(), west.kill()]);
-    const database = new pg.Client(east.env.DATABASE_URL);
-    await database.connect();
-    await database.query(
-      "update hunts set started_at = now() - interval '13 hours' where id = $1",
-      [hunt.id],
-    );
-    await database.end();
+    await inDatabase("update hunts set started_at = now() - interval '13 hours' where id = $1", [hunt.id]);
     await Promise.all([east.start(), west.start()]);
     for (const server of [east, west]) {
       await expect

@@ -1,5 +1,5 @@
 import { doneSchema, pageOf, pageQuery } from "../schemas/common";
-import { documentInputSchema, documentSchema } from "../schemas/documents";
+import { documentInputSchema, documentSchema, newDocumentSchema } from "../schemas/documents";
 import { endpoint } from "./endpoint";
 
 export const listMyDocuments = endpoint({
@@ -22,7 +22,7 @@ export const addDocument = endpoint({
   method: "post",
   path: "/grounds/:id/documents",
   summary: "Store an uploaded file as a document with an expiry date",
-  body: documentInputSchema,
+  body: newDocumentSchema,
   reply: documentSchema,
   status: 201,
 });

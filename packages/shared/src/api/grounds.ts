@@ -3,7 +3,9 @@ import {
   areaInputSchema,
   areaSchema,
   groundInputSchema,
+  newAreaSchema,
   newGroundSchema,
+  newPinSchema,
   groundSchema,
   groundSummarySchema,
   pinInputSchema,
@@ -54,7 +56,7 @@ export const createArea = endpoint({
   method: "post",
   path: "/grounds/:id/areas",
   summary: "Add a subarea or an out-of-bounds zone, clipped to the boundary",
-  body: areaInputSchema,
+  body: newAreaSchema,
   reply: areaSchema,
   status: 201,
 });
@@ -78,7 +80,7 @@ export const createPin = endpoint({
   method: "post",
   path: "/grounds/:id/pins",
   summary: "Add a pin or a stand",
-  body: pinInputSchema,
+  body: newPinSchema,
   reply: pinSchema,
   status: 201,
 });

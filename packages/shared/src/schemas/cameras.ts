@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { CLOCK_MODES, isTimeZone } from "../rules/cameras/wall-clock";
-import { instant, latitude, longitude, nameText, uuid } from "./common";
+import { instant, latitude, longitude, nameText, requestKeySchema, uuid } from "./common";
 
 const MB = 1024 * 1024;
 
@@ -47,7 +47,7 @@ export const cameraChangeSchema = z.object(settings).partial().refine(placedWhol
 export type CameraChange = z.infer<typeof cameraChangeSchema>;
 
 export const cameraInputSchema = z
-  .object(settings)
+  .object({ ...settings, requestKey: requestKeySchema })
   .partial()
   .required({ name: true, timeZone: true })
   .refine(placedWhole, PLACE_FAULT);

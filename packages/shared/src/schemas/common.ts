@@ -53,3 +53,4 @@ export type Problem = z.infer<typeof problemSchema>;
 
 /** Made by the client. Sent again with the same key, a call updates what the first one created. */
 export const requestKeySchema = uuid.optional();
+export type Keyed<Input> = Input & { requestKey?: string };

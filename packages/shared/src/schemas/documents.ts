@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { nameText, uuid } from "./common";
+import { nameText, requestKeySchema, uuid } from "./common";
 import { mediaKey } from "./media";
 
 export const DOCUMENT_TYPES = ["licence", "insurance", "other"] as const;
@@ -17,6 +17,8 @@ export const documentInputSchema = z.object({
   expiresAt: expiryDay,
 });
 export type DocumentInput = z.infer<typeof documentInputSchema>;
+
+export const newDocumentSchema = documentInputSchema.extend({ requestKey: requestKeySchema });
 
 export const documentSchema = documentInputSchema.extend({
   id: uuid,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { instant, latitude, longitude, nameText, pageQuery, userText, uuid } from "./common";
+import { instant, latitude, longitude, nameText, pageQuery, requestKeySchema, userText, uuid } from "./common";
 import { DOG_STATES } from "./fix";
 
 const dogStateSchema = z.enum(DOG_STATES);
@@ -56,9 +56,10 @@ export const newDogSchema = z.object({
   name: nameText,
   colour: dogColourSchema.optional(),
   photoKey: userText(200).min(1).nullable().optional(),
+  requestKey: requestKeySchema,
 });
 export type NewDog = z.infer<typeof newDogSchema>;
-export const dogChangeSchema = newDogSchema.partial();
+export const dogChangeSchema = newDogSchema.omit({ requestKey: true }).partial();
 export type DogChange = z.infer<typeof dogChangeSchema>;
 
 export const trackerReadingSchema = z.object({

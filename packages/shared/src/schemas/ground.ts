@@ -23,6 +23,8 @@ export const areaInputSchema = z.object({
   geometry: outlineSchema,
 });
 
+export const newAreaSchema = areaInputSchema.extend({ requestKey: requestKeySchema });
+
 export const areaSchema = z.object({
   id: uuid,
   groundId: uuid,
@@ -54,6 +56,8 @@ export const pinInputSchema = z.object({
   note: noteText.nullable().optional(),
   noShootSectors: z.array(sectorSchema).max(12).optional(),
 });
+
+export const newPinSchema = pinInputSchema.extend({ requestKey: requestKeySchema });
 
 export const pinSchema = z.object({
   id: uuid,

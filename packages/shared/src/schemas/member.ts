@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { uuid } from "./common";
+import { requestKeySchema, uuid } from "./common";
 import { roleSchema } from "./ground";
 
 export const memberSchema = z.object({
@@ -16,6 +16,7 @@ export const inviteInputSchema = z.object({
   huntId: uuid.nullish(),
   maxUses: z.number().int().min(1).max(1000).default(1),
   validDays: z.number().int().min(1).max(90).default(7),
+  requestKey: requestKeySchema,
 });
 
 export const inviteSchema = z.object({

@@ -12,6 +12,7 @@ import { eq, inArray } from "drizzle-orm";
 import { type Context, inTransaction, nowDate } from "../../context";
 import { cameraFollowers, cameraMedia, type CameraRow, cameras } from "../../db/schema/cameras";
 import { overLimit } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { requireCamera, requireCameras } from "../access/camera";
 import { requireGround } from "../access/ground";
 import { byName, lockGround } from "../grounds/ground-map";
@@ -62,11 +63,15 @@ export function createCamera(
   ctx: Context,
   userId: string,
   groundId: string,
-  input: CameraInput,
+  { requestKey, ...input }: CameraInput,
 ): Promise<Camera & CameraSecrets> {
+  const id = idFor(requestKey, userId, groundId);
   return inTransaction(ctx, async (ctx) => {
     await requireGround(ctx, userId, groundId, "admin");
     await lockGround(ctx, groundId);
+    // The secrets were lost with the first reply, and only their hashes are kept.
+    if (await ctx.db.$count(cameras, eq(cameras.id, id)))
+      return { ...(await updateCamera(ctx, userId, id, input)), ...(await renewSecrets(ctx, userId, id)) };
     const limit = CAMERA_LIMITS.camerasPerGround;
     if ((await ctx.db.$count(cameras, eq(cameras.groundId, groundId))) >= limit) {
       throw overLimit(limit, "cameras on a ground");
@@ -74,7 +79,7 @@ export function createCamera(
     const { secrets, hashes } = newSecrets(ctx);
     const rows = await ctx.db
       .insert(cameras)
-      .values({ ...input, ...hashes, groundId, login: newLogin(), createdAt: nowDate(ctx) })
+      .values({ ...input, ...hashes, id, groundId, login: newLogin(), createdAt: nowDate(ctx) })
       .returning();
     return { ...(await saved(ctx, userId, rows)), ...secrets };
   });

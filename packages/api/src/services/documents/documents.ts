@@ -1,3 +1,4 @@
+import type { Keyed } from "@hgm/shared/schemas/common";
 import {
   MAX_DOCUMENTS_PER_GROUND,
   type DocumentInput,
@@ -8,9 +9,11 @@ import { inTransaction, type Context } from "../../context";
 import { documents } from "../../db/schema/documents";
 import { grounds } from "../../db/schema/grounds";
 import { notFound, overLimit } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { requireGround } from "../access/ground";
 import { documentReaderIds, documentsVisibleTo } from "../access/records";
+import { lockGround } from "../grounds/ground-map";
 import { attachMedia } from "../media/attach";
 
 /** Soonest expiry first. */
@@ -54,20 +57,24 @@ export async function storeDocument(
   ctx: Context,
   userId: string,
   groundId: string,
-  input: DocumentInput,
+  { requestKey, ...input }: Keyed<DocumentInput>,
 ): Promise<HuntingDocument> {
   await requireGround(ctx, userId, groundId, "member");
+  const id = idFor(requestKey, userId, groundId);
   return inTransaction(ctx, async (ctx) => {
+    await lockGround(ctx, groundId);
+    if (await ctx.db.$count(documents, eq(documents.id, id)))
+      return amendDocument(ctx, userId, id, input);
     if (
       (await ctx.db.$count(documents, eq(documents.groundId, groundId))) >= MAX_DOCUMENTS_PER_GROUND
     ) {
       throw overLimit(MAX_DOCUMENTS_PER_GROUND, "documents on a ground");
     }
     await attachFile(ctx, userId, input.fileKey);
-    const document = { ...input, id: crypto.randomUUID(), groundId, addedBy: userId };
+    const document = { ...input, id, groundId, addedBy: userId };
     await ctx.db.insert(documents).values(document);
     await announceDocument(ctx, document);
-    return requireDocument(ctx, userId, document.id);
+    return requireDocument(ctx, userId, id);
   });
 }
 

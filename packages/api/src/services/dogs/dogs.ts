@@ -7,9 +7,11 @@ import {
 } from "@hgm/shared/schemas/dogs";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
+import { users } from "../../db/schema/accounts";
 import { dogs, dogStatuses, huntDogs, trackerReadings, trackers } from "../../db/schema/dogs";
 import { hunts } from "../../db/schema/hunts";
 import { notFound, overLimit } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { requireOwnDog } from "../access/dog";
 import { attachMedia } from "../media/attach";
@@ -71,15 +73,18 @@ async function attachPhoto(ctx: Context, userId: string, key?: string | null): P
   if (key) await attachMedia(ctx, { key, userId, kinds: ["image"], field: "photoKey" });
 }
 
-export function addDog(ctx: Context, userId: string, input: NewDog): Promise<Dog> {
+export function addDog(ctx: Context, userId: string, { requestKey, ...input }: NewDog): Promise<Dog> {
+  const id = idFor(requestKey, userId);
   return inTransaction(ctx, async (ctx) => {
+    // One handler's additions take turns.
+    await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
     const own = await ctx.db
-      .select({ colour: dogs.colour })
+      .select({ id: dogs.id, colour: dogs.colour })
       .from(dogs)
       .where(eq(dogs.ownerId, userId));
+    if (own.some((dog) => dog.id === id)) return changeDog(ctx, userId, id, input);
     if (own.length >= MAX_DOGS_PER_HANDLER) throw overLimit(MAX_DOGS_PER_HANDLER, "dogs");
     await attachPhoto(ctx, userId, input.photoKey);
-    const id = crypto.randomUUID();
     const colour = input.colour ?? nextDogColour(own.map((dog) => dog.colour));
     await ctx.db
       .insert(dogs)

@@ -1,9 +1,11 @@
+import type { Keyed } from "@hgm/shared/schemas/common";
 import { GROUND_LIMITS, type Area, type areaInputSchema } from "@hgm/shared/schemas/ground";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../../context";
 import { areas, grounds } from "../../db/schema/grounds";
 import { badField, notFound, overLimit } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { editGround } from "./edit";
 import { surveyDrawing } from "./survey";
 
@@ -41,14 +43,17 @@ export function addArea(
   ctx: Context,
   userId: string,
   groundId: string,
-  input: AreaInput,
+  { requestKey, ...input }: Keyed<AreaInput>,
 ): Promise<Area> {
+  const id = idFor(requestKey, userId, groundId);
   return editGround(ctx, userId, groundId, async (ctx) => {
+    if (await ctx.db.$count(areas, areaAt(groundId, id)))
+      return changeArea(ctx, userId, groundId, id, input);
     if ((await ctx.db.$count(areas, eq(areas.groundId, groundId))) >= GROUND_LIMITS.areas)
       throw overLimit(GROUND_LIMITS.areas, "areas on a ground");
     const [area] = await ctx.db
       .insert(areas)
-      .values({ ...input, groundId, ...(await fitToBoundary(ctx, groundId, input)) })
+      .values({ ...input, id, groundId, ...(await fitToBoundary(ctx, groundId, input)) })
       .returning();
     return area!;
   });

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import type { Keyed, Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { Outline } from "@hgm/shared/schemas/geometry";
 import { GROUND_LIMITS, type Ground, type GroundSummary } from "@hgm/shared/schemas/ground";
 import { and, desc, eq, gte, inArray, or, sql } from "drizzle-orm";
@@ -91,7 +91,7 @@ export async function requireRoomForGround(ctx: Context, userId: string): Promis
 export async function addGround(
   ctx: Context,
   userId: string,
-  { name, boundary, requestKey }: GroundInput & { requestKey?: string },
+  { name, boundary, requestKey }: Keyed<GroundInput>,
 ): Promise<Ground> {
   const id = idFor(requestKey, userId);
   if (!(await ctx.db.$count(grounds, eq(grounds.id, id)))) await requireRoomForGround(ctx, userId);

@@ -1,4 +1,5 @@
-import { INVITE_CODE_LENGTH, normaliseCode } from "@hgm/shared/rules/typed-code";
+import { createHmac } from "node:crypto";
+import { CODE_ALPHABET, INVITE_CODE_LENGTH, normaliseCode } from "@hgm/shared/rules/typed-code";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import { GROUND_LIMITS } from "@hgm/shared/schemas/ground";
 import type { Admission, Invite, inviteInputSchema } from "@hgm/shared/schemas/member";
@@ -8,8 +9,8 @@ import { inTransaction, nowDate, type Context } from "../../context";
 import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, invites } from "../../db/schema/hunts";
 import { pageOfAll } from "../../lib/paging";
-import { randomCode } from "../../lib/random-code";
 import { notFound, overLimit, Refusal } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { groundRoles, requireGround, roleIn } from "../access/ground";
 import { participantIn, requireHunt, requireOpen } from "../access/hunt";
@@ -49,11 +50,20 @@ async function managedBy(ctx: Context, userId: string, groundId: string): Promis
   );
 }
 
+/** The same for a repeated call, and not to be guessed without the server's secret. */
+function codeFor(ctx: Context, inviteId: string): string {
+  const bytes = createHmac("sha512", ctx.keyFor("invite code")).update(inviteId).digest();
+  return Array.from(
+    { length: INVITE_CODE_LENGTH },
+    (_, index) => CODE_ALPHABET[bytes.readUInt32BE(index * 4) % CODE_ALPHABET.length],
+  ).join("");
+}
+
 export async function makeInvite(
   ctx: Context,
   userId: string,
   groundId: string,
-  { huntId, maxUses, validDays }: z.output<typeof inviteInputSchema>,
+  { huntId, maxUses, validDays, requestKey }: z.output<typeof inviteInputSchema>,
 ): Promise<Invite> {
   await requireGround(ctx, userId, groundId, huntId ? "member" : "admin");
   if (
@@ -71,12 +81,17 @@ export async function makeInvite(
   const [row] = await ctx.db
     .insert(invites)
     .values({
-      code: randomCode(INVITE_CODE_LENGTH),
+      code: codeFor(ctx, idFor(requestKey, userId, groundId, huntId ?? "")),
       groundId,
       huntId,
       createdBy: userId,
       maxUses,
       expiresAt,
+    })
+    .onConflictDoUpdate({
+      target: invites.code,
+      set: { maxUses, expiresAt },
+      setWhere: and(eq(invites.createdBy, userId), eq(invites.groundId, groundId)),
     })
     .returning();
   return toInvite(ctx, row!);

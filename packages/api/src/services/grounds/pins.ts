@@ -1,3 +1,4 @@
+import type { Keyed } from "@hgm/shared/schemas/common";
 import { GROUND_LIMITS, type Pin, type pinInputSchema } from "@hgm/shared/schemas/ground";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { z } from "zod";
@@ -5,6 +6,7 @@ import type { Context } from "../../context";
 import { pins } from "../../db/schema/grounds";
 import { participants } from "../../db/schema/hunts";
 import { notFound, overLimit } from "../../lib/refusal";
+import { idFor } from "../../lib/request-key";
 import { announceHunt } from "../hunts/announce";
 import { editGround } from "./edit";
 
@@ -36,13 +38,16 @@ export function addPin(
   ctx: Context,
   userId: string,
   groundId: string,
-  input: PinInput,
+  { requestKey, ...input }: Keyed<PinInput>,
 ): Promise<Pin> {
+  const id = idFor(requestKey, userId, groundId);
   return editGround(ctx, userId, groundId, async (ctx) => {
+    if (await ctx.db.$count(pins, pinAt(groundId, id)))
+      return changePin(ctx, userId, groundId, id, input);
     await requireRoomForPins(ctx, groundId, 1);
     const [pin] = await ctx.db
       .insert(pins)
-      .values({ ...input, groundId })
+      .values({ ...input, id, groundId })
       .returning();
     return pin!;
   });

@@ -4,9 +4,10 @@ import {
   documentInputSchema,
   type HuntingDocument,
 } from "@hgm/shared/schemas/documents";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/use-form";
+import { newId } from "../../services/new-id";
 import { useApiMutation } from "../../services/queries";
 import { Button } from "../ui/Button";
 import { confirm } from "../ui/confirm";
@@ -26,6 +27,7 @@ interface DocumentSheetProps {
 export function DocumentSheet({ groundId, document, onClose }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation(["documents", "common"]);
   const options = { changes: ["/documents", `/grounds/${groundId}/documents`], onSuccess: onClose };
+  const [requestKey] = useState(newId);
   const add = useApiMutation(addDocument, options);
   const change = useApiMutation(changeDocument, options);
   const remove = useApiMutation(deleteDocument, options);
@@ -36,7 +38,7 @@ export function DocumentSheet({ groundId, document, onClose }: DocumentSheetProp
     submit: (body) =>
       document
         ? change.mutateAsync({ params: { id: document.id }, body })
-        : add.mutateAsync({ params: { id: groundId }, body }),
+        : add.mutateAsync({ params: { id: groundId }, body: { ...body, requestKey } }),
   });
 
   async function askToDelete(id: string): Promise<void> {

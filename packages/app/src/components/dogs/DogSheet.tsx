@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/use-form";
 import { api } from "../../services/api";
 import { uploadFile } from "../../services/media/links";
+import { newId } from "../../services/new-id";
 import { invalidate } from "../../services/query-client";
 import { PhotoField } from "../reports/PhotoField";
 import { Button } from "../ui/Button";
@@ -26,6 +27,7 @@ interface DogSheetProps {
 export function DogSheet({ dog, onClose, onSaved }: DogSheetProps): ReactElement {
   const { t } = useTranslation(["dogs", "common"]);
   const [photo, setPhoto] = useState<string | null>();
+  const [requestKey] = useState(newId);
   const form = useForm({
     initial: { name: dog.name ?? "", colour: dog.colour },
     schema: newDogSchema,
@@ -33,7 +35,7 @@ export function DogSheet({ dog, onClose, onSaved }: DogSheetProps): ReactElement
       const body = { ...input, photoKey: photo && (await uploadFile(photo)) };
       const saved = await (dog.id
         ? api.call(updateDog, { params: { id: dog.id }, body })
-        : api.call(createDog, { body }));
+        : api.call(createDog, { body: { ...body, requestKey } }));
       await invalidate("/dogs?");
       onSaved(saved);
     },

@@ -183,7 +183,7 @@ export function OutlineBar(props: OutlineBarProps): ReactElement {
             areaSaved(
               await addArea.mutateAsync({
                 params: { id: ground.id },
-                body: { ...details, geometry: outline },
+                body: { ...details, geometry: outline, requestKey },
               }),
             )
           }

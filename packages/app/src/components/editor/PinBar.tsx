@@ -6,6 +6,7 @@ import { type Ground, pinInputSchema } from "@hgm/shared/schemas/ground";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useGroundEdit } from "../../services/map/use-ground-edit";
+import { newId } from "../../services/new-id";
 import { Banner } from "../ui/Banner";
 import { Chip } from "../ui/Chip";
 import { ErrorBanner } from "../ui/Loaded";
@@ -40,6 +41,7 @@ export function PinBar({
   const { kind, pin, at, sectors } = task;
   const { t } = useTranslation("map");
   const [isNaming, setNaming] = useState(false);
+  const [requestKey] = useState(newId);
   const add = useGroundEdit(createPin);
   const move = useGroundEdit(updatePin);
   const hasRoomForSector = pinInputSchema.shape.noShootSectors.safeParse([
@@ -116,7 +118,7 @@ export function PinBar({
           onClose={() => setNaming(false)}
           onSave={async (details) =>
             onEnd(
-              (await add.mutateAsync({ params: { id: ground.id }, body: { ...details, ...at } }))
+              (await add.mutateAsync({ params: { id: ground.id }, body: { ...details, ...at, requestKey } }))
                 .id,
             )
           }

@@ -3,6 +3,7 @@ import type { Invite } from "@hgm/shared/schemas/member";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { spacedCode } from "../../services/invite-link";
+import { newId } from "../../services/new-id";
 import { useApiList, useApiMutation } from "../../services/queries";
 import { Button } from "../ui/Button";
 import { Card, RowGroup } from "../ui/Card";
@@ -29,10 +30,14 @@ export function Invites({ groundId, huntId, name }: InvitesProps): ReactElement 
   const params = { id: groundId };
   const [maxUses, setMaxUses] = useState(1);
   const [shown, setShown] = useState<Invite>();
+  const [requestKey, setRequestKey] = useState(newId);
   const { data: all = [] } = useApiList(listInvites, { params });
   const create = useApiMutation(createInvite, {
     changes: [`/grounds/${groundId}/invites`],
-    onSuccess: setShown,
+    onSuccess(invite) {
+      setShown(invite);
+      setRequestKey(newId());
+    },
   });
   const open = huntId ? all.filter((invite) => invite.huntId === huntId) : all;
   return (
@@ -57,7 +62,7 @@ export function Invites({ groundId, huntId, name }: InvitesProps): ReactElement 
           label={t(huntId ? "invite.createGuest" : "invite.create")}
           testID="create-invite"
           busy={create.isPending}
-          onPress={() => create.mutate({ params, body: { huntId, maxUses } })}
+          onPress={() => create.mutate({ params, body: { huntId, maxUses, requestKey } })}
         />
       </Card>
       {open.length > 0 && (

@@ -3,12 +3,13 @@ import { CLOCK_MODES } from "@hgm/shared/rules/cameras/wall-clock";
 import { type Camera, cameraInputSchema } from "@hgm/shared/schemas/cameras";
 import { getCalendars } from "expo-localization";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../../hooks/use-form";
 import { formatDuration } from "../../../i18n/format";
 import { api } from "../../../services/api";
 import { cameraHref, cameraPaths, galleryHref } from "../../../services/cameras/paths";
+import { newId } from "../../../services/new-id";
 import { invalidate } from "../../../services/query-client";
 import { useCameraSecrets } from "../../../stores/cameras";
 import { Button } from "../../ui/Button";
@@ -44,13 +45,14 @@ export function CameraForm({
   camera?: Camera;
 }): ReactElement {
   const { t } = useTranslation(["cameras", "common"]);
+  const [requestKey] = useState(newId);
   const form = useForm({
     initial: valuesOf(camera),
     schema: cameraInputSchema,
     prepare: ({ place, ...values }) => ({ ...values, lat: null, lon: null, ...place }),
     messages: { timeZone: t("form.badZone") },
     async submit(body): Promise<void> {
-      const added = camera ? null : await api.call(addCamera, { params: { id: groundId }, body });
+      const added = camera ? null : await api.call(addCamera, { params: { id: groundId }, body: { ...body, requestKey } });
       if (camera) await api.call(changeCamera, { params: { id: camera.id }, body });
       void invalidate(...cameraPaths(groundId));
       allowLeaving();

@@ -43,9 +43,10 @@ export async function openDatabaseLink(
 
   const sender = groupCommit<string>((lines) => {
     const pieces = Buffer.from(lines.join("\n")).toString("base64").match(PIECE) ?? [];
-    return ctx.pool.query(`select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) as piece`, [
-      pieces.map((piece, index) => `${self} ${pieces.length - 1 - index} ${piece}`),
-    ]);
+    return ctx.pool.query(
+      `select pg_notify('${CHANNEL}', piece) from unnest($1::text[]) as piece`,
+      [pieces.map((piece, index) => `${self} ${pieces.length - 1 - index} ${piece}`)],
+    );
   });
 
   ctx.onStop(async () => {

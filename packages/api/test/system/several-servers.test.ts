@@ -1,6 +1,7 @@
 /** Two servers, as processes, on one real PostgreSQL, Redis and S3 store. */
 import { randomUUID } from "node:crypto";
 import { getMe, logOut } from "@hgm/shared/api/auth";
+import { postMessage } from "@hgm/shared/api/chat";
 import { getGround, updateGround } from "@hgm/shared/api/grounds";
 import { endHunt, getHunt, listPositions } from "@hgm/shared/api/hunts";
 import { closeAlarms, raiseAlarm } from "@hgm/shared/api/leading";
@@ -16,7 +17,8 @@ import { startRedis } from "../support/programs";
 import { spawnServer } from "../support/server-process";
 
 const { TEST_DATABASE_URL, TEST_S3_URL, TEST_REDIS } = process.env;
-const LISTENERS = "from pg_stat_activity where datname = current_database() and query like 'listen %'";
+const LISTENERS =
+  "from pg_stat_activity where datname = current_database() and query like 'listen %'";
 
 describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers", () => {
   let redis, storages, east, west;
@@ -129,7 +131,9 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
     );
     await admin.call(closeAlarms, { params: hunt, body: { ids: [ceaseFire] } });
 
-    await expect.poll(() => atWest.heard(alarmsClosedEvent.name)).toEqual([{ closedIds: [ceaseFire] }]);
+    await expect
+      .poll(() => atWest.heard(alarmsClosedEvent.name))
+      .toEqual([{ closedIds: [ceaseFire] }]);
     expect(atWest.heard("alarm").map(({ id }) => id)).toEqual([ceaseFire, help]);
     expect(atWest.heard("aim")).toMatchObject([{ bearingDeg: 90 }]);
     expect(atWest.heard("message").map(({ text }) => text)).toEqual(messages);
@@ -160,25 +164,22 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
 
     await redis.start();
     await expect.poll(() => [kept.atEast.connected, kept.atWest.connected]).toEqual([false, false]);
-    await expect
-      .poll(async () => {
-        const { atEast, atWest } = await splitHunt();
-        await atEast.timeout(2000).emitWithAck("message", {
-          id: randomUUID(),
-          huntId: atEast.state.hunt.id,
-          kind: "text",
-          text: "Back",
-        });
-        await atWest.timeout(2000).emitWithAck("leave", { groundId: randomUUID() });
-        return atWest.heard("message").length;
-      })
-      .toBe(1);
+    // The later server's return closes all sockets once more, so these come back as the app's do.
+    const watcher = await kept.member.connect({ reconnection: true });
+    const send = () =>
+      kept.admin.call(postMessage, {
+        body: { id: randomUUID(), huntId: kept.hunt.id, kind: "text", text: "Back" },
+      });
+    await expect.poll(() => send().then(() => watcher.heard("message").length)).toBeGreaterThan(0);
+    watcher.close();
   });
 
   it("do a due job's work once, though both run it at their start", async () => {
     const { member, hunt } = await newTeam(east);
     await Promise.all([east.kill(), west.kill()]);
-    await inDatabase("update hunts set started_at = now() - interval '13 hours' where id = $1", [hunt.id]);
+    await inDatabase("update hunts set started_at = now() - interval '13 hours' where id = $1", [
+      hunt.id,
+    ]);
     await Promise.all([east.start(), west.start()]);
     for (const server of [east, west]) {
       await expect

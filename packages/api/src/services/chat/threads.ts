@@ -58,11 +58,16 @@ export async function threadsOf(
   if (place) await requireChatPlace(ctx, userId, place);
 
   const readSeq = sql<number>`coalesce(${threadMarks.readSeq}, 0)`;
-  const newestSeq = sql`(select max(seq) from ${messages} m where m.thread_id = ${threads.id})`;
+  // Each scan is given a floor, or a planner whose statistics are behind would read whole threads.
+  const inThread = sql`from ${messages} m where m.thread_id = ${threads.id}`;
+  const newestSeq = sql`(select max(seq) ${inThread} and m.seq >= ${threads.messageCount})`;
+  const recent = sql`greatest(${readSeq}, ${threads.lastSeq} - ${2 * UNREAD_CAP}::int)`;
+  const ofOthers = sql`${inThread} and m.sender_id <> ${userId}`;
   const unread = sql<number>`(select count(*)::int from (
-    select from ${messages} m
-    where m.thread_id = ${threads.id} and m.seq > ${readSeq} and m.sender_id <> ${userId}
-    order by m.seq desc limit ${UNREAD_CAP}) as unread)`;
+    select ${ofOthers} and m.seq > ${recent}
+    union all
+    select ${ofOthers} and m.seq > ${readSeq} and m.seq <= ${recent}
+    limit ${UNREAD_CAP}) as unread)`;
   const rows = await ctx.db
     .select({
       message: messages,

@@ -10,6 +10,7 @@ import { maySeeDogPhoto } from "../services/access/dog";
 import { lostContactJob } from "../services/dogs/alerts";
 import { readDogs, removeDogsOf } from "../services/dogs/dogs";
 import { readingBatches } from "../services/dogs/history";
+import { noteEndedOutings } from "../services/dogs/late-readings";
 import { bringDogs, carryDogsOver, dogsOfHunt } from "../services/dogs/party";
 import type { Feature } from "./feature";
 
@@ -20,6 +21,7 @@ export const dogsFeature: Feature = {
   commands: [provisionCollarsCommand, simulateCollarCommand],
   mediaOwners: [{ column: dogs.photoKey, mayView: maySeeDogPhoto }],
   dogsChosen: bringDogs,
+  huntStepped: noteEndedOutings,
   huntContinued: carryDogsOver,
   huntDogs: async (ctx, huntId) => (await dogsOfHunt.get(ctx, huntId)).map(({ id }) => id),
   eraseUser: removeDogsOf,

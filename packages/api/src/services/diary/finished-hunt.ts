@@ -1,3 +1,4 @@
+import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context";
@@ -6,7 +7,7 @@ import { Refusal } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
 import { requireHunt, type HuntNeed } from "../access/hunt";
 import { viewerIdsOf } from "../access/records";
-import { flushFixes } from "../positions/fix-store";
+import { flushFixes, storeFixes } from "../positions/fix-store";
 import { packHunt, packTracksJob } from "./pack";
 
 export async function announceEntry(ctx: Context, hunt: Hunt, paths: string[]): Promise<void> {
@@ -28,6 +29,14 @@ export async function enterInDiary(ctx: Context, hunt: Hunt): Promise<void> {
         or exists (select from reports where hunt_id = p.hunt_id and user_id = p.user_id)))`);
   wakeJob(ctx, packTracksJob);
   await announceEntry(ctx, hunt, ["/diary"]);
+}
+
+/** For fixes that were taken during a hunt and have come after its end. Checks no rights. */
+export async function addToTracks(ctx: Context, hunt: Hunt, fixes: SubjectFix[]): Promise<void> {
+  if (fixes.length === 0) return;
+  await storeFixes(ctx, hunt.id, fixes, true);
+  wakeJob(ctx, packTracksJob);
+  await announceEntry(ctx, hunt, [`/hunts/${hunt.id}/film`]);
 }
 
 export async function requireFinished(

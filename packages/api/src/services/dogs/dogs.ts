@@ -73,11 +73,19 @@ async function attachPhoto(ctx: Context, userId: string, key?: string | null): P
   if (key) await attachMedia(ctx, { key, userId, kinds: ["image"], field: "photoKey" });
 }
 
-export function addDog(ctx: Context, userId: string, { requestKey, ...input }: NewDog): Promise<Dog> {
+export function addDog(
+  ctx: Context,
+  userId: string,
+  { requestKey, ...input }: NewDog,
+): Promise<Dog> {
   const id = idFor(requestKey, userId);
   return inTransaction(ctx, async (ctx) => {
     // One handler's additions take turns.
-    await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    await ctx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for("no key update");
     const own = await ctx.db
       .select({ id: dogs.id, colour: dogs.colour })
       .from(dogs)

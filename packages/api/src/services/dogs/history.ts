@@ -24,6 +24,12 @@ import { requireOwnDog } from "../access/dog";
 import { MAX_RECENT } from "../trackers/dog-log";
 import { loadReadings } from "../trackers/reading-store";
 
+/** In epoch milliseconds, without `to` itself. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
 /** A day is read in pieces, between which live positions get their turn. */
 const PIECE = 2000;
 const { ts } = trackerReadings;
@@ -67,16 +73,20 @@ export async function listReadings(
   };
 }
 
-async function forEachJudged(
-  ctx: Context,
-  dogId: string,
-  span: TrackQuery,
-  visit: (reading: JudgedReading) => void,
-): Promise<void> {
+function checkedSpan(span: TrackQuery): Span {
   const [from, to] = [Date.parse(span.from), Date.parse(span.to)];
   if (to <= from || to - from > MAX_TRACK_HOURS * 3_600_000) {
     throw badField("to", `Must be after from, and within ${MAX_TRACK_HOURS} hours of it`);
   }
+  return { from, to };
+}
+
+export async function forEachJudged(
+  ctx: Context,
+  dogId: string,
+  { from, to }: Span,
+  visit: (reading: JudgedReading) => void,
+): Promise<void> {
   let memory = await memoryBefore(ctx, dogId, from);
   for (let next = from, count = PIECE; count === PIECE; next = (memory?.at ?? to) + 1) {
     const piece = and(gte(ts, new Date(next)), lt(ts, new Date(to)));
@@ -95,7 +105,7 @@ export async function readTrack(
 ): Promise<DogTrack> {
   await requireOwnDog(ctx, userId, dogId);
   const track = buildTrack();
-  await forEachJudged(ctx, dogId, span, track.add);
+  await forEachJudged(ctx, dogId, checkedSpan(span), track.add);
   return track.finish();
 }
 
@@ -109,7 +119,7 @@ export async function exportTrack(
   const { name } = await requireOwnDog(ctx, userId, dogId);
   const segments: GpxPoint[][] = [];
   let lastAt = -Infinity;
-  await forEachJudged(ctx, dogId, span, ({ fix }) => {
+  await forEachJudged(ctx, dogId, checkedSpan(span), ({ fix }) => {
     if (!fix) return;
     if (fix.at - lastAt > TRACK_GAP_MS) segments.push([]);
     segments.at(-1)?.push({ lat: fix.lat, lon: fix.lon, time: new Date(fix.at).toISOString() });

@@ -6,7 +6,6 @@ import { statusOf } from "@hgm/shared/dogs/status";
 import { dogStatusEvent } from "@hgm/shared/realtime/dogs";
 import { isStale } from "@hgm/shared/rules/fix-age";
 import { isFuture, isNowhere } from "@hgm/shared/rules/fix-quality";
-import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import type { ReadingReceipt } from "@hgm/shared/schemas/trackers";
 import type { Context } from "../../context";
 import type { TrackerRow } from "../../db/schema/dogs";
@@ -15,6 +14,8 @@ import { Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
 import { alertHandler, landOf } from "../dogs/alerts";
 import { dogFacts, isFollowed, liveOutingsOf, type DogFacts, type LiveOuting } from "../dogs/facts";
+import { fixesOfDog } from "../dogs/fixes";
+import { fileLateReadings } from "../dogs/late-readings";
 import { publishFixes } from "../positions/positions";
 import { readBatch } from "./batch";
 import { extendLog, inTurn, loadLog, MAX_RECENT, type DogLog } from "./dog-log";
@@ -78,6 +79,7 @@ export async function takeReadings(
   if (outings.length > 0 && shown < readings.length) {
     await showParty(ctx, source, judgeReadings(readings).judged.slice(0, readings.length - shown));
   }
+  await fileLateReadings(ctx, dog.id, readings);
   return reportIntervalS(source.wanted, log.memory?.batteryPct ?? null);
 }
 
@@ -141,19 +143,7 @@ async function showParty(
   judged: JudgedReading[],
 ): Promise<void> {
   if (outings.length === 0) return;
-  const fixes = judged.flatMap(({ fix, state, reading }): SubjectFix[] =>
-    fix
-      ? [
-          {
-            ...fix,
-            subjectType: "dog",
-            subjectId: dog.id,
-            state,
-            batteryPct: reading.batteryPct ?? undefined,
-          },
-        ]
-      : [],
-  );
+  const fixes = fixesOfDog(dog.id, judged);
   const current = fixes.filter(({ at }) => !isStale(at, ctx.clock.now())).at(-1);
   for (const { hunt, since } of outings) {
     await publishFixes(

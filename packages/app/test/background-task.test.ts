@@ -31,7 +31,7 @@ jest.mock("expo-location", () => ({
   stopLocationUpdatesAsync: async () => void (mockDevice.options = undefined),
 }));
 jest.mock("expo-battery", () => ({ getBatteryLevelAsync: async () => 0.42 }));
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 
 const HOUR_MS = 3_600_000;
 const USER = { id: "anna", displayName: "Anna" };
@@ -39,6 +39,7 @@ type Reply = [status: number, body: object] | "no coverage";
 interface Upload {
   url: string;
   token: string;
+  deviceId?: string;
   fixes: { lat: number; ts: string; batteryPct: number }[];
 }
 
@@ -181,6 +182,20 @@ test.each(
 )("stops for good on hearing %j", async (refusal) => {
   reply = () => refusal;
   await deliver(location(60));
+  expect(isRunning()).toBe(false);
+  startApp();
+  await deliver(location(60));
+  expect(uploads).toHaveLength(1);
+});
+
+test("a phone left in the car stops, and says so, once the hunter shares from another", async () => {
+  const hunt = liveHunt("hunt", HOUR_MS);
+  liveOnServer = [{ ...hunt, participants: [{ ...hunt.participants[0], deviceId: "other" }] }];
+  reply = ({ deviceId }) => (deviceId ? refused(409, "shared_elsewhere") : taken());
+  const raised = jest.fn();
+  require("../src/services/notices/push-gateway").pushGateway.onReceive(raised);
+  await deliver(location(60));
+  expect(raised.mock.calls).toMatchObject([[{ kind: "sharing_moved", urgency: "alert" }]]);
   expect(isRunning()).toBe(false);
   startApp();
   await deliver(location(60));

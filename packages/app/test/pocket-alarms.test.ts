@@ -166,6 +166,15 @@ test("a call for help shows its coordinates on the lock screen", async () => {
   ]);
 });
 
+test("a call for help that was made on another device is not moved to this one", async () => {
+  const position = { ...EDGE, accuracyM: 9, ts: new Date().toISOString() };
+  useLeading.setState({ alarms: [alarm({ kind: "help", callerId: ANNA.id, position })] });
+  const heard = answerCalls({ "POST /hunts/h/fixes": { notices: [] } });
+  await fixInPocket(-3000);
+  await flushOutbox();
+  expect(heard.map(({ call }) => call)).toEqual(["POST /hunts/h/fixes"]);
+});
+
 test("entering a zone warns once, without coverage and with only the device's copy of the ground", async () => {
   answerCalls({ "POST /hunts/h/fixes": noCoverage, "GET /grounds/g": noCoverage });
   await fixInPocket(-60);

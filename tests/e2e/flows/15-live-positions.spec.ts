@@ -136,6 +136,31 @@ test("the web tool at the cabin does not move a hunter who is in the forest", as
   await expect.poll(offset).toBe(0);
 });
 
+test("of two devices, the one where sharing was last switched on counts", async ({
+  world,
+  open,
+}) => {
+  const { people, hunt } = await world.liveHunt("Anna Berg");
+  const [anna] = people;
+  await anna.call(setParticipation, { params: { id: hunt.id }, body: { sharing: false } });
+  const northM = async () =>
+    Math.round(distanceM((await positionOf(anna, hunt.id)) ?? away(0, 99), CENTRE));
+  const car = await open(anna, "/hunt", { at: CENTRE, before });
+  const hand = await open(anna, "/hunt", { at: away(0, 200), before });
+
+  await car.getByTestId("share-position").click();
+  await expect.poll(northM).toBe(0);
+  await hand.getByTestId("share-from-here").click();
+  await expect(car.getByTestId("sent-elsewhere")).toContainText("not from this one");
+  await checkScreen(car, "live-sent-elsewhere");
+  await expect.poll(northM).toBe(200);
+
+  await car.reload();
+  await car.getByTestId("share-from-here").click();
+  await expect(hand.getByTestId("sent-elsewhere")).toBeVisible();
+  await expect.poll(northM).toBe(0);
+});
+
 test("guides to the stand, and follows the user there", async ({ world, open }) => {
   const { people, hunt, ground } = await world.liveHunt("Anna Berg");
   const [anna] = people;

@@ -8,9 +8,10 @@ import {
   takeOffHunt,
 } from "../services/hunts/participants";
 import { changePlan, planHunt } from "../services/hunts/plan";
+import { takeBackgroundFixes } from "../services/hunts/pocket";
 import { huntsOf } from "../services/hunts/read";
 import { stepHunt } from "../services/hunts/steps";
-import { positionsOf, takeBackgroundFixes } from "../services/positions/positions";
+import { positionsOf } from "../services/positions/positions";
 
 export const huntRoutes: Route[] = [
   route(api.listHunts, ({ ctx, userId, query }) => huntsOf(ctx, userId, query)),
@@ -34,8 +35,8 @@ export const huntRoutes: Route[] = [
   route(api.startHunt, ({ ctx, userId, params }) => stepHunt(ctx, userId, params.id, "start")),
   route(api.endHunt, ({ ctx, userId, params }) => stepHunt(ctx, userId, params.id, "end")),
   route(api.cancelHunt, ({ ctx, userId, params }) => stepHunt(ctx, userId, params.id, "cancel")),
-  route(api.uploadFixes, ({ ctx, userId, params, body }) =>
-    takeBackgroundFixes(ctx, userId, params.id, body.fixes),
+  route(api.uploadFixes, ({ ctx, userId, sessionId, params, body }) =>
+    takeBackgroundFixes(ctx, { userId, sessionId }, params.id, body),
   ),
   route(api.listPositions, ({ ctx, userId, params, query }) =>
     positionsOf(ctx, userId, params.id, query),

@@ -38,20 +38,28 @@ it("creates one ground for one key, and one for each call without a key", async 
   expect(items.map(({ name }) => name)).toEqual(["Aspen", "Mire", "Mire"]);
 });
 
-const upload = async (person) => (await (await person.fetch("POST", "/media", TINY_PDF)).json()).key;
+const upload = async (person) =>
+  (await (await person.fetch("POST", "/media", TINY_PDF)).json()).key;
 
 it.each([
   ["/grounds/:id/areas", { kind: "subarea", name: "Mire", geometry: BOUNDARY }, { name: "Bog" }],
   ["/grounds/:id/pins", { kind: "stand", name: "4", ...CENTRE }, { name: "5" }],
   ["/grounds/:id/invites", { maxUses: 1 }, { maxUses: 10 }],
   ["/grounds/:id/cameras", { name: "Lick", timeZone: "Europe/Oslo" }, { name: "Salt lick" }],
-  ["/grounds/:id/documents", { type: "other", title: "A", expiresAt: "2099-01-01" }, { title: "B" }],
+  [
+    "/grounds/:id/documents",
+    { type: "other", title: "A", expiresAt: "2099-01-01" },
+    { title: "B" },
+  ],
   ["/dogs", { name: "Bamse" }, { name: "Tass" }],
 ])("POST %s creates one for one key, and takes in an edit", async (pattern, fields, edit) => {
   const { admin, ground } = await newTeam(server);
   const body = { ...fields, fileKey: await upload(admin), requestKey: randomUUID() };
   async function post(change = {}) {
-    const reply = await admin.fetch("POST", pattern.replace(":id", ground.id), { ...body, ...change });
+    const reply = await admin.fetch("POST", pattern.replace(":id", ground.id), {
+      ...body,
+      ...change,
+    });
     expect(reply.status).toBe(201);
     const made = await reply.json();
     return { ...made, id: made.id ?? made.code };

@@ -28,6 +28,11 @@ export const liveFeature: AppFeature = {
         href: `/hunts/${huntId}/live`,
       };
     },
+    sharing_moved: ({ huntId, title }) => ({
+      title: String(title),
+      body: i18n.t("live:sharing.elsewhere"),
+      href: `/hunts/${huntId}/live`,
+    }),
   },
   clear() {
     leaveTheField();

@@ -26,7 +26,17 @@ export const useLeading = create<LeadingState>()(
   }),
 );
 
+/** The latest call for help that was made on this device. */
+export const useOwnCall = create<{ helpId?: string }>()(
+  persist(() => ({}), { name: "leading:own-call", storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+export function noteOwnCall(helpId: string): void {
+  Promise.resolve(useOwnCall.setState({ helpId })).catch(() => {});
+}
+
 export async function restoreLeading(): Promise<void> {
+  if (!useOwnCall.persist.hasHydrated()) await useOwnCall.persist.rehydrate();
   if (!useLeading.persist.hasHydrated()) await useLeading.persist.rehydrate();
 }
 

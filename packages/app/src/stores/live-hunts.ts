@@ -3,28 +3,38 @@ import type { Hunt } from "@hgm/shared/schemas/hunt";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { newId } from "../services/new-id";
 import { useSession } from "./session";
 
 export interface LiveHunts {
   /** The live hunts in whose party the user is, as last heard. */
   hunts: Hunt[];
   chosenId: string | null;
-  /** By hunt: whether this device is the one that sends the position. Missing until settled. */
+  /** Tells this device from the user's others. */
+  deviceId: string;
+  /** By hunt, for when the server names no device: whether this one sends. Missing until settled. */
   sendsHere: Record<string, boolean>;
 }
 
-export const NO_LIVE_HUNTS: LiveHunts = { hunts: [], chosenId: null, sendsHere: {} };
+export const NO_LIVE_HUNTS: Omit<LiveHunts, "deviceId"> = {
+  hunts: [],
+  chosenId: null,
+  sendsHere: {},
+};
 
 /** Kept on the device: an offline start and the background task both begin from it. */
 export const useLiveHunts = create<LiveHunts>()(
-  persist(() => NO_LIVE_HUNTS, {
+  persist(() => ({ ...NO_LIVE_HUNTS, deviceId: newId() }), {
     name: "live:hunts",
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
 /** The hunt on the Hunt tab: the one last opened, or else the first. */
-export function currentHunt({ hunts, chosenId }: Omit<LiveHunts, "sendsHere">): Hunt | undefined {
+export function currentHunt({
+  hunts,
+  chosenId,
+}: Pick<LiveHunts, "hunts" | "chosenId">): Hunt | undefined {
   return hunts.find((hunt) => hunt.id === chosenId) ?? hunts[0];
 }
 

@@ -98,7 +98,7 @@ export const cancelHunt = endpoint({
 export const uploadFixes = endpoint({
   method: "post",
   path: "/hunts/:id/fixes",
-  summary: "Fixes from a background task; 409 hunt_not_live or not_sharing",
+  summary: "Fixes from a background task; 409 hunt_not_live, not_sharing or shared_elsewhere",
   body: fixUploadSchema,
   reply: fixReceiptSchema,
 });

@@ -6,7 +6,8 @@ import { endpoint } from "./endpoint";
 export const listNotices = endpoint({
   method: "get",
   path: "/notices",
-  summary: "The caller's notices, newest first. `waiting=true` keeps those not yet seen",
+  summary:
+    "The caller's notices, newest first. `waiting=true` keeps those that this device has yet to raise",
   query: pageQuery.extend({ waiting: z.enum(["true", "false"]).optional() }),
   reply: pageOf(noticeSchema),
 });

@@ -27,3 +27,11 @@ export function isInParty(participant: Pick<Participant, "rsvp"> | null | undefi
 export function partyOf(hunt: Pick<Hunt, "participants">): Participant[] {
   return hunt.participants.filter(isInParty);
 }
+
+/** A hunter has one marker, so of their devices only the one where sharing was last chosen sends. */
+export function isSharedElsewhere(
+  participant: Pick<Participant, "sharing" | "deviceId"> | undefined,
+  deviceId: string,
+): boolean {
+  return !!participant?.sharing && !!participant.deviceId && participant.deviceId !== deviceId;
+}

@@ -1,5 +1,14 @@
 import { z } from "zod";
-import { instant, latitude, longitude, nameText, pageQuery, requestKeySchema, userText, uuid } from "./common";
+import {
+  instant,
+  latitude,
+  longitude,
+  nameText,
+  pageQuery,
+  requestKeySchema,
+  userText,
+  uuid,
+} from "./common";
 import { DOG_STATES } from "./fix";
 
 const dogStateSchema = z.enum(DOG_STATES);

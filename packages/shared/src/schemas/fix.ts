@@ -22,7 +22,11 @@ export const fixInputSchema = z.object({
 });
 export type FixInput = z.infer<typeof fixInputSchema>;
 
-export const fixUploadSchema = z.object({ fixes: z.array(fixInputSchema).max(5000) });
+export const fixUploadSchema = z.object({
+  fixes: z.array(fixInputSchema).max(5000),
+  /** With it, the fixes are refused once the hunter shares from another device. */
+  deviceId: uuid.optional(),
+});
 
 export const fixReceiptSchema = z.object({
   accepted: z.number(),

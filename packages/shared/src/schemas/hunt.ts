@@ -16,7 +16,11 @@ const participantSchema = z.object({
   standId: uuid.nullable(),
   rsvp: rsvpSchema,
   sharing: z.boolean(),
+  /** The device on which sharing was last switched, if it named itself. No other of the app's sends. */
+  deviceId: uuid.optional(),
   guest: z.boolean(),
+  /** No longer on the ground: they may read the hunt, and add nothing to it. */
+  dismissed: z.boolean().optional(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 
@@ -61,6 +65,8 @@ export const huntChangeSchema = planSchema.extend({ participants: inviteesSchema
 export const participationSchema = z.object({
   rsvp: rsvpSchema.optional(),
   sharing: z.boolean().optional(),
+  /** Where and when `sharing` was chosen. It is passed over if another device has chosen since. */
+  device: z.object({ id: uuid, chosenAt: instant }).optional(),
   dogIds: z.array(uuid).max(20).optional(),
 });
 

@@ -51,6 +51,11 @@ export const participants = pgTable(
     standId: uuid().references(() => pins.id, { onDelete: "set null" }),
     rsvp: text().$type<Rsvp>().notNull().default("pending"),
     sharing: boolean().notNull().default(false),
+    /** Where and when `sharing` was last chosen. A choice can wait long for coverage. */
+    deviceId: uuid(),
+    chosenAt: timeColumn(),
+    /** They have since left the ground, which tells them from a guest. */
+    dismissed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.huntId, table.userId] }),

@@ -17,7 +17,10 @@ export const notices = pgTable(
     key: text(),
     urgency: text().$type<Notice["urgency"]>().notNull(),
     createdAt: timeColumn().notNull(),
+    /** By the first device to raise it. */
     seenAt: timeColumn(),
+    /** The sessions that have raised it. */
+    seenBy: uuid().array().notNull().default([]),
     /** After this it is no longer worth raising, and stops waiting. */
     staleAt: timeColumn(),
   },

@@ -1,5 +1,6 @@
 import { parseThreadId, type ChatPlace } from "@hgm/shared/chat/thread-id";
 import { partyOf } from "@hgm/shared/rules/hunt-state";
+import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Context } from "../../context";
 import { notFound } from "../../lib/refusal";
 import { findHunt } from "../hunts/read";
@@ -7,16 +8,16 @@ import { memberIdsOf } from "./ground";
 
 export interface ChatCircle {
   groundId: string;
-  huntId: string | null;
   userIds: string[];
+  hunt?: Hunt;
 }
 
 /** Who talks in a place: a hunt's party, guests included, or a ground's members. Both are cached. */
 async function circleOf(ctx: Context, { type, id }: ChatPlace): Promise<ChatCircle | undefined> {
-  if (type === "ground") return { groundId: id, huntId: null, userIds: await memberIdsOf(ctx, id) };
+  if (type === "ground") return { groundId: id, userIds: await memberIdsOf(ctx, id) };
   const hunt = await findHunt(ctx, id);
   if (!hunt) return undefined;
-  return { groundId: hunt.groundId, huntId: id, userIds: partyOf(hunt).map((one) => one.userId) };
+  return { groundId: hunt.groundId, hunt, userIds: partyOf(hunt).map((one) => one.userId) };
 }
 
 export async function requireChatPlace(

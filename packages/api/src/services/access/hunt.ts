@@ -15,6 +15,11 @@ export type HuntNeed = "viewer" | "party" | "organiser" | "leader";
 
 export const HUNT_NOT_LIVE = new Refusal(409, "hunt_not_live", "The hunt is not live.");
 const LEADER_ONLY = new Refusal(403, "leader_only", "Only the hunt's leader can do this.");
+const READ_ONLY = new Refusal(
+  403,
+  "read_only",
+  "You are no longer on this ground, so you can only read its hunts.",
+);
 
 export function participantIn(hunt: Hunt, userId: string): Participant | undefined {
   return hunt.participants.find((participant) => participant.userId === userId);
@@ -36,9 +41,16 @@ export async function requireHunt(
   }
   const role = await roleIn(ctx, userId, hunt.groundId);
   if (!role && !participant) throw notFound("hunt");
-  if (need === "viewer" || hunt.leaderId === userId || (need === "organiser" && role === "admin"))
-    return hunt;
+  if (need === "viewer") return hunt;
+  if (hunt.leaderId === userId || (need === "organiser" && role === "admin"))
+    return requireVoice(hunt, userId);
   throw LEADER_ONLY;
+}
+
+/** For whatever can be added to a hunt that is over: not by someone who has since left its ground. */
+export function requireVoice(hunt: Hunt, userId: string): Hunt {
+  if (participantIn(hunt, userId)?.dismissed) throw READ_ONLY;
+  return hunt;
 }
 
 export function requireLive(hunt: Hunt): Hunt {

@@ -1,6 +1,7 @@
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Alarm } from "@hgm/shared/schemas/leading";
 import { Refusal } from "../../lib/refusal";
+import { requireVoice } from "./hunt";
 
 const leaderOnly = (message: string): Refusal => new Refusal(403, "leader_only", message);
 
@@ -9,7 +10,8 @@ export function requireAlarmCloser(
   userId: string,
   { kind, callerId }: Pick<Alarm, "kind" | "callerId">,
 ): void {
-  if (hunt.leaderId === userId || (kind === "help" && callerId === userId)) return;
+  if (kind === "help" && callerId === userId) return;
+  if (requireVoice(hunt, userId).leaderId === userId) return;
   throw leaderOnly("Only the leader can lift a cease-fire, or end another's call for help.");
 }
 

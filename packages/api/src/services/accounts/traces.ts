@@ -6,6 +6,7 @@ import { hunts, participants, positionFixes } from "../../db/schema/hunts";
 import { notices } from "../../db/schema/notices";
 import { announceHunt } from "../hunts/announce";
 import { huntIdsOf } from "../hunts/read";
+import { toNotice } from "../notices/inbox";
 import { dropNoticesNaming } from "../notices/notices";
 
 const fixesOf = (userId: string, huntIds: string[]) =>
@@ -44,7 +45,7 @@ export async function exportMemberships(
       .select()
       .from(positionFixes)
       .where(fixesOf(userId, await huntIdsOf(ctx, userId))),
-    notices: await db.select().from(notices).where(eq(notices.userId, userId)),
+    notices: (await db.select().from(notices).where(eq(notices.userId, userId))).map(toNotice),
   };
 }
 

@@ -71,7 +71,10 @@ export function createCamera(
     await lockGround(ctx, groundId);
     // The secrets were lost with the first reply, and only their hashes are kept.
     if (await ctx.db.$count(cameras, eq(cameras.id, id)))
-      return { ...(await updateCamera(ctx, userId, id, input)), ...(await renewSecrets(ctx, userId, id)) };
+      return {
+        ...(await updateCamera(ctx, userId, id, input)),
+        ...(await renewSecrets(ctx, userId, id)),
+      };
     const limit = CAMERA_LIMITS.camerasPerGround;
     if ((await ctx.db.$count(cameras, eq(cameras.groundId, groundId))) >= limit) {
       throw overLimit(limit, "cameras on a ground");

@@ -9,6 +9,7 @@ import { rootCause } from "../../lib/explain-failure";
 import { badField, Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
 import { requireChatPlace, type ChatCircle } from "../access/chat";
+import { requireVoice } from "../access/hunt";
 import { attachMedia } from "../media/attach";
 import { noticeIfMissed } from "./missed";
 import { readMessages, toMessage } from "./read-messages";
@@ -40,6 +41,7 @@ async function deliver(ctx: Context, userId: string, input: MessageInput): Promi
 
   let message: Message;
   try {
+    if (circle.hunt) requireVoice(circle.hunt, userId);
     if (recipientId && readers.length < 2) {
       const cause = `Must be someone else in this ${place.type}`;
       throw badField("recipientId", cause, "recipient_unknown");
@@ -61,7 +63,7 @@ async function deliver(ctx: Context, userId: string, input: MessageInput): Promi
 /** One statement numbers and stores the message, so a repeat that fails leaves no gap. */
 async function store(
   ctx: Context,
-  { groundId, huntId }: ChatCircle,
+  { groundId, hunt }: ChatCircle,
   threadId: string,
   senderId: string,
   { id, kind, text, phrase, point, audioKey, writtenAt }: MessageInput,
@@ -83,7 +85,7 @@ async function store(
       .values({
         id: threadId,
         groundId,
-        huntId,
+        huntId: hunt?.id,
         firstUserId,
         secondUserId,
         lastSeq: 1,

@@ -12,7 +12,7 @@ import { notFound, Refusal } from "../../lib/refusal";
 import { cutSockets, emitChanged, userRoom } from "../../realtime/audience";
 import { groundRoles, memberIdsOf, requireGround, roleIn } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
-import { dropParticipant } from "../hunts/participants";
+import { dropParticipant, participantAt } from "../hunts/participants";
 import { huntIdsOf, readHunts } from "../hunts/read";
 import { byName, lockGround } from "./ground-map";
 import { revokeUsedInvites } from "./known-invites";
@@ -99,7 +99,7 @@ export function changeRole(
 }
 
 /** A hunt that loses its leader goes to a member in its party, or else to an admin. */
-async function leaveOpenHunts(
+async function leaveHunts(
   ctx: Context,
   groundId: string,
   userId: string,
@@ -124,12 +124,17 @@ async function leaveOpenHunts(
           });
       }
       await dropParticipant(ctx, hunt, userId);
+    } else {
+      await ctx.db
+        .update(participants)
+        .set({ dismissed: true })
+        .where(participantAt(hunt.id, userId));
     }
     await announceHunt(ctx, hunt.id);
   }
 }
 
-/** Removes a member or a guest, or lets one leave. Their finished hunts stay in their diary. */
+/** Removes a member or a guest, or lets one leave. Their finished hunts stay theirs to read. */
 export function dismissMember(
   ctx: Context,
   callerId: string,
@@ -147,7 +152,7 @@ export function dismissMember(
     await revokeInvitesBy(ctx, groundId, userId);
     if (callerId !== userId) await revokeUsedInvites(ctx, eq(invites.groundId, groundId));
     await announceMembers(ctx, groundId, userId);
-    await leaveOpenHunts(ctx, groundId, userId, callerId === userId ? adminId : callerId);
+    await leaveHunts(ctx, groundId, userId, callerId === userId ? adminId : callerId);
     cutSockets(ctx, userRoom(userId));
   });
 }

@@ -1,7 +1,7 @@
 import { autoEndAt, partyOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt, Participant } from "@hgm/shared/schemas/hunt";
 import type { Context } from "../../context";
-import { notify, type NoticeDraft } from "../notices/notices";
+import { notify, retractOutdated, type NoticeDraft } from "../notices/notices";
 
 const WORDING = {
   hunt_invited: "You are invited to this hunt.",
@@ -53,6 +53,16 @@ export function tellParty(
     hunt,
     kind,
   );
+}
+
+/** What is no longer worth raising once a hunt is over for these users. An alarm outlasts it. */
+const WHILE_OPEN = [
+  ...["hunt_invited", "hunt_changed", "hunt_started", "hunt_ending", "hunt_continued"],
+  ...["stand_changed", "lead_taken", "lead_changed"],
+];
+
+export function retractHuntNews(ctx: Context, userIds: string[], huntId: string): Promise<void> {
+  return retractOutdated(ctx, userIds, huntId, WHILE_OPEN);
 }
 
 export async function tellLeaderOfAnswer(

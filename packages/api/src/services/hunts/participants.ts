@@ -3,9 +3,10 @@ import {
   MAX_PARTY,
   type Hunt,
   type Invitee,
+  type Participant,
   type participationSchema,
 } from "@hgm/shared/schemas/hunt";
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../../context";
 import { pins } from "../../db/schema/grounds";
@@ -17,7 +18,9 @@ import { participantIn, requireOpen } from "../access/hunt";
 import { revokeUsedInvites } from "../grounds/known-invites";
 import { announceHunt } from "./announce";
 import { editHunt } from "./edit";
-import { tell, tellLeaderOfAnswer } from "./hunt-notices";
+import { retractHuntNews, tell, tellLeaderOfAnswer } from "./hunt-notices";
+
+type Participation = z.output<typeof participationSchema>;
 
 const LEADER_STAYS = new Refusal(
   409,
@@ -25,7 +28,7 @@ const LEADER_STAYS = new Refusal(
   "The leader is part of the hunt. Hand over the lead first.",
 );
 
-const participantAt = (huntId: string, userId: string): SQL | undefined =>
+export const participantAt = (huntId: string, userId: string): SQL | undefined =>
   and(eq(participants.huntId, huntId), eq(participants.userId, userId));
 
 async function chooseDogs(
@@ -96,6 +99,7 @@ export async function admitToHunt(ctx: Context, hunt: Hunt, userId: string): Pro
 export async function dropParticipant(ctx: Context, hunt: Hunt, userId: string): Promise<void> {
   await chooseDogs(ctx, hunt, userId, []);
   await ctx.db.delete(participants).where(participantAt(hunt.id, userId));
+  await retractHuntNews(ctx, [userId], hunt.id);
   await revokeUsedInvites(ctx, eq(invites.huntId, hunt.id));
   emitChanged(ctx, { userIds: [userId] }, ["/hunts", `/grounds/${hunt.groundId}?`]);
 }
@@ -141,11 +145,25 @@ export function giveLead(
   });
 }
 
+/** What to store of a choice to share or not: nothing, if it was overtaken while it waited. */
+async function sharingChoice(
+  ctx: Context,
+  { huntId, userId, ...before }: Participant,
+  { sharing, device }: Participation,
+): Promise<Partial<typeof participants.$inferInsert>> {
+  if (sharing === undefined) return {};
+  if (!device) return sharing === before.sharing ? {} : { sharing, deviceId: null, chosenAt: null };
+  const chosenAt = new Date(Math.min(Date.parse(device.chosenAt), ctx.clock.now()));
+  const since = and(ne(participants.deviceId, device.id), gt(participants.chosenAt, chosenAt));
+  const isOvertaken = await ctx.db.$count(participants, and(participantAt(huntId, userId), since));
+  return isOvertaken ? {} : { sharing, deviceId: device.id, chosenAt };
+}
+
 export function changeParticipation(
   ctx: Context,
   userId: string,
   huntId: string,
-  change: z.output<typeof participationSchema>,
+  change: Participation,
 ): Promise<Hunt> {
   return editHunt(ctx, userId, huntId, "viewer", async (ctx, hunt) => {
     const before = participantIn(hunt, userId);
@@ -161,8 +179,12 @@ export function changeParticipation(
     // Sharing a position or bringing a dog is as good as a yes.
     const rsvp = change.rsvp ?? (change.sharing || change.dogIds?.length ? "yes" : before.rsvp);
     if (rsvp === "no" && hunt.leaderId === userId) throw LEADER_STAYS;
-    const sharing = rsvp !== "no" && (change.sharing ?? before.sharing);
-    await ctx.db.update(participants).set({ rsvp, sharing }).where(participantAt(huntId, userId));
+    const choice = await sharingChoice(ctx, before, change);
+    const sharing = rsvp !== "no" && (choice.sharing ?? before.sharing);
+    await ctx.db
+      .update(participants)
+      .set({ ...choice, rsvp, sharing })
+      .where(participantAt(huntId, userId));
     const dogIds = rsvp === "no" ? [] : change.dogIds;
     if (dogIds) await chooseDogs(ctx, hunt, userId, [...new Set(dogIds)]);
     if (rsvp !== before.rsvp && hunt.status === "planned" && hunt.leaderId !== userId)

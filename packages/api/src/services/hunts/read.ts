@@ -50,8 +50,16 @@ export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
       participants: [],
     });
   }
-  for (const { participant, ...person } of people)
-    found.get(participant.huntId)?.participants.push({ ...participant, ...person });
+  for (const { participant, ...person } of people) {
+    const { chosenAt, deviceId, dismissed, ...fields } = participant;
+    found.get(fields.huntId)?.participants.push({
+      ...fields,
+      ...person,
+      // The whole hunt goes to every phone at each change, so what says nothing is left out.
+      deviceId: deviceId ?? undefined,
+      dismissed: (dismissed && person.guest) || undefined,
+    });
+  }
   return [...found.values()];
 }
 

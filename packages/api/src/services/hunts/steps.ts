@@ -7,7 +7,7 @@ import { Refusal } from "../../lib/refusal";
 import { HUNT_NOT_LIVE } from "../access/hunt";
 import { flushFixes } from "../positions/fix-store";
 import { editHunt } from "./edit";
-import { tellParty } from "./hunt-notices";
+import { retractHuntNews, tellParty } from "./hunt-notices";
 import { announceNextHunt } from "./plan";
 import { lockHunt } from "./read";
 
@@ -31,11 +31,17 @@ export async function takeStep(ctx: Context, hunt: Hunt, step: HuntStep): Promis
           : undefined,
     })
     .where(eq(hunts.id, hunt.id));
-  if (step !== "start")
+  if (step !== "start") {
     await ctx.db
       .update(participants)
-      .set({ sharing: false })
+      .set({ sharing: false, deviceId: null })
       .where(eq(participants.huntId, hunt.id));
+    await retractHuntNews(
+      ctx,
+      hunt.participants.map(({ userId }) => userId),
+      hunt.id,
+    );
+  }
   const stepped = await lockHunt(ctx, hunt.id);
   for (const feature of ctx.features) await feature.huntStepped?.(ctx, stepped);
   await announceNextHunt(ctx, hunt.groundId);

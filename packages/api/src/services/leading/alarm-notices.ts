@@ -77,10 +77,7 @@ export async function retractLifting(ctx: Context, hunt: Hunt): Promise<void> {
   for (const { key } of waiting) await retractNotices(ctx, userIds, key!);
 }
 
-/**
- * An alarm's notice waits until its user answers, and not just until one device has raised it: a
- * laptop left open in the cabin must not keep it from the phone.
- */
+/** An alarm's notice waits until its user answers, so that a pocket vibrates with each fix. */
 export async function keepWaiting(ctx: Context, noticeIds: string[]): Promise<void> {
   await ctx.db.update(notices).set({ seenAt: null }).where(inArray(notices.id, noticeIds));
 }

@@ -1,4 +1,4 @@
-import { AUTO_END_AFTER_MS, partyOf } from "@hgm/shared/rules/hunt-state";
+import { AUTO_END_AFTER_MS, isInParty } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { eq, sql } from "drizzle-orm";
 import { afterCommit, nowDate, type Context } from "../../context";
@@ -10,6 +10,7 @@ import { editHunt } from "../hunts/edit";
 import { changeParticipation } from "../hunts/participants";
 import { findHunt, lockHunt } from "../hunts/read";
 import { takeStep } from "../hunts/steps";
+import { moveNotices } from "../notices/notices";
 import { flushFixes } from "../positions/fix-store";
 import { newestFixes, publishFixes } from "../positions/positions";
 import { standingIn } from "./close";
@@ -55,15 +56,10 @@ async function startLike(ctx: Context, old: Hunt): Promise<Hunt> {
     .values({ groundId, title, leaderId, startAt: nowDate(ctx), endAt })
     .returning();
   const huntId = row!.id;
-  await ctx.db.insert(participants).values(
-    partyOf(old).map(({ userId, standId, rsvp, sharing }) => ({
-      huntId,
-      userId,
-      standId,
-      rsvp,
-      sharing,
-    })),
-  );
+  const before = await ctx.db.select().from(participants).where(eq(participants.huntId, old.id));
+  await ctx.db
+    .insert(participants)
+    .values(before.filter(isInParty).map((one) => ({ ...one, huntId })));
   return takeStep(ctx, await lockHunt(ctx, huntId), "start");
 }
 
@@ -78,6 +74,10 @@ async function carryOver(ctx: Context, old: Hunt, next: Hunt): Promise<void> {
     .returning();
   await db.update(rollEntries).set({ huntId }).where(eq(rollEntries.huntId, old.id));
   await db.update(invites).set({ huntId }).where(eq(invites.huntId, old.id));
+  await moveNotices(ctx, partyIdsOf(old), ["stand_changed", "lead_taken"], {
+    from: old.id,
+    to: huntId,
+  });
   for (const { id } of [old, next]) leadingStates.forget(ctx, id);
   for (const row of moved) announceAlarm(ctx, next, row);
 }

@@ -4,7 +4,7 @@ import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { pins } from "../../db/schema/grounds";
-import { notify, type NoticeDraft } from "../notices/notices";
+import { notify, retractOutdated, type NoticeDraft } from "../notices/notices";
 import { entryOf, recordRoll } from "./roll-call";
 import { partyIdsOf } from "./state";
 
@@ -32,6 +32,7 @@ export async function tellOfNewStand(
   // Also one who was done: they will load again, and must check out anew.
   if (standId || (await entryOf(ctx, hunt.id, userId))?.status === "atStand")
     await recordRoll(ctx, hunt, userId, { status: "onTheWay", standId });
+  await retractOutdated(ctx, [userId], hunt.id, ["stand_changed"]);
   if (!partyIdsOf(hunt, hunt.leaderId).includes(userId)) return;
   const [stand] = standId ? await ctx.db.select().from(pins).where(eq(pins.id, standId)) : [];
   await tellDuring(ctx, hunt, [userId], {
@@ -45,6 +46,7 @@ export async function tellOfNewStand(
 export async function tellOfNewLeader(ctx: Context, hunt: Hunt, heirId: string): Promise<void> {
   const name = hunt.participants.find(({ userId }) => userId === heirId)?.displayName;
   if (hunt.status !== "live" || hunt.leaderId === heirId || !name) return;
+  await retractOutdated(ctx, partyIdsOf(hunt), hunt.id, ["lead_taken", "lead_changed"]);
   await tellDuring(ctx, hunt, [heirId], {
     kind: "lead_taken",
     body: "You now lead the hunt.",

@@ -12,7 +12,7 @@ import type { Context } from "../../context";
 import { alarms } from "../../db/schema/leading";
 import { overLimit, Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
-import { HUNT_NOT_LIVE, participantIn } from "../access/hunt";
+import { HUNT_NOT_LIVE, participantIn, requireVoice } from "../access/hunt";
 import { newestFixes } from "../positions/positions";
 import { retractLifting, tellOfAlarm } from "./alarm-notices";
 import { inLatestHunt, latestHunt } from "./latest-hunt";
@@ -43,7 +43,7 @@ export async function takeAlarm(
     // Counted by kind, so that no number of cease-fires uses up the call for help.
     if (own.filter(({ kind }) => kind === input.kind).length >= MAX_ALARMS_PER_HUNTER)
       throw overLimit(MAX_ALARMS_PER_HUNTER, "alarms of one kind by one hunter in a hunt");
-    return addAlarm(ctx, hunt, userId, { ...input, position });
+    return addAlarm(ctx, requireVoice(hunt, userId), userId, { ...input, position });
   });
   return row.closedAt
     ? { alarms: [], closedIds: [row.id] }

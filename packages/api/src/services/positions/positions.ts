@@ -1,11 +1,10 @@
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
-import type { FixInput, FixReceipt, PositionFix, SubjectFix } from "@hgm/shared/schemas/fix";
+import type { FixInput, PositionFix, SubjectFix } from "@hgm/shared/schemas/fix";
 import { perServer, type Context } from "../../context";
 import { groupCommit } from "../../lib/group-commit";
 import { pageOfAll } from "../../lib/paging";
 import { Refusal } from "../../lib/refusal";
 import { participantIn, requireHunt, requireLive } from "../access/hunt";
-import { waitingNotices } from "../notices/notices";
 import { feedOf, fixesTopic } from "./feeds";
 import { storeFixes } from "./fix-store";
 
@@ -63,21 +62,6 @@ export async function shareFixes(
   const { accepted, stored } = await publishFixes(ctx, huntId, fixes, awaited);
   if (awaited) await stored;
   return accepted;
-}
-
-export async function takeBackgroundFixes(
-  ctx: Context,
-  userId: string,
-  huntId: string,
-  inputs: FixInput[],
-): Promise<FixReceipt> {
-  const accepted = await shareFixes(ctx, userId, huntId, inputs, true);
-  return {
-    accepted,
-    ignored: inputs.length - accepted,
-    status: "live",
-    notices: await waitingNotices(ctx, userId),
-  };
 }
 
 /** Each subject's newest fix. Checks no rights, and is empty unless the hunt is live. */

@@ -14,7 +14,7 @@ import { inTransaction, nowDate, type Context } from "../../context";
 import { reports } from "../../db/schema/reports";
 import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
 import { emit, emitChanged, type Audience } from "../../realtime/audience";
-import { requireHunt } from "../access/hunt";
+import { requireHunt, requireVoice } from "../access/hunt";
 import { requireReportEditor, viewerIdsOf } from "../access/records";
 import { attachMedia } from "../media/attach";
 import { huntReports, readReports, soughtAnimals } from "./read";
@@ -85,7 +85,7 @@ export async function saveReport(
   return inTransaction(ctx, async (ctx) => {
     const repeat = await repeatOf(ctx, userId, huntId, input.id);
     if (repeat) return repeat;
-    const ts = acceptedTime(ctx, hunt, input.ts);
+    const ts = acceptedTime(ctx, requireVoice(hunt, userId), input.ts);
     if ((await ctx.db.$count(reports, eq(reports.huntId, huntId))) >= MAX_REPORTS_PER_HUNT) {
       throw overLimit(MAX_REPORTS_PER_HUNT, "reports in a hunt");
     }
@@ -115,7 +115,7 @@ async function revise(
   { id: huntId, eventId }: { id: string; eventId: string },
   changesOf: (ctx: Context, hunt: Hunt, before: ReportRow) => Promise<Partial<ReportRow>>,
 ): Promise<Report> {
-  const hunt = await requireHunt(ctx, userId, huntId, "viewer");
+  const hunt = requireVoice(await requireHunt(ctx, userId, huntId, "viewer"), userId);
   return inTransaction(ctx, async (ctx) => {
     const wanted = and(eq(reports.id, eventId), eq(reports.huntId, huntId));
     const [before] = await ctx.db.select().from(reports).where(wanted).for("update");

@@ -9,7 +9,7 @@ import { hunts } from "../../db/schema/hunts";
 import { windReports } from "../../db/schema/live";
 import { badField, overLimit } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
-import { HUNT_NOT_LIVE, participantIn, requireHunt } from "../access/hunt";
+import { HUNT_NOT_LIVE, participantIn, requireHunt, requireVoice } from "../access/hunt";
 
 export const MAX_REPORTS_PER_HUNTER = 200;
 const MOST_LISTED = 100;
@@ -52,7 +52,7 @@ export async function addWindReport(
   huntId: string,
   input: WindReportInput,
 ): Promise<WindReport> {
-  const hunt = await requireHunt(ctx, userId, huntId, "party");
+  const hunt = requireVoice(await requireHunt(ctx, userId, huntId, "party"), userId);
   const at = Math.min(Date.parse(input.ts), ctx.clock.now());
   if (!hunt.startedAt || (hunt.endedAt && at > Date.parse(hunt.endedAt))) throw HUNT_NOT_LIVE;
 

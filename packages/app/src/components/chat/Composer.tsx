@@ -29,7 +29,7 @@ const COUNT_FROM = MESSAGE_MAX_CHARS - 100;
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
   const { threadId, place } = conversation;
-  const { t } = useTranslation("chat");
+  const { t } = useTranslation(["chat", "hunts"]);
   const styles = useStyles();
   const [grip, setGrip] = useState<Grip>("free");
   const composing = useComposer(threadId);
@@ -37,6 +37,13 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const recording = recorder.phase !== "idle";
   const counts = { length: formatNumber(length), limit: formatNumber(MESSAGE_MAX_CHARS) };
 
+  if (conversation.readOnly) {
+    return (
+      <View style={[page.column, styles.column]}>
+        <Banner message={t("hunts:errors.read_only")} testID="chat-read-only" />
+      </View>
+    );
+  }
   return (
     <View style={styles.composer}>
       <View style={[page.column, styles.column]}>

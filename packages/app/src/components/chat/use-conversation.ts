@@ -27,6 +27,8 @@ export interface Conversation {
   peerId?: string;
   /** Whom a message here goes to. */
   audience: ChatPerson[];
+  /** The user has left the hunt's ground. */
+  readOnly: boolean;
 }
 
 const NOWHERE: ChatPlace = { type: "ground", id: "" };
@@ -61,6 +63,7 @@ export function useConversation(threadId: string): Conversation | null {
       others,
       peerId,
       audience: others?.filter((person) => !peerId || person.userId === peerId) ?? [],
+      readOnly: !!hunt.data?.participants.some((one) => one.userId === userId && one.dismissed),
     };
   }, [threadId, address, place, onGround, userId, isGone, hunt.data, members.data, groundName]);
 }

@@ -43,7 +43,7 @@ export function EntryScreen(): ReactElement {
 function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
   const { t } = useTranslation("diary");
   const wide = useWide();
-  const leads = useUser().id === entry.leaderId;
+  const leads = useUser().id === entry.leaderId && entry.ground.role !== "guest";
   const film = useFilm(entry.id);
   const actors = actorsOf(film.data);
   const events = useShownReports(entry.events, entry.id);

@@ -118,8 +118,12 @@ export function PinBar({
           onClose={() => setNaming(false)}
           onSave={async (details) =>
             onEnd(
-              (await add.mutateAsync({ params: { id: ground.id }, body: { ...details, ...at, requestKey } }))
-                .id,
+              (
+                await add.mutateAsync({
+                  params: { id: ground.id },
+                  body: { ...details, ...at, requestKey },
+                })
+              ).id,
             )
           }
         />

@@ -35,7 +35,7 @@ export function AimPanel({ aim, ...props }: PartyProps & { aim: AimSetting }): R
     changeAim({ bearingDeg, compassUnsure: quality !== "good" });
   }, [steering]);
   useEffect(() => useLiveView.setState({ aimLevel: verdict.level }), [verdict.level]);
-  const elsewhere = useSentElsewhere(props.hunt.id);
+  const elsewhere = useSentElsewhere(props.hunt);
   useHeldAim(props.hunt.id, aim, useSharing(props.hunt) && !elsewhere);
   useWarningBuzz(aim.held ? verdict.dangers.map(({ reason, name }) => `${reason} ${name}`) : []);
 

@@ -31,14 +31,14 @@ export function LiveBanners(props: LiveProps): ReactElement {
 function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
   const { t } = useTranslation("live");
   const sharing = useSharing(hunt);
-  const elsewhere = useSentElsewhere(hunt.id);
+  const elsewhere = useSentElsewhere(hunt);
   const access = useOwnPosition((own) => own.access);
   const pocketFailed = useBackgroundSharing((setting) => setting.failed);
   const lost = useLiveValue((own, { now }) => !own || now - own.at > POOR_AGE_MS);
 
   const share = (): void => void chooseSharing(hunt.id, true);
 
-  if (sharing && elsewhere) {
+  if (elsewhere) {
     return (
       <Strip
         tone="neutral"

@@ -1,5 +1,6 @@
 import { getGround } from "@hgm/shared/api/grounds";
 import { getHunt, listHunts } from "@hgm/shared/api/hunts";
+import type { OutboxItem } from "@hgm/shared/outbox/item";
 import { huntStateEvent } from "@hgm/shared/realtime/hunt";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { router, usePathname } from "expo-router";
@@ -14,7 +15,7 @@ import { keepLocating } from "../../services/live/locate";
 import { forgetOwnFix } from "../../services/live/own-fix";
 import { publishOwnFixes } from "../../services/live/publish";
 import { sendFromHere } from "../../services/live/sending-device";
-import { hasRunOut, isSharing } from "../../services/live/sharing";
+import { hasRunOut, sharingIn, useSharing } from "../../services/live/sharing";
 import { setApiData, useApi, useApiList } from "../../services/queries";
 import { invalidate } from "../../services/query-client";
 import { useBackgroundSharing } from "../../stores/background-sharing";
@@ -76,10 +77,14 @@ function subscribeToAppState(listener: () => void): () => void {
 function HuntRuntime({ hunt }: { hunt: Hunt }): ReactElement {
   const { id: huntId } = hunt;
   const { id: userId } = useUser();
-  const hunts = useLiveHunts((live) => live.hunts);
-  const sharing = useOutbox(({ items }) => hunts.some((one) => isSharing(one, userId, items)));
+  const live = useLiveHunts();
+  const { hunts } = live;
+  const sendsWith = (queued: readonly OutboxItem[]): boolean =>
+    hunts.some((one) => sharingIn(one, userId, live, queued) === "here");
+  const sending = useOutbox(({ items }) => sendsWith(items));
   // The server takes fixes only once it too knows of the choice.
-  const accepted = hunts.some((one) => isSharing(one, userId, []));
+  const accepted = sendsWith([]);
+  const sharing = useSharing(hunt);
   const joined = useParty((party) => party.joined);
   const allowed = useOwnPosition((own) => canLocate(own.access));
   const inPocketToo = useBackgroundSharing((setting) => setting.enabled === true);
@@ -95,14 +100,14 @@ function HuntRuntime({ hunt }: { hunt: Hunt }): ReactElement {
   useEffect(() => followParty(huntId), [huntId]);
   useEffect(() => (inFront ? keepLocating() : undefined), [inFront]);
   useEffect(
-    () => (inFront && joined && sharing && accepted ? publishOwnFixes() : undefined),
-    [inFront, joined, sharing, accepted],
+    () => (inFront && joined && sending && accepted ? publishOwnFixes() : undefined),
+    [inFront, joined, sending, accepted],
   );
 
   // From now on, only choosing to share on this very device makes a browser send.
   useEffect(() => (sharing ? undefined : sendFromHere(huntId, false)), [sharing, huntId]);
 
-  const wanted = sharing && inPocketToo;
+  const wanted = sending && inPocketToo;
   useEffect(() => {
     if (!wanted) void stopBackgroundSharing();
     if (!wanted || !allowed || !inFront) return;

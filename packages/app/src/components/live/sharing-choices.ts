@@ -1,6 +1,7 @@
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 import { i18n } from "../../i18n/i18n";
+import { serverNow } from "../../services/clock";
 import { errorText } from "../../services/errors";
 import { askBackgroundAccess } from "../../services/live/background";
 import { askLocationAccess } from "../../services/live/location-access";
@@ -8,12 +9,17 @@ import { sendFromHere } from "../../services/live/sending-device";
 import { sharingKind } from "../../services/outbox/kinds/live";
 import { enqueue } from "../../services/outbox/outbox";
 import { useBackgroundSharing } from "../../stores/background-sharing";
+import { useLiveHunts } from "../../stores/live-hunts";
 import { confirm } from "../ui/confirm";
 import { toast } from "../ui/toast";
 
 export async function chooseSharing(huntId: string, sharing: boolean): Promise<void> {
   sendFromHere(huntId, sharing);
-  await enqueue(sharingKind, { huntId, sharing }).catch((error: unknown) =>
+  const device = {
+    id: useLiveHunts.getState().deviceId,
+    chosenAt: new Date(serverNow()).toISOString(),
+  };
+  await enqueue(sharingKind, { huntId, sharing, device }).catch((error: unknown) =>
     toast(errorText(error), { tone: "amber" }),
   );
 }

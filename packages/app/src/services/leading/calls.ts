@@ -3,10 +3,9 @@ import { improvesOn, toAlarmPosition } from "@hgm/shared/rules/alarms";
 import type { Placed } from "@hgm/shared/rules/fix-quality";
 import type { Participant } from "@hgm/shared/schemas/hunt";
 import type { Alarm, AlarmKind, RollStatus } from "@hgm/shared/schemas/leading";
-import { takeReceipt } from "../../stores/leading";
+import { noteOwnCall, takeReceipt, useOwnCall } from "../../stores/leading";
 import { useOutbox } from "../../stores/outbox";
 import { useOwnPosition } from "../../stores/own-position";
-import { useSession } from "../../stores/session";
 import { api } from "../api";
 import { serverNow } from "../clock";
 import { newId } from "../new-id";
@@ -24,7 +23,9 @@ async function dispatch<Payload>(kind: OutboxKind<Payload>, payload: Payload): P
 export function callAlarm(huntId: string, kind: AlarmKind): Promise<void> {
   const { fix } = useOwnPosition.getState();
   const position = kind === "help" && fix ? toAlarmPosition(fix) : null;
-  return dispatch(alarmKind, { id: newId(), huntId, kind, position, ts: nowText() });
+  const id = newId();
+  if (kind === "help") noteOwnCall(id);
+  return dispatch(alarmKind, { id, huntId, kind, position, ts: nowText() });
 }
 
 /** Never rejects: whatever fails, the alarm must give the screen back. */
@@ -46,15 +47,18 @@ export function sayStatus(hunter: Participant, status: RollStatus): Promise<void
 
 let movingHelp = false;
 
-/** Keeps the user's standing call for help at where they are, whether or not they share. */
+/**
+ * Keeps a call for help at where its caller is, whether or not they share. Only the device that
+ * called does so: another of theirs would lead the helpers to the car or the cabin.
+ */
 export async function moveOwnHelp(fix: Placed): Promise<void> {
   // One at a time, or an hour without coverage would queue hundreds.
   const queued = queuedOf(useOutbox.getState().items, alarmKind);
   if (movingHelp || queued.some(({ refusal }) => !refusal)) return;
-  const userId = useSession.getState().session?.user.id;
+  const { helpId } = useOwnCall.getState();
   const help = alarmsNow()
     .standing.flat()
-    .find((one) => one.kind === "help" && one.callerId === userId && improvesOn(one.position, fix));
+    .find((one) => one.id === helpId && improvesOn(one.position, fix));
   if (!help || queued.some(({ payload }) => payload.id === help.id)) return;
   const { id, huntId, kind, ts } = help;
   movingHelp = true;

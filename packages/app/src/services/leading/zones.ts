@@ -10,8 +10,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { api } from "../api";
 import { serverNow } from "../clock";
-import { newId } from "../new-id";
-import { deliverNotices } from "../notices/push-gateway";
+import { deliverOwnAlert } from "../notices/push-gateway";
 import { queryKeyOf, setApiData } from "../queries";
 import { offlineCache, queryClient } from "../query-client";
 import { buzzAlarm } from "./buzz";
@@ -50,19 +49,7 @@ export async function warnOfZones(hunt: Hunt, fix: Placed): Promise<void> {
   const saved = isNews && useZoneVisits.setState({ byGround: { ...byGround, [groundId]: visits } });
 
   if (entered.length > 0) buzzAlarm();
-  await deliverNotices(
-    entered.map(({ name }) => ({
-      id: newId(),
-      kind: "zone_entered",
-      params: { huntId: hunt.id, name },
-      title: name,
-      body: "",
-      key: null,
-      urgency: "alert",
-      createdAt: new Date(fix.at).toISOString(),
-      seenAt: null,
-    })),
-  );
+  for (const { name } of entered) await deliverOwnAlert("zone_entered", { huntId: hunt.id, name });
   await saved;
 }
 

@@ -8,12 +8,15 @@ import type { LocationObject } from "expo-location";
 import { dropHunt, takeHunts, useLiveHunts } from "../../stores/live-hunts";
 import { api } from "../api";
 import { errorCode } from "../errors";
-import { deliverNotices } from "../notices/push-gateway";
+import { deliverNotices, deliverOwnAlert } from "../notices/push-gateway";
 import { flushOutbox, loadOutbox } from "../outbox/outbox";
 import { currentSession } from "../session/held-session";
 import { batteryPct, fixInput, takeLocations } from "./own-fix";
 import { POCKET_LISTENERS } from "./pocket-hook";
 import { hasRunOut, huntsSharedWith } from "./sharing";
+
+/** Refusals which say that things are not as this phone last heard. */
+const OUTDATED = ["hunt_not_live", "not_sharing", "shared_elsewhere"];
 
 /**
  * Sends fixes taken in the background, over HTTP, and raises the alerts in the reply. It needs no
@@ -50,13 +53,17 @@ function thin(fixes: Placed[]): Placed[] {
 /** Fixes that cannot be sent are dropped, never queued: the next is 30 s away. */
 async function upload(hunt: Hunt, fixes: FixInput[]): Promise<void> {
   try {
-    const receipt = await api.call(uploadFixes, { params: { id: hunt.id }, body: { fixes } });
+    const body = { fixes, deviceId: useLiveHunts.getState().deviceId };
+    const receipt = await api.call(uploadFixes, { params: { id: hunt.id }, body });
     await deliverNotices(receipt.notices);
   } catch (error) {
     const code = errorCode(error);
     if (code === "not_found") dropHunt(hunt.id);
     // If this fails too, the hunt is kept, and the next fix's refusal asks again.
-    if (code === "hunt_not_live" || code === "not_sharing") await catchUp();
+    if (code && OUTDATED.includes(code)) await catchUp();
+    // With its fixes this phone loses its alerts too, which its owner must know.
+    if (code === "shared_elsewhere" && !huntsSharedWith().some(({ id }) => id === hunt.id))
+      await deliverOwnAlert("sharing_moved", { huntId: hunt.id, title: hunt.title });
   }
 }
 

@@ -1,26 +1,46 @@
 import type { OutboxItem } from "@hgm/shared/outbox/item";
 import { autoEndAt } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
-import { useLiveHunts } from "../../stores/live-hunts";
+import { type LiveHunts, useLiveHunts } from "../../stores/live-hunts";
 import { useOutbox } from "../../stores/outbox";
 import { useSession, useUser } from "../../stores/session";
 import { serverNow } from "../clock";
 import { type SharingChoice, sharingKind } from "../outbox/kinds/live";
 import { leavesItToAnother } from "./sending-device";
 
+type Sharing = "off" | "here" | "elsewhere";
+
 /** A choice made offline holds at once, although the server hears of it later. */
-export function isSharing(hunt: Hunt, userId: string, queued: readonly OutboxItem[]): boolean {
+export function sharingIn(
+  hunt: Hunt,
+  userId: string,
+  live: LiveHunts,
+  queued: readonly OutboxItem[],
+): Sharing {
   const choice = queued
     .filter((item) => item.kind === sharingKind.name)
     .map((item) => item.payload as SharingChoice)
     .filter(({ huntId }) => huntId === hunt.id)
     .pop();
-  return choice?.sharing ?? hunt.participants.some((one) => one.userId === userId && one.sharing);
+  if (choice) return choice.sharing ? "here" : "off";
+  const own = hunt.participants.find((one) => one.userId === userId);
+  if (!own?.sharing) return "off";
+  return leavesItToAnother(live, own) ? "elsewhere" : "here";
 }
 
-export function useSharing(hunt: Hunt): boolean {
+function useSharingIs(wanted: Sharing, hunt: Hunt): boolean {
   const { id } = useUser();
-  return useOutbox(({ items }) => isSharing(hunt, id, items));
+  const live = useLiveHunts();
+  return useOutbox(({ items }) => sharingIn(hunt, id, live, items) === wanted);
+}
+
+/** From this device or another. */
+export function useSharing(hunt: Hunt): boolean {
+  return !useSharingIs("off", hunt);
+}
+
+export function useSentElsewhere(hunt: Hunt): boolean {
+  return useSharingIs("elsewhere", hunt);
 }
 
 /** A phone that hears nothing still knows that no hunt outlasts its automatic end. */
@@ -28,18 +48,20 @@ export function hasRunOut(hunt: Hunt): boolean {
   return hunt.startedAt !== null && serverNow() > autoEndAt(hunt.startedAt);
 }
 
-/** The hunts to which the user's position goes now. */
+/** The hunts to which this device sends its position now. */
 export function huntsSharedWith(): Hunt[] {
   const userId = useSession.getState().session?.user.id;
   const { items } = useOutbox.getState();
   const live = useLiveHunts.getState();
   if (!userId) return [];
   return live.hunts.filter(
-    (hunt) =>
-      !hasRunOut(hunt) && isSharing(hunt, userId, items) && !leavesItToAnother(live, hunt.id),
+    (hunt) => !hasRunOut(hunt) && sharingIn(hunt, userId, live, items) === "here",
   );
 }
 
-export function useSentElsewhere(huntId: string): boolean {
-  return useLiveHunts((live) => leavesItToAnother(live, huntId));
+/** A socket's fixes name no device, so they wait until the server has agreed to a queued choice. */
+export function huntsAgreedOn(): Hunt[] {
+  const userId = useSession.getState().session?.user.id ?? "";
+  const live = useLiveHunts.getState();
+  return huntsSharedWith().filter((hunt) => sharingIn(hunt, userId, live, []) === "here");
 }

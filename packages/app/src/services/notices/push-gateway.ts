@@ -1,4 +1,6 @@
 import type { Notice } from "@hgm/shared/schemas/notice";
+import { serverNow } from "../clock";
+import { newId } from "../new-id";
 
 /** How notices reach the app. A push vendor would be another implementation of this. */
 export interface PushGateway {
@@ -25,4 +27,13 @@ export async function deliverNotices(notices: readonly Notice[]): Promise<void> 
     if (__DEV__) console.debug("Notice", notice.kind);
     await Promise.allSettled([...receivers].map(async (receive) => receive(notice)));
   }
+}
+
+/** An alert that the device raises by itself. The server has none to keep waiting, so it counts as seen. */
+export function deliverOwnAlert(kind: string, params: Notice["params"]): Promise<void> {
+  const now = new Date(serverNow()).toISOString();
+  const unworded = { title: "", body: "", key: null };
+  return deliverNotices([
+    { ...unworded, id: newId(), kind, params, urgency: "alert", createdAt: now, seenAt: now },
+  ]);
 }

@@ -7,10 +7,8 @@ import { FEATURES } from "../../features/all";
 import type { NoticeWording } from "../../features/feature";
 import { i18n } from "../../i18n/i18n";
 import { useConnection } from "../../stores/connection";
-import { useLiveHunts } from "../../stores/live-hunts";
 import { api } from "../api";
 import { isInHunt } from "../link/link";
-import { leavesItToAnother } from "../live/sending-device";
 import { withShownLog } from "./shown-log";
 import { systemNotices } from "./system-notices";
 
@@ -59,9 +57,6 @@ export async function raiseNotice(notice: Notice): Promise<void> {
     if (await show(key, notice)) log.set(key, Date.now());
     return log.has(key);
   });
-  // A browser left open at the cabin must not take an alert from the phone in the forest.
-  const atCabin = leavesItToAnother(useLiveHunts.getState(), String(notice.params.huntId));
-  if (atCabin && notice.urgency === "alert") return;
   // Not waited for: on a dead link it would hold up the next notice. If lost, it is sent again.
   if (told && !notice.seenAt)
     api.call(markNoticesSeen, { body: { ids: [notice.id] } }).catch(() => {});

@@ -52,7 +52,9 @@ export function CameraForm({
     prepare: ({ place, ...values }) => ({ ...values, lat: null, lon: null, ...place }),
     messages: { timeZone: t("form.badZone") },
     async submit(body): Promise<void> {
-      const added = camera ? null : await api.call(addCamera, { params: { id: groundId }, body: { ...body, requestKey } });
+      const added = camera
+        ? null
+        : await api.call(addCamera, { params: { id: groundId }, body: { ...body, requestKey } });
       if (camera) await api.call(changeCamera, { params: { id: camera.id }, body });
       void invalidate(...cameraPaths(groundId));
       allowLeaving();

@@ -11,6 +11,7 @@ import type { QueueEntry } from "./queue-entry";
 export interface SharingChoice {
   huntId: string;
   sharing: boolean;
+  device?: { id: string; chosenAt: string };
 }
 
 /** Neither a choice nor a wind matters once its hunt is over, so that refusal needs no one's eye. */
@@ -20,10 +21,8 @@ function unlessOver(error: unknown): void {
 
 export const sharingKind: OutboxKind<SharingChoice> = {
   name: "sharing",
-  send: ({ huntId, sharing }, { api }) =>
-    api
-      .call(setParticipation, { params: { id: huntId }, body: { sharing } })
-      .then(takeHunt, unlessOver),
+  send: ({ huntId, ...body }, { api }) =>
+    api.call(setParticipation, { params: { id: huntId }, body }).then(takeHunt, unlessOver),
 };
 
 export const windKind: OutboxKind<WindReportInput & { huntId: string }> = {

@@ -1,9 +1,10 @@
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
-import { connect } from "node:net";
+import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { connect, type Socket } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
+import { connect as connectTls } from "node:tls";
 import * as api from "@hgm/shared/api/cameras";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
@@ -56,8 +57,8 @@ const ftpAs = (camera: TestCamera, path: string, bytes: Buffer | string, ...opti
   );
 
 /** A firmware's own dialogue. `say` sends a line and resolves to the last line of the reply. */
-async function talkTo(port: number | null, lineEnd = "\r\n") {
-  const socket = connect(port!, "127.0.0.1").on("error", () => undefined);
+function dialogueOn(socket: Socket, lineEnd: string) {
+  socket.on("error", () => undefined);
   onTestFinished(() => void socket.destroy());
   const lines = createInterface(socket)[Symbol.asyncIterator]();
   const hear = async (): Promise<string> => {
@@ -68,8 +69,25 @@ async function talkTo(port: number | null, lineEnd = "\r\n") {
     socket.write(line + lineEnd);
     return hear();
   };
-  await hear();
   return { socket, hear, say };
+}
+
+const TRUST = { host: "127.0.0.1", ca: await readFile(certificate.CAMERA_TLS_CERT) };
+
+async function talkTo(port: number | null, lineEnd = "\r\n", tls?: "STARTTLS" | "implicit") {
+  const socket =
+    tls === "implicit" ? connectTls({ ...TRUST, port: port! }) : connect(port!, "127.0.0.1");
+  const dialogue = dialogueOn(socket, lineEnd);
+  await dialogue.hear();
+  if (tls !== "STARTTLS") return dialogue;
+  await dialogue.say("EHLO camera");
+  await dialogue.say("STARTTLS");
+  return dialogueOn(connectTls({ ...TRUST, socket }), lineEnd);
+}
+
+async function beginMail(camera: TestCamera, say: (line: string) => Promise<string>) {
+  const envelope = ["MAIL FROM:<a@example.org>", `RCPT TO:<${camera.mailAddress}>`];
+  for (const line of ["EHLO camera", ...envelope, "DATA"]) await say(line);
 }
 
 describe("mail", () => {
@@ -84,9 +102,37 @@ describe("mail", () => {
     await say("RCPT TO:<dummy@example.org>");
     await say("DATA");
     const mail = cameraMail({ "A_2026-10-03_07-15-20.jpeg": await picture() }, "Battery:60%");
-    expect(await say(`${mail.replaceAll("\r\n", "\n")}\r\n.\r`)).toMatch(/^250/);
+    expect(await say(`${mail.replaceAll("\r\n", "\n")}.`)).toMatch(/^250/);
     expect(await camera.media()).toMatchObject([{ cameraTime: "2026-10-03T07:15:20" }]);
     expect(await camera.status()).toMatchObject({ batteryPct: 60 });
+  });
+
+  it.each([
+    ["\n.\n", "STARTTLS"],
+    ["\n.\r\n", "implicit"],
+    ["\r\n.\n", undefined],
+  ] as const)("may end in %j, twice on one connection (TLS: %s)", async (end, tls) => {
+    const camera = await aCamera();
+    const { port, tlsPort } = camera.setup.smtp;
+    const { socket, say, hear } = await talkTo(tls === "implicit" ? tlsPort : port, "\n", tls);
+    const bytes = await picture();
+    const bare = `Content-Type: image/jpeg\nContent-Transfer-Encoding: base64\n\n${bytes.toString("base64")}`;
+    for (const mail of [bare, cameraMail({ "2.jpeg": bytes })]) {
+      await beginMail(camera, say);
+      socket.write(mail + end);
+      expect(await hear()).toMatch(/^250/);
+    }
+    expect(await say("QUIT")).toMatch(/^221/);
+    expect((await camera.log()).map(({ outcome }) => outcome)).toEqual(["repeat", "stored"]);
+  });
+
+  it("does not end at a dot between bare line feeds when more follows", async () => {
+    const camera = await aCamera();
+    const { say } = await talkTo(camera.setup.smtp.port);
+    await beginMail(camera, say);
+    const mail = cameraMail({ "1.jpeg": await picture() }, "Hello\n.\nQUIT\nBattery:7%");
+    expect(await say(`${mail}.`)).toMatch(/^250/);
+    expect(await camera.status()).toMatchObject({ batteryPct: 7, mediaCount: 1 });
   });
 
   it("needs TLS, by STARTTLS or from the start, unless an admin allows otherwise", async () => {
@@ -157,10 +203,9 @@ describe("mail", () => {
     expect((await mailAs(camera, large)).dialogue).toMatch(/552 A mail may be/);
 
     const { socket, say } = await talkTo(camera.setup.smtp.port);
-    const begin = ["MAIL FROM:<a@example.org>", `RCPT TO:<${camera.mailAddress}>`, "DATA"];
-    for (const line of ["EHLO camera", ...begin]) await say(line);
+    await beginMail(camera, say);
     expect(await say(`${large}.`)).toMatch(/^552/);
-    for (const line of begin) await say(line);
+    await beginMail(camera, say);
     socket.end(cameraMail({ "1.jpeg": await picture() }));
     await expect.poll(() => reasonsOf(camera)).toEqual(["cut_off", "mail_too_large"]);
     expect(await camera.media()).toEqual([]);

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import { SMTPServer, type SMTPServerSession } from "smtp-server";
 import { Refusal } from "../../lib/refusal";
@@ -11,6 +11,7 @@ import {
   type Sender,
   TRY_LATER,
 } from "./listener";
+import { endAtSilenceAfterDot } from "./smtp-mail-end";
 
 /** Takes mail for cameras and nobody else. It has no means of sending, so it cannot relay. */
 export async function listenForMail(
@@ -19,6 +20,16 @@ export async function listenForMail(
   const { reception, tls, onFault } = options;
   /** Whose mail the present transaction is. An envelope lasts for one mail. */
   const senders = new WeakMap<SMTPServerSession["envelope"], Sender>();
+  const encrypted = new WeakMap<SMTPServerSession, Socket>();
+
+  /** The one that the library reads the session's text from. */
+  const socketOf = (session: SMTPServerSession) =>
+    encrypted.get(session) ??
+    [...sockets].find(
+      ({ remoteAddress, remotePort }) =>
+        remotePort === session.remotePort &&
+        remoteAddress?.replace("::ffff:", "") === session.remoteAddress,
+    );
 
   const replyTo = (error: unknown, finalCode: number) => {
     const final = error instanceof Refusal && error.status < 500 && error.status !== 429;
@@ -58,10 +69,13 @@ export async function listenForMail(
     hideSize: true,
     lenientAddressParsing: true,
     disableReverseLookup: true,
-
     maxRecipients: 10,
     socketTimeout: IDLE_MS,
     closeTimeout: 2000,
+    onSecure(socket, session, done) {
+      encrypted.set(session, socket);
+      done();
+    },
     onAuth({ username = "", password }, session, done) {
       reception
         .signIn({
@@ -82,6 +96,8 @@ export async function listenForMail(
       );
     },
     onData(message, session, done) {
+      const socket = socketOf(session);
+      if (socket) endAtSilenceAfterDot(socket, message);
       const sender = senders.get(session.envelope);
       (sender?.takeMail(message) ?? Promise.reject(new Error("Mail without a recipient"))).then(
         () => done(null, "Stored"),
@@ -95,7 +111,7 @@ export async function listenForMail(
   });
 
   const socketServer = server.listen(options.port, options.host);
-  limitConnections(socketServer);
+  const sockets = limitConnections(socketServer);
   // Dropped links and failed handshakes are everyday events on a mobile network.
   server.on("error", () => undefined);
   await once(socketServer, "listening");

@@ -7,8 +7,6 @@ const STYLE_IDS: Record<BaseStyle, string> = {
   hybrid: "satellite-streets-v12",
 };
 
-export const BASE_STYLES = Object.keys(STYLE_IDS) as BaseStyle[];
-
 export function styleUrl(style: BaseStyle): string {
   return `mapbox://styles/mapbox/${STYLE_IDS[style]}`;
 }

@@ -1,26 +1,8 @@
-import { execFileSync } from "node:child_process";
-import { join } from "node:path";
+import { nativeConfig, SERVER_URL } from "./support/native-config";
 
 type Element = { $: Record<string, string> };
 
-/** What `expo prebuild` would write, without writing it. */
-const config = JSON.parse(
-  execFileSync(
-    process.execPath,
-    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
-    {
-      cwd: join(__dirname, ".."),
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-        SERVER_URL: "https://hunt.example.org",
-      },
-      encoding: "utf8",
-      maxBuffer: 1e8,
-    },
-  ),
-);
+const config = nativeConfig();
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
@@ -78,6 +60,16 @@ it("runs the native modules' plugins, carries the server's address, and calls no
       "expo-secure-store",
     ]),
   );
-  expect(config.extra.serverUrl).toBe("https://hunt.example.org");
+  expect(config.extra.serverUrl).toBe(SERVER_URL);
   expect(config._internal.modResults.ios.expoPlist.EXUpdatesEnabled).toBe(false);
+});
+
+it("generates a Wear OS app that opens on the watch screen", () => {
+  const wear = nativeConfig({ APP_VARIANT: "wear" });
+  const { manifest } = wear._internal.modResults.android.manifest;
+  expect(manifest["uses-feature"]).toEqual([
+    { $: { "android:name": "android.hardware.type.watch", "android:required": "true" } },
+  ]);
+  expect(JSON.stringify(manifest)).not.toContain("ACCESS_BACKGROUND_LOCATION");
+  expect(wear.extra.router.root).toBe("./app-wear");
 });

@@ -52,7 +52,7 @@ test("a refused token is renewed, even when the first reply to that is lost", as
 }) => {
   const anna = await world.person();
   await world.ground(anna);
-  const stale = { ...anna, session: { ...anna.session, accessToken: "expired" } };
+  const stale = { ...anna, accessToken: "expired" };
   const page = await open(stale, "/", {
     before: (page) =>
       page.route("**/auth/refresh", (route) => route.fetch().then(() => route.abort()), {
@@ -97,6 +97,6 @@ test("a session that the server has ended returns to Sign in", async ({ open, wo
   const anna = await world.person();
   const page = await open(anna);
   await expect(page.getByTestId("connection")).toHaveText("Online");
-  await anna.call(logOut, { body: { refreshToken: anna.session.refreshToken } });
+  await anna.call(logOut, { body: { refreshToken: anna.refreshToken } });
   await expect(page.getByTestId("sign-in")).toContainText("Your session has ended");
 });

@@ -154,9 +154,9 @@ test("after being offline for longer than its token lives, the app rejoins", asy
   const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Lund");
   const [anna, bo] = people;
   await server.restart({ ACCESS_TOKEN_SECONDS: "4" });
-  const fresh = await bo.call(refreshSession, { body: { refreshToken: bo.session.refreshToken } });
+  const fresh = await bo.call(refreshSession, { body: { refreshToken: bo.refreshToken } });
   const wire = await newWire();
-  const page = await open({ ...bo, session: fresh }, "/hunt", { at: CENTRE, desktop: true, wire });
+  const page = await open({ ...bo, ...fresh }, "/hunt", { at: CENTRE, desktop: true, wire });
   await expect(rowOf(page, bo).getByTestId("fix-age")).toHaveText("now");
 
   wire.cut();

@@ -1,9 +1,9 @@
 import { logIn } from "@hgm/shared/api/auth";
 import { createClient } from "@hgm/shared/api/client";
 import { expect } from "@playwright/test";
+import { type Person, personOf } from "../../../packages/api/test/support/people";
 import { type ServerProcess, spawnServer } from "../../../packages/api/test/support/server-process";
 import { test as base } from "./fixtures";
-import type { Person } from "./world";
 
 const INVITATION = /Sign in as (\S+) with the password (\S+)/;
 
@@ -20,24 +20,13 @@ export const test = base.extend<object, { demo: ServerProcess; visitor: Person }
     { scope: "worker", timeout: 240_000 },
   ],
 
-  server: [
-    ({ demo }, use) =>
-      use({
-        url: demo.url,
-        dataDir: demo.env.DATA_DIR!,
-        command: demo.command,
-        restart: () => Promise.reject(new Error("The demo keeps nothing over a restart.")),
-        close: demo.stop,
-      }),
-    { scope: "worker" },
-  ],
+  server: [({ demo }, use) => use(demo), { scope: "worker" }],
 
   visitor: [
     async ({ demo: { url: baseUrl, output } }, use) => {
       const [, email = "", password = ""] = INVITATION.exec(output.join("\n"))!;
       const session = await createClient({ baseUrl }).call(logIn, { body: { email, password } });
-      const { call } = createClient({ baseUrl, token: () => session.accessToken });
-      await use({ ...session.user, session, call });
+      await use(personOf({ url: baseUrl }, session));
     },
     { scope: "worker" },
   ],

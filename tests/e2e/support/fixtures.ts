@@ -6,9 +6,9 @@ import {
   expect,
   type Page,
 } from "@playwright/test";
-import { type Agencies, startAgencies } from "../../../packages/api/test/support/agencies/server";
+import type { Agencies } from "../../../packages/api/test/support/agencies/server";
+import { type ServerProcess, spawnServer } from "../../../packages/api/test/support/server-process";
 import { startWire, type Wire } from "./proxy";
-import { type Server, type Settings, startServer } from "./server";
 import { signedInStorage } from "./storage";
 import { createWorld, type Person, type World } from "./world";
 
@@ -39,9 +39,9 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   /** More server settings for a file of flows: `test.use({ settings: { … } })`. */
-  settings: Settings;
+  settings: Record<string, string>;
+  server: ServerProcess;
   agencies: Agencies;
-  server: Server;
 }
 
 export async function moveTo(page: Page, { lat, lon }: LatLon, accuracy = 8) {
@@ -51,26 +51,18 @@ export async function moveTo(page: Page, { lat, lon }: LatLon, accuracy = 8) {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   settings: [{}, { scope: "worker", option: true }],
 
-  agencies: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const agencies = await startAgencies();
-      await use(agencies);
-      await agencies.close();
-    },
-    { scope: "worker" },
-  ],
-
   server: [
-    async ({ agencies, settings }, use) => {
-      const server = await startServer({ ...agencies.env, ...settings });
+    async ({ settings }, use) => {
+      const server = await spawnServer(settings, { storage: "embedded" });
       await use(server);
-      await server.close();
+      await server.stop();
     },
     { scope: "worker", timeout: 120_000 },
   ],
 
-  world: ({ server }, use) => use(createWorld(server.url)),
+  agencies: [({ server }, use) => use(server.agencies), { scope: "worker" }],
+
+  world: ({ server }, use) => use(createWorld(server)),
 
   newWire: async ({ server }, use) => {
     const wires: Wire[] = [];
@@ -82,7 +74,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     for (const wire of wires) wire.close();
   },
 
-  open: async ({ browser, server }, use) => {
+  open: async ({ browser, server }, use, flow) => {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
 
@@ -94,7 +86,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         locale: "en-GB",
         timezoneId: "Europe/Oslo",
         reducedMotion: "reduce",
-        storageState: person ? signedInStorage(person.session, origin) : undefined,
+        storageState: person ? signedInStorage(person, origin) : undefined,
         ...options,
         permissions: [...(at ? ["geolocation"] : []), ...(options.permissions ?? [])],
       });
@@ -114,6 +106,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       return page;
     });
 
+    if (flow.status !== flow.expectedStatus)
+      await flow.attach("The server's output", { body: server.output.join("\n") });
     await Promise.all(contexts.map((context) => context.close()));
     expect(faults, "Errors on the page, or calls to other hosts").toEqual([]);
   },

@@ -3,12 +3,13 @@ import type { BrowserContextOptions } from "@playwright/test";
 
 /** A browser's storage as signing in leaves it. */
 export function signedInStorage(
-  session: Session,
+  { user, accessToken, refreshToken }: Session,
   origin: string,
 ): BrowserContextOptions["storageState"] {
+  const session = { user, accessToken, refreshToken, server: origin };
   const localStorage = [
-    { name: "device:vault:session", value: JSON.stringify({ ...session, server: origin }) },
-    { name: "owner", value: `${session.user.id}@${origin}` },
+    { name: "device:vault:session", value: JSON.stringify(session) },
+    { name: "owner", value: `${user.id}@${origin}` },
   ];
   return { cookies: [], origins: [{ origin, localStorage }] };
 }

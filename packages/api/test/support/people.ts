@@ -5,6 +5,7 @@ import { createClient } from "@hgm/shared/api/client";
 import { createGround } from "@hgm/shared/api/grounds";
 import { createHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
+import { listNotices, markNoticesSeen } from "@hgm/shared/api/notices";
 import { travel } from "@hgm/shared/geo/measure";
 import { newRoster, readFixBatch } from "@hgm/shared/realtime/fix-batch";
 import type { Session } from "@hgm/shared/schemas/account";
@@ -16,6 +17,7 @@ interface Reachable {
   url: string;
 }
 
+const HOUR_MS = 3_600_000;
 export const PASSWORD = "moose at the mire";
 /** In the forests of Dalarna. */
 export const CENTRE = { lat: 60.5, lon: 15 };
@@ -49,7 +51,7 @@ export function personOf({ url }: Reachable, session: Session) {
   const token = session.accessToken;
   return {
     ...session,
-    id: session.user.id,
+    ...session.user,
     /** The typed client. A refusal rejects with a CallFailure, which has `status` and `code`. */
     call: createClient({ baseUrl: url, token: () => token }).call,
     /** A plain request, for what the typed client would not send. Objects go as JSON. */
@@ -106,16 +108,29 @@ export function personOf({ url }: Reachable, session: Session) {
 export type Person = ReturnType<typeof personOf>;
 
 export async function newPerson(server: Reachable, displayName = "Hunter") {
-  const body = { email: `${randomUUID()}@example.org`, password: PASSWORD, displayName };
+  const body = { email: `${randomUUID().slice(-12)}@example.org`, password: PASSWORD, displayName };
   return personOf(server, await createClient({ baseUrl: server.url }).call(signUp, { body }));
+}
+
+export function newHunters(server: Reachable, count: number) {
+  return Promise.all(
+    Array.from({ length: count }, (_, index) => newPerson(server, `Hunter ${index + 1}`)),
+  ) as Promise<[Person, ...Person[]]>;
+}
+
+/** Keeps the notices that setting up has caused from greeting the first screen. */
+export async function clearNotices(person: Person) {
+  const { items } = await person.call(listNotices, { query: { waiting: "true" } });
+  await person.call(markNoticesSeen, { body: { ids: items.map(({ id }) => id) } });
 }
 
 export async function newGround(
   admin: Person,
   members: Person[] = [],
   boundary: Outline = BOUNDARY,
+  name = "Storskogen",
 ) {
-  const ground = await admin.call(createGround, { body: { name: "Storskogen", boundary } });
+  const ground = await admin.call(createGround, { body: { name, boundary } });
   if (members.length > 0) {
     const { code } = await admin.call(createInvite, {
       params: { id: ground.id },
@@ -126,24 +141,33 @@ export async function newGround(
   return ground;
 }
 
-export function newPlannedHunt(leader: Person, groundId: string, invitees: Person[] = []) {
-  const [startAt, endAt] = [-1, 7].map((hours) =>
-    new Date(Date.now() + hours * 3_600_000).toISOString(),
-  ) as [string, string];
-  return leader.call(createHunt, {
-    body: {
-      groundId,
-      title: "Morning drive",
-      startAt,
-      endAt,
-      participants: invitees.map(({ id }) => ({ userId: id })),
-    },
-  });
+export interface HuntPlan {
+  title?: string;
+  startAt?: string;
+  endAt?: string;
+}
+
+/** Eight hours from an hour ago, unless the plan says otherwise. The invitees have not answered. */
+export function newPlannedHunt(
+  leader: Person,
+  groundId: string,
+  invitees: Person[] = [],
+  plan: HuntPlan = {},
+) {
+  const { title = "Morning drive", startAt = new Date(Date.now() - HOUR_MS).toISOString() } = plan;
+  const { endAt = new Date(Date.parse(startAt) + 8 * HOUR_MS).toISOString() } = plan;
+  const participants = invitees.map(({ id }) => ({ userId: id }));
+  return leader.call(createHunt, { body: { groundId, title, startAt, endAt, participants } });
 }
 
 /** Started, with everyone sharing. */
-export async function newLiveHunt(leader: Person, groundId: string, invitees: Person[] = []) {
-  const params = { id: (await newPlannedHunt(leader, groundId, invitees)).id };
+export async function newLiveHunt(
+  leader: Person,
+  groundId: string,
+  invitees: Person[] = [],
+  plan: HuntPlan = {},
+) {
+  const params = { id: (await newPlannedHunt(leader, groundId, invitees, plan)).id };
   for (const person of [leader, ...invitees])
     await person.call(setParticipation, { params, body: { rsvp: "yes", sharing: true } });
   return leader.call(startHunt, { params });

@@ -32,9 +32,9 @@ export async function spawnServer(
   };
   const output: string[] = [];
 
-  async function launch() {
+  async function launch(changed: Record<string, string> = {}) {
     const child = spawn(process.execPath, [options.cli ?? CLI, options.command ?? "serve"], {
-      env,
+      env: { ...env, ...changed },
       stdio: ["ignore", "pipe", "pipe"],
     });
     const killChild = () => child.kill("SIGKILL");
@@ -71,6 +71,11 @@ export async function spawnServer(
     /** After `kill`, on the same port and storage. */
     async start() {
       running = await launch();
+    },
+    /** Stops gracefully and starts again. The changed settings last until the next start. */
+    async restart(changed: Record<string, string> = {}) {
+      await server.kill("SIGTERM");
+      running = await launch(changed);
     },
     /** Runs an operator command with this server's settings, and resolves to what it prints. */
     async command(...args: string[]) {

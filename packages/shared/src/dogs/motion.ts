@@ -1,4 +1,5 @@
-import { distanceM, normalBearing } from "../geo/measure";
+import { degreesEast, distanceM } from "../geo/measure";
+import { METRES_PER_DEGREE } from "../geo/rings";
 import type { Placed } from "../rules/fix-quality";
 import type { LatLon } from "../schemas/common";
 
@@ -25,7 +26,6 @@ const STILL_DRIFT_MPS = 0.5;
 /** The resting place follows new fixes this slowly, so that no dog can walk off with it. */
 const MAX_REST_WEIGHT = 24;
 const SPEED_SPAN_MS = 10_000;
-const METRES_PER_DEGREE = 111_195;
 
 export function startMotion(fix: Placed): Motion {
   const rest = { lat: fix.lat, lon: fix.lon, weight: 3 };
@@ -70,16 +70,11 @@ function placeRadius({ accuracyM }: Placed): number {
   return Math.max(PLACE_RADIUS_M, 2.5 * accuracyM);
 }
 
-/** The short way round, also across the date line. */
-function degreesEast(from: LatLon, to: LatLon): number {
-  return normalBearing(to.lon - from.lon + 180) - 180;
-}
-
 function pull(rest: NonNullable<Motion["rest"]>, fix: LatLon): Motion["rest"] {
   const weight = Math.min(MAX_REST_WEIGHT, rest.weight + 1);
   return {
     lat: rest.lat + (fix.lat - rest.lat) / weight,
-    lon: rest.lon + degreesEast(rest, fix) / weight,
+    lon: rest.lon + degreesEast(rest.lon, fix.lon) / weight,
     weight,
   };
 }
@@ -94,7 +89,7 @@ function restingPlace(fixes: Placed[], radiusM: number): LatLon | null {
     fixes.reduce((sum, fix) => sum + value(fix), 0) / fixes.length;
   const centre = {
     lat: mean(({ lat }) => lat),
-    lon: origin.lon + mean((fix) => degreesEast(origin, fix)),
+    lon: origin.lon + mean((fix) => degreesEast(origin.lon, fix.lon)),
   };
   const middle = origin.at + mean(({ at }) => at - origin.at);
   const eastScale = METRES_PER_DEGREE * Math.cos((centre.lat * Math.PI) / 180);
@@ -103,7 +98,7 @@ function restingPlace(fixes: Placed[], radiusM: number): LatLon | null {
   let north = 0;
   let spread = 0;
   for (const fix of fixes) {
-    const x = degreesEast(centre, fix) * eastScale;
+    const x = degreesEast(centre.lon, fix.lon) * eastScale;
     const y = (fix.lat - centre.lat) * METRES_PER_DEGREE;
     if (Math.hypot(x, y) > radiusM) return null;
     const seconds = (fix.at - middle) / 1000;

@@ -17,7 +17,7 @@ export interface Reading {
 }
 
 /** What a collar that states no accuracy is taken to have, under trees. */
-const USUAL_ACCURACY_M = 10;
+export const USUAL_ACCURACY_M = 10;
 
 export function fixOf({ at, spot }: Reading): Placed | null {
   return (

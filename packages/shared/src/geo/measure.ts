@@ -17,6 +17,12 @@ export function normalBearing(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
 
+/** The shorter way east from one longitude to another, also across the date line. */
+export function degreesEast(from: number, to: number): number {
+  const east = to - from;
+  return east > 180 ? east - 360 : east < -180 ? east + 360 : east;
+}
+
 /** The great-circle distance. */
 export function distanceM(from: LatLon, to: LatLon): number {
   return distance(toPosition(from), toPosition(to), { units: "meters" });
@@ -30,7 +36,7 @@ export function bearingDeg(from: LatLon, to: LatLon): number {
 export function travel(from: LatLon, degrees: number, metres: number): LatLon {
   const end = destination(toPosition(from), metres, degrees, { units: "meters" });
   const { lat, lon } = toLatLon(end.geometry.coordinates);
-  return { lat, lon: Math.abs(lon) > 180 ? normalBearing(lon + 180) - 180 : lon };
+  return { lat, lon: degreesEast(0, lon) };
 }
 
 const numberFormats = new Map<string, Intl.NumberFormat>();

@@ -1,9 +1,9 @@
+import { USUAL_ACCURACY_M } from "../dogs/reading";
+import { degreesEast } from "../geo/measure";
 import type { Placed } from "../rules/fix-quality";
-import { degreesEast, stepM } from "./stretches";
+import { stepM } from "./stretches";
 
 const AVERAGE_OVER_MS = 15_000;
-/** For a collar that states none. */
-const ASSUMED_ACCURACY_M = 10;
 /** Whoever has not made a step for this long is waiting, and must go further to count as moving. */
 const WAITING_AFTER_MS = 60_000;
 const WALKING_STEP_M = 20;
@@ -20,7 +20,7 @@ function averageOf(fixes: Placed[]): Placed {
     at: mean((fix) => fix.at),
     lat: mean((fix) => fix.lat),
     lon: origin + mean((fix) => degreesEast(origin, fix.lon)),
-    accuracyM: mean((fix) => fix.accuracyM || ASSUMED_ACCURACY_M),
+    accuracyM: mean((fix) => fix.accuracyM || USUAL_ACCURACY_M),
   };
 }
 

@@ -1,3 +1,5 @@
+import { degreesEast } from "../geo/measure";
+import { METRES_PER_DEGREE } from "../geo/rings";
 import { isStale } from "../rules/fix-age";
 import { withoutSpikes, type Placed } from "../rules/fix-quality";
 import type { LatLon } from "../schemas/common";
@@ -9,13 +11,6 @@ export interface TimedPoint extends LatLon {
 
 /** A position from a phone mast rather than from satellites. */
 const USELESS_ACCURACY_M = 200;
-const METRES_PER_DEGREE = 111_195;
-
-/** The shorter way east from one longitude to another, also across the date line. */
-export function degreesEast(from: number, to: number): number {
-  const east = to - from;
-  return east > 180 ? east - 360 : east < -180 ? east + 360 : east;
-}
 
 /** The length of a short step on a flat earth, for loops over every fix of a hunt. */
 export function stepM(from: LatLon, to: LatLon): number {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { bearingDeg, distanceM, formatDistance, travel } from "../src/geo/measure";
-import { boundsOf, clipTo, contains, hectaresOf, outlineFault } from "../src/geo/outline";
+import { boundsOf, centreOf, clipTo, contains, hectaresOf, outlineFault } from "../src/geo/outline";
 import { parcelsOf, pointInside } from "../src/geo/rings";
 import { type Outline, OUTLINE_LIMITS, outlineSchema } from "../src/schemas/geometry";
 
@@ -117,6 +117,22 @@ test("a name's place is on the land, not in an enclave", () => {
   const [lon, lat] = pointInside(parcel);
   expect(contains(polygon(...parcel), { lon: lon!, lat: lat! })).toBe(true);
   expect(hectaresOf(polygon(...parcel)) / hectaresOf(polygon(parcel[0]))).toBeCloseTo(0.75, 3);
+});
+
+test("the centre of a ground that is split at the date line lies by its land", () => {
+  const parcel = (west, east) => [
+    [
+      [west, 65],
+      [east, 65],
+      [east, 66],
+      [west, 66],
+      [west, 65],
+    ],
+  ];
+  expect(centreOf(multi(parcel(179.5, 180), parcel(-180, -179)))).toEqual({
+    lat: 65.5,
+    lon: -179.75,
+  });
 });
 
 test("the schema drops heights, and refuses bad corners and too many", () => {

@@ -88,6 +88,18 @@ describe("red", () => {
     expect(check({ noShoot, bearingDeg: 21 }).level).toBe("noneKnown");
   });
 
+  test("all round for a no-shoot sector from 0° to 360°", () => {
+    expect(check({ noShoot: [{ name: "7", fromDeg: 0, toDeg: 360 }] }).level).toBe("danger");
+  });
+
+  test("for a zone across the date line", () => {
+    const own = fix({ lat: 65, lon: 179.99 });
+    const outline = diamond(walk({ ...own, lon: own.lon - 360 }, 90, 1000), 100);
+    expect(check({ own, zones: [{ name: "Farm", outline }] }).dangers).toEqual([
+      { reason: "zone", name: "Farm", distanceM: expect.closeTo(900, 0) },
+    ]);
+  });
+
   test("in every direction during a cease-fire", () => {
     expect(check({ ceaseFire: true }).dangers).toEqual([{ reason: "ceaseFire" }]);
   });

@@ -6,9 +6,13 @@ export function angleBetween(aDeg: number, bDeg: number): number {
   return Math.min(turn, 360 - turn);
 }
 
-/** Whether a bearing lies on the clockwise arc from one bearing to another. */
+/** The width of the clockwise arc from one bearing to another. From 0 to 360 is all the way round. */
+export function arcDeg(fromDeg: number, toDeg: number): number {
+  return toDeg - fromDeg === 360 ? 360 : normalBearing(toDeg - fromDeg);
+}
+
 export function isOnArc(bearingDeg: number, fromDeg: number, toDeg: number): boolean {
-  return normalBearing(bearingDeg - fromDeg) <= normalBearing(toDeg - fromDeg);
+  return normalBearing(bearingDeg - fromDeg) <= arcDeg(fromDeg, toDeg);
 }
 
 export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"] as const;

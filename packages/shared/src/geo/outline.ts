@@ -1,6 +1,6 @@
 import type { LatLon } from "../schemas/common";
 import type { Outline } from "../schemas/geometry";
-import { toPosition } from "./measure";
+import { degreesEast, toPosition } from "./measure";
 import { commonLand, isAllOf } from "./overlay";
 import { areaM2, boundsAround, holds, outlineOf, parcelsOf, SLIVER_M2 } from "./rings";
 import type { Bounds } from "./rings";
@@ -19,8 +19,15 @@ export function boundsOf(outline: Outline): Bounds {
 
 /** The middle of the bounds, which for a bent or divided outline may lie off its land. */
 export function centreOf(outline: Outline): LatLon {
-  const [west, south, east, north] = boundsOf(outline);
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+  let [west, south, east, north] = boundsOf(outline);
+  if (east - west > 180) {
+    // Parcels on both sides of the date line lie side by side, and not a world apart.
+    const corners = parcelsOf(outline).flatMap(([outer = []]) => outer);
+    [west, south, east, north] = boundsAround(
+      corners.map(([lon = 0, lat = 0]) => [lon < 0 ? lon + 360 : lon, lat]),
+    );
+  }
+  return { lat: (south + north) / 2, lon: degreesEast(0, (west + east) / 2) };
 }
 
 export function hectaresOf(outline: Outline): number {

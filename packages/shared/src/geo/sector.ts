@@ -1,6 +1,7 @@
 import type { Polygon } from "geojson";
 import type { LatLon } from "../schemas/common";
-import { normalBearing, toPosition, travel } from "./measure";
+import { arcDeg } from "./compass";
+import { toPosition, travel } from "./measure";
 
 const ARC_STEP_DEG = 5;
 
@@ -11,7 +12,7 @@ export function sectorOutline(
   toDeg: number,
   metres: number,
 ): Polygon {
-  const sweep = normalBearing(toDeg - fromDeg);
+  const sweep = arcDeg(fromDeg, toDeg);
   const steps = Math.max(1, Math.ceil(sweep / ARC_STEP_DEG));
   const arc = Array.from({ length: steps + 1 }, (_, step) =>
     toPosition(travel(origin, fromDeg + (sweep * step) / steps, metres)),

@@ -1,5 +1,5 @@
 import { angleBetween } from "../geo/compass";
-import { bearingDeg, distanceM } from "../geo/measure";
+import { bearingDeg, degreesEast, distanceM } from "../geo/measure";
 import { METRES_PER_DEGREE, parcelsOf } from "../geo/rings";
 import type { LatLon } from "../schemas/common";
 import type { Outline } from "../schemas/geometry";
@@ -72,12 +72,15 @@ export function distanceToOutlineM(
   let nearestM = Infinity;
   let standsInside = false;
   for (const ring of parcelsOf(outline).flat()) {
+    // Across the date line, the shooter's longitude is counted from the ring's side of it.
+    const ringLon = ring[0]?.[0] ?? 0;
+    const ownLon = ringLon + degreesEast(ringLon, line.lon);
     let along = NaN;
     let across = NaN;
     for (const corner of ring) {
       // A local plane to the second order: true to decimetres at 70° N, with no trigonometry per
       // corner, which matters for a zone of thousands.
-      const dLon = (corner[0] ?? 0) - line.lon;
+      const dLon = (corner[0] ?? 0) - ownLon;
       const dLat = (corner[1] ?? 0) - line.lat;
       const east = dLon * (cosLat - sinLat * dLat * RAD) * METRES_PER_DEGREE;
       const north = dLat * METRES_PER_DEGREE + (east * dLon * RAD * sinLat) / 2;

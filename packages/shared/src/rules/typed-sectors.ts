@@ -1,11 +1,21 @@
+import { arcDeg } from "../geo/compass";
 import type { NoShootSector } from "../schemas/ground";
 
-const SECTOR = /(\d{1,3}) ?°? ?[-–—] ?(\d{1,3}) ?°?/g;
+const SECTOR = /(\d{1,3}) ?[°º˚]? ?[\p{Pd}−] ?(\d{1,3}) ?[°º˚]?/gu;
+
+/** Rounds outwards, since the text is saved back and must never free a direction. */
+function inWholeDegrees({ fromDeg, toDeg }: NoShootSector): [number, number] {
+  const from = Math.floor(fromDeg);
+  const width = Math.max(1, Math.ceil(fromDeg - from + arcDeg(fromDeg, toDeg)));
+  if (width >= 360) return [0, 360];
+  return [from, from + width > 360 ? from + width - 360 : from + width];
+}
 
 /** "40°–95°, 330°–20°" */
 export function formatSectors(sectors: readonly NoShootSector[]): string {
   return sectors
-    .map(({ fromDeg, toDeg }) => `${Math.floor(fromDeg)}°–${Math.ceil(toDeg)}°`)
+    .map(inWholeDegrees)
+    .map(([from, to]) => `${from}°–${to}°`)
     .join(", ");
 }
 
@@ -19,6 +29,6 @@ export function parseSectors(typed: string): NoShootSector[] | null {
     toDeg: Number(to),
   }));
   const isSector = ({ fromDeg, toDeg }: NoShootSector): boolean =>
-    fromDeg <= 360 && toDeg <= 360 && fromDeg % 360 !== toDeg % 360;
+    fromDeg <= 360 && toDeg <= 360 && arcDeg(fromDeg, toDeg) > 0;
   return sectors.every(isSector) ? sectors : null;
 }

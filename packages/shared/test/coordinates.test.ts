@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { isOnArc } from "../src/geo/compass";
 import { formatCoordinates, parseCoordinates } from "../src/rules/coordinates";
 import { formatSectors, parseSectors } from "../src/rules/typed-sectors";
 
@@ -25,7 +26,20 @@ test.each([
   "Lat: 60.5 Long: 15.25",
   "geo:60.5,15.25;u=10",
   "https://maps.example/@60.5,15.25,14z",
+  "https://maps.example/place/Myren/@60.52,15.31,12z/data=!4m4!3m3!8m2!3d60.5!4d15.25",
+  "https://maps.example/?ll=60.52,15.31&q=60.5,+15.25",
+  "geo:0.0,0.0?q=60.5,15.25(Stand)",
+  "Lon: 15.25, Lat: 60.5",
+  "lng=15,25 lat=60,5",
+  "P 60° 30′ I 15° 15′",
+  "60°30′00″ 15.25°",
+  "60.5 ° 15 ° 15 ′",
+  "\u202A60.5, 15.25\u202C",
 ])("reads %s", (typed) => expect(parseCoordinates(typed)).toEqual(near(60.5, 15.25)));
+
+test("degree signs tell where the longitude begins", () => {
+  expect(parseCoordinates("60°30′36″ 15°")).toEqual(near(60.51, 15));
+});
 
 test("south and west are negative, also within a degree of zero", () => {
   expect(parseCoordinates("−0° 30' -0° 15'")).toEqual(near(-0.5, -0.25));
@@ -67,9 +81,29 @@ test("sectors are read as typed, and never guessed at", () => {
     { fromDeg: 40, toDeg: 95 },
     { fromDeg: 330, toDeg: 20 },
   ];
-  for (const typed of [formatSectors(sectors), " 040 - 95;330-20 "])
+  for (const typed of [formatSectors(sectors), " 040 - 95;330-20 ", "40º−95º 330‑20"])
     expect(parseSectors(typed)).toEqual(sectors);
   expect(parseSectors("")).toEqual([]);
-  for (const typed of ["40", "10-20,5", "10-10", "0-360", "40-400", "10-20030-40", "north"])
+  for (const typed of ["40", "10-20,5", "10-10", "40-400", "10-20030-40", "north"])
     expect(parseSectors(typed)).toBeNull();
+});
+
+test("a sector that is shown and saved again frees no direction, and gains under 2°", () => {
+  const bearing = fc.oneof(
+    fc.constantFrom(0, 0.4, 40, 40.2, 40.6, 359.5, 360),
+    fc.integer({ min: 0, max: 1440 }).map((quarters) => quarters / 4),
+  );
+  fc.assert(
+    fc.property(bearing, bearing, (fromDeg, toDeg) => {
+      const [saved] = parseSectors(formatSectors([{ fromDeg, toDeg }]))!;
+      const barred = (from, to) =>
+        Array.from({ length: 1440 }, (_, quarters) => quarters / 4).filter((aim) =>
+          isOnArc(aim, from, to),
+        );
+      const [before, after] = [barred(fromDeg, toDeg), new Set(barred(saved.fromDeg, saved.toDeg))];
+      expect(before.filter((aim) => !after.has(aim))).toEqual([]);
+      expect(after.size - before.length).toBeLessThan(8);
+    }),
+    { seed: 7, numRuns: 500 },
+  );
 });

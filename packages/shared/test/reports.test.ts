@@ -1,7 +1,8 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { nordicCsv } from "../src/rules/csv";
 import { expiryState, reminderOn } from "../src/rules/documents";
-import { isSought, tallyOf, timingFault } from "../src/rules/reports";
+import { isSought, TALLIES, tallyOf, timingFault } from "../src/rules/reports";
 import { seasonFinder, seasonName } from "../src/rules/seasons";
 import { totalsOf } from "../src/rules/totals";
 import { typedNumber } from "../src/rules/typed-number";
@@ -61,6 +62,29 @@ test("a season turns at the hunter's own midnight", () => {
   expect([seasonName(2099, 7), seasonName(2026, 1)]).toEqual(["2099/00", "2026"]);
 });
 
+test("totals count each animal once, in whatever order the reports come", () => {
+  const report = fc.record({
+    species: fc.constantFrom("moose", "Älg", " ELG", "roe_deer", "capybara"),
+    type: fc.constantFrom("shot", "observation", "tracking"),
+    outcome: fc.constantFrom("killed", "missed", "wounded", null),
+    searchResult: fc.constantFrom("found", "notFound", null),
+    count: fc.integer({ min: 1, max: 9 }),
+    weightKg: fc.option(fc.nat(5000).map((tenths) => tenths / 10)),
+  });
+  const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
+  fc.assert(
+    fc.property(fc.array(report), (reports) => {
+      const totals = totalsOf(reports);
+      expect(totalsOf(reports.toReversed())).toEqual(totals);
+      expect(totals.length).toBeLessThanOrEqual(3);
+      expect(sum(totals.flatMap((total) => TALLIES.map((tally) => total[tally])))).toBe(
+        sum(reports.map(({ count }) => count)),
+      );
+    }),
+    { seed: 7 },
+  );
+});
+
 test("totals join spellings, and weigh only what was killed", () => {
   const shot = { type: "shot", species: "moose", count: 1, searchResult: null } as const;
   expect(
@@ -82,6 +106,10 @@ test.each([
   ["0,125", 0.125],
   ["", null],
   ["1,200", NaN],
+  ["12 5", NaN],
+  ["1 2000", NaN],
+  ["12, 5", 12.5],
+  ["\u200E12,5", 12.5],
   ["1e3", NaN],
   ["kg", NaN],
 ])("a weight typed as %j is %s", (text, kilograms) => {

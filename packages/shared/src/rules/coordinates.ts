@@ -9,23 +9,30 @@ interface Angle {
   hemisphere?: string | undefined;
 }
 
-const MAX_LENGTH = 500;
+const MAX_LENGTH = 2000;
 const NUMBER = /[+-]?\d+(?:\.\d+)?/;
-const TOKEN = new RegExp(`${NUMBER.source}|[NSEW]`, "g");
-/** The place in a link from a map app: `geo:61.1,14.5`, `…/@61.1,14.5,12z` or `?q=61.1,14.5`. */
-const IN_LINK = /(?:^geo:|@|[?&](?:q|ll|query)=)(-?\d+\.\d+)(?:,|%2C)(-?\d+\.\d+)/i;
+const TOKEN = new RegExp(`${NUMBER.source}°?|[NSEW]`, "g");
+const PAIR = String.raw`(-?\d+\.\d+)(?:,|%2C)(?:\+|%20)?(-?\d+\.\d+)`;
+/** The place in a link from a map app. Its pin comes first: the middle of its view can be far off. */
+const IN_LINK = [
+  String.raw`!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)`,
+  `[?&](?:q|query|coordinate)=${PAIR}`,
+  `(?:^geo:|@|[?&]ll=)${PAIR}`,
+].map((source) => new RegExp(source, "i"));
+const LONGITUDE_NAMED_FIRST = /^\W*(?:lon|lng)/i;
 
-/** Upper case with decimal points, English compass letters and spaces for all other marks. */
+/** Upper case with decimal points, English compass letters and spaces for all marks but "°". */
 function normalise(text: string): string {
   const plain = text
     .toUpperCase()
     .replace(/[−–]/g, "-")
     .replace(/LAT(ITUDE?)?|LONG?(ITUDE?)?|LNG|WGS ?84/g, " ")
-    .replace(/[ÖØO]/g, "E")
+    .replace(/P/g, "N")
+    .replace(/[ÖØOI]/g, "E")
     .replace(/V/g, "W");
   // A comma is decimal after a whole number. After a fraction it parts two numbers: "60.5,15.2".
   const pointed = plain.replace(/\d+(?:[.,]\d+)?/g, (number) => number.replace(",", "."));
-  return pointed.replace(/[°º˚'’′´"”″,;:/()[\]=]/g, " ");
+  return pointed.replace(/\s*[°º˚]/g, "°").replace(/['’′´"”″,;:/()[\]=]/g, " ");
 }
 
 function splitAngles(tokens: string[]): [Angle, Angle] | null {
@@ -33,16 +40,15 @@ function splitAngles(tokens: string[]): [Angle, Angle] | null {
   const numbers = tokens.filter((token) => NUMBER.test(token));
   if (letters.length !== 0 && letters.length !== 2) return null;
   const leads = letters.length > 0 && tokens[0] === letters[0];
-  const cut =
-    letters.length === 0
-      ? numbers.length / 2
-      : leads
-        ? tokens.lastIndexOf(letters[1]!) - 1
-        : tokens.indexOf(letters[0]!);
+  const secondDegrees = numbers.findIndex((number, index) => index > 0 && number.endsWith("°"));
+  let cut = secondDegrees > 0 ? secondDegrees : numbers.length / 2;
+  if (letters.length > 0)
+    cut = leads ? tokens.lastIndexOf(letters[1]!) - 1 : tokens.indexOf(letters[0]!);
   if (!Number.isInteger(cut)) return null;
+  const parts = numbers.map((number) => number.replace("°", ""));
   return [
-    { parts: numbers.slice(0, cut), hemisphere: letters[0] },
-    { parts: numbers.slice(cut), hemisphere: letters[1] },
+    { parts: parts.slice(0, cut), hemisphere: letters[0] },
+    { parts: parts.slice(cut), hemisphere: letters[1] },
   ];
 }
 
@@ -61,21 +67,23 @@ const isLongitude = (angle: Angle): boolean => angle.hemisphere === "E" || angle
 /**
  * Reads a position as people type or paste it: decimal degrees, degrees and minutes, or with
  * seconds; with a decimal point or comma; with signs or compass letters; or a map app's link.
- * Latitude comes first unless the letters say otherwise.
+ * Latitude comes first unless letters or labels say otherwise.
  */
 export function parseCoordinates(typed: string): ParsedCoordinates {
   const unreadable = { fault: "unreadable" } as const;
   if (typed.length > MAX_LENGTH) return unreadable;
-  const link = IN_LINK.exec(typed.trim());
-  const text = normalise(link ? `${link[1]} ${link[2]}` : typed);
+  const visible = typed.replace(/\p{Cf}/gu, "").trim();
+  const link = IN_LINK.map((pattern) => pattern.exec(visible)).find(Boolean);
+  const text = normalise(link ? `${link[1]} ${link[2]}` : visible);
   if (/(^|[^.\d])\d{5,}/.test(text)) return { fault: "grid_reference" };
-  if (text.replace(TOKEN, "").trim() !== "") return unreadable;
+  if (/[^\s°]/.test(text.replace(TOKEN, ""))) return unreadable;
 
   const angles = splitAngles(text.match(TOKEN) ?? []);
   if (!angles) return unreadable;
   const [first, second] = angles;
   if (first.hemisphere && isLongitude(first) === isLongitude(second)) return unreadable;
-  const [lat, lon] = (isLongitude(first) ? [second, first] : angles).map(degreesOf);
+  const isSwapped = first.hemisphere ? isLongitude(first) : LONGITUDE_NAMED_FIRST.test(visible);
+  const [lat, lon] = (isSwapped ? [second, first] : angles).map(degreesOf);
   if (lat == null || lon == null) return unreadable;
   if (Math.abs(lat) > 90 || Math.abs(lon) > 180) return { fault: "out_of_range" };
   return { point: { lat, lon } };

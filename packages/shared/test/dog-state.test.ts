@@ -89,6 +89,18 @@ describe("a dog's state, on generated noisy tracks", () => {
     expect(changesOf(walk(stray))).toEqual(["still"]);
   });
 
+  it("ends a bay when a collar that reports once a minute counts only stray barks", () => {
+    const legs = [
+      { seconds: 300, barksPerMinute: 60 },
+      { seconds: 300, barksPerMinute: 1 },
+    ];
+    expect(statesOf(walk(legs, { intervalS: 60 })).slice(4, 7)).toEqual([
+      "treed",
+      "still",
+      "still",
+    ]);
+  });
+
   it("is never treed without a fix", () => {
     const unplaced = walk([{ seconds: 300, barksPerMinute: 60 }]).map((r) => ({
       ...r,

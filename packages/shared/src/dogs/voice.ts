@@ -30,8 +30,12 @@ export function advanceVoice(voice: Voice, at: number, barks: number | null): Vo
   const lastBarkAt = barks ? at : voice.lastBarkAt;
   const quiet = lastBarkAt === null || at - lastBarkAt >= STRETCH_MS;
   if (quiet) return { counts, barkingSince: null, lastBarkAt };
+  // A collar that reports seldom hides the silences, but so few barks must have left one.
+  const newest = counts[counts.length - 1];
+  const paused = barks && newest && (at - newest.from) / (newest.barks + 1) >= STRETCH_MS;
+  if (voice.barkingSince !== null && !paused) return { ...voice, counts, lastBarkAt };
   const begins = barksAfter(counts, at - STRETCH_MS) >= BARKS_TO_BEGIN;
-  return { counts, barkingSince: voice.barkingSince ?? (begins ? at : null), lastBarkAt };
+  return { counts, barkingSince: begins ? at : null, lastBarkAt };
 }
 
 /** The barks of the minute before `at`. */

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { chooseWind, scentCone } from "../src/rules/wind";
 import type { Conditions, Forecast, WindReport } from "../src/schemas/weather";
@@ -38,6 +39,19 @@ describe("the scent cone", () => {
   });
   test("is at most 1 km", () => {
     expect(scentCone({ fromDeg: 180, speedMs: 25 })).toEqual({ bearingDeg: 0, lengthM: 1000 });
+  });
+  test("is opposite the wind from any direction, and never longer in a lighter one", () => {
+    const speed = fc.double({ min: 0.3, max: 60, noNaN: true });
+    fc.assert(
+      fc.property(fc.nat(360), speed, speed, (fromDeg, ...speeds) => {
+        const [light, strong] = speeds
+          .sort((a, b) => a - b)
+          .map((speedMs) => scentCone({ fromDeg, speedMs })!);
+        expect(light.bearingDeg).toBe(fromDeg < 180 ? fromDeg + 180 : fromDeg - 180);
+        expect(light.lengthM).toBeLessThanOrEqual(strong.lengthM);
+      }),
+      { seed: 7 },
+    );
   });
   test("is not drawn in a calm", () => {
     expect(scentCone({ fromDeg: 0, speedMs: 0.2 })).toBeNull();

@@ -1,5 +1,6 @@
 import type { IncomingMessage } from "node:http";
 import { badField, Refusal } from "../lib/refusal";
+import { requireModestShape } from "./json-shape";
 
 /** Reads a whole body, or refuses with 413 as soon as it is known to be too long. */
 export function readBody(request: IncomingMessage, maxBytes: number): Promise<Buffer> {
@@ -22,7 +23,9 @@ export function readBody(request: IncomingMessage, maxBytes: number): Promise<Bu
 const utf8 = new TextDecoder();
 
 export async function readJson(request: IncomingMessage, maxBytes: number): Promise<unknown> {
-  const text = utf8.decode(await readBody(request, maxBytes));
+  const bytes = await readBody(request, maxBytes);
+  requireModestShape(bytes);
+  const text = utf8.decode(bytes);
   try {
     return text.trim() ? JSON.parse(text) : {};
   } catch {

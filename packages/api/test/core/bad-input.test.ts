@@ -23,7 +23,7 @@ it.each([
   [
     "deep nesting",
     `{"name":"a","boundary":{"type":"Polygon","coordinates":${"[".repeat(200_000)}${"]".repeat(200_000)}}}`,
-    "boundary",
+    "body",
   ],
 ])("names the field for %s", async (_name, body, field) => {
   const refusal = await refusalOf(await anna.fetch("POST", "/grounds", body));

@@ -1,6 +1,7 @@
-import { joinEvent, leaveEvent, type JoinState } from "@hgm/shared/realtime/hunt";
+import { joinEvent, leaveEvent, type JoinState, type Room } from "@hgm/shared/realtime/hunt";
+import type { Socket } from "socket.io";
 import type { Context } from "../context";
-import { Refusal } from "../lib/refusal";
+import { overLimit } from "../lib/refusal";
 import { requireGround, roleIn } from "../services/access/ground";
 import { requireHunt } from "../services/access/hunt";
 import { isSessionOpen, type Caller } from "../services/accounts/sessions";
@@ -11,6 +12,16 @@ import { onSocket, type SocketCall, type SocketHandler } from "./handler";
 import { cutSocket, ioOf, joinWithState } from "./local-sockets";
 
 const MAX_ROOMS_PER_SOCKET = 250;
+/** Every socket is in its own room, its user's and its session's. */
+const STANDING_ROOMS = 3;
+
+const roomOf = ({ huntId, groundId }: Room): string =>
+  huntId ? huntRoom(huntId) : groundRoom(groundId!);
+
+function requireRoomFor({ rooms }: Socket, room: string): void {
+  if (!rooms.has(room) && rooms.size - STANDING_ROOMS >= MAX_ROOMS_PER_SOCKET)
+    throw overLimit(MAX_ROOMS_PER_SOCKET, "rooms for a socket");
+}
 
 function joinHunt({ ctx, socket, userId, acknowledge }: SocketCall, huntId: string): Promise<void> {
   const parts = ctx.features.flatMap((feature) => feature.huntState ?? []);
@@ -47,19 +58,11 @@ function joinGround(
 
 export const roomHandlers: SocketHandler[] = [
   onSocket(joinEvent, (call) => {
-    if (call.socket.rooms.size > MAX_ROOMS_PER_SOCKET) {
-      throw new Refusal(
-        409,
-        "limit_reached",
-        `One socket can be in ${MAX_ROOMS_PER_SOCKET} rooms. Leave one first.`,
-      );
-    }
     const { huntId, groundId } = call.payload;
+    requireRoomFor(call.socket, roomOf(call.payload));
     return huntId ? joinHunt(call, huntId) : joinGround(call, groundId!);
   }),
-  onSocket(leaveEvent, ({ socket, payload }) =>
-    socket.leave(payload.huntId ? huntRoom(payload.huntId) : groundRoom(payload.groundId!)),
-  ),
+  onSocket(leaveEvent, ({ socket, payload }) => socket.leave(roomOf(payload))),
 ];
 
 /** While other servers cannot be heard, asks the database whether each socket still has its rights. */

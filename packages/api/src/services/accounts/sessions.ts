@@ -1,5 +1,5 @@
 import type { Session } from "@hgm/shared/schemas/account";
-import { and, eq, inArray, lte, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, lte, ne, type SQL } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { nowDate, perServer, type Context } from "../../context";
 import { sessions, users } from "../../db/schema/accounts";
@@ -19,6 +19,8 @@ interface RefreshClaims {
   sid: string;
   gen: number;
 }
+
+const MAX_SESSIONS_PER_USER = 100;
 
 const UNAUTHORIZED = new Refusal(401, "unauthorized", "Sign in, or refresh the access token.");
 const SESSION_OVER = new Refusal(401, "session_over", "This session has ended. Sign in again.");
@@ -67,6 +69,13 @@ async function issue(ctx: Context, user: UserRow, { sid, gen }: RefreshClaims): 
 }
 
 export async function openSession(ctx: Context, user: UserRow): Promise<Session> {
+  const longestUnused = ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, user.id))
+    .orderBy(desc(sessions.usedAt))
+    .offset(MAX_SESSIONS_PER_USER - 1);
+  await revoke(ctx, inArray(sessions.id, longestUnused));
   const [session] = await ctx.db
     .insert(sessions)
     .values({ userId: user.id, usedAt: nowDate(ctx) })

@@ -4,11 +4,11 @@ import {
   type huntChangeSchema,
   type huntInputSchema,
 } from "@hgm/shared/schemas/hunt";
-import { eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { z } from "zod";
 import { inTransaction, type Context } from "../../context";
 import { hunts, participants } from "../../db/schema/hunts";
-import { badField } from "../../lib/refusal";
+import { badField, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { memberIdsOf, requireGround } from "../access/ground";
@@ -18,6 +18,8 @@ import { editHunt } from "./edit";
 import { tellParty } from "./hunt-notices";
 import { dropParticipant, placeInvitees } from "./participants";
 import { lockHunt } from "./read";
+
+const MAX_OPEN_HUNTS = 1000;
 
 /** The list of grounds shows each one's next hunt. */
 export async function announceNextHunt(ctx: Context, groundId: string): Promise<void> {
@@ -46,6 +48,9 @@ export async function planHunt(
       .onConflictDoNothing()
       .returning();
     if (!row) return false;
+    const open = and(eq(hunts.groundId, groundId), inArray(hunts.status, ["planned", "live"]));
+    if ((await ctx.db.$count(hunts, open)) > MAX_OPEN_HUNTS)
+      throw overLimit(MAX_OPEN_HUNTS, "planned and live hunts on a ground");
     await ctx.db.insert(participants).values({ huntId: id, userId, rsvp: "yes" });
     await placeInvitees(ctx, await lockHunt(ctx, id), input.participants);
     await announceHunt(ctx, id);

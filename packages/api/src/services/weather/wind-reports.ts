@@ -2,7 +2,7 @@ import { normalBearing } from "@hgm/shared/geo/measure";
 import { partyOf } from "@hgm/shared/rules/hunt-state";
 import { REPORT_LIFETIME_MS } from "@hgm/shared/rules/wind";
 import type { WindReport, WindReportInput } from "@hgm/shared/schemas/weather";
-import { and, desc, eq, gt, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, ne, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { hunts } from "../../db/schema/hunts";
@@ -57,7 +57,11 @@ export async function addWindReport(
   if (!hunt.startedAt || (hunt.endedAt && at > Date.parse(hunt.endedAt))) throw HUNT_NOT_LIVE;
 
   const own = and(eq(windReports.huntId, huntId), eq(windReports.userId, userId));
-  if ((await ctx.db.$count(windReports, own)) >= MAX_REPORTS_PER_HUNTER) {
+  // A repeat does not count against itself.
+  if (
+    (await ctx.db.$count(windReports, and(own, ne(windReports.id, input.id)))) >=
+    MAX_REPORTS_PER_HUNTER
+  ) {
     throw overLimit(MAX_REPORTS_PER_HUNTER, "wind reports by one hunter in a hunt");
   }
   // Where the wind was felt is where the hunter stands, so it follows their choice to share.

@@ -14,6 +14,16 @@ export function pageAt<Item>(query: PageQuery, items: Item[], total: number): Pa
   return { items, total, nextCursor: items.length > 0 && next < total ? String(next) : undefined };
 }
 
+/** A first page that is not full is the whole list, which then needs no counting. */
+export async function pageCounted<Item>(
+  query: PageQuery,
+  items: Item[],
+  count: () => Promise<number>,
+): Promise<Page<Item>> {
+  const isAll = !query.cursor && items.length < query.limit;
+  return pageAt(query, items, isAll ? items.length : await count());
+}
+
 export function pageOfAll<Item>(query: PageQuery, all: Item[]): Page<Item> {
   const offset = offsetOf(query);
   return pageAt(query, all.slice(offset, offset + query.limit), all.length);

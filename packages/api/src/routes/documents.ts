@@ -7,21 +7,17 @@ import {
 } from "@hgm/shared/api/documents";
 import { DONE } from "@hgm/shared/schemas/common";
 import { route } from "../http/route";
-import { pageOfAll } from "../lib/paging";
 import {
   amendDocument,
   documentsOf,
-  documentsOn,
   removeDocument,
   storeDocument,
 } from "../services/documents/documents";
 
 export const documentRoutes = [
-  route(listMyDocuments, async ({ ctx, userId, query }) =>
-    pageOfAll(query, await documentsOf(ctx, userId)),
-  ),
-  route(listDocuments, async ({ ctx, userId, params, query }) =>
-    pageOfAll(query, await documentsOn(ctx, userId, params.id)),
+  route(listMyDocuments, ({ ctx, userId, query }) => documentsOf(ctx, userId, query)),
+  route(listDocuments, ({ ctx, userId, params, query }) =>
+    documentsOf(ctx, userId, query, params.id),
   ),
   route(addDocument, ({ ctx, userId, params, body }) =>
     storeDocument(ctx, userId, params.id, body),

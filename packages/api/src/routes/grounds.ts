@@ -3,13 +3,8 @@ import { DONE } from "@hgm/shared/schemas/common";
 import { route, type Route, type RouteOptions } from "../http/route";
 import { rateLimit } from "../lib/rate-limit";
 import { addArea, changeArea, removeArea } from "../services/grounds/areas";
-import {
-  addGround,
-  changeGround,
-  groundsOf,
-  readGround,
-  removeGround,
-} from "../services/grounds/grounds";
+import { addGround, changeGround, readGround, removeGround } from "../services/grounds/grounds";
+import { groundsOf } from "../services/grounds/list";
 import { addPin, changePin, removePin } from "../services/grounds/pins";
 
 const DRAWING: RouteOptions = {

@@ -4,6 +4,7 @@ import type { Context } from "../../context";
 import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, participants, positionFixes } from "../../db/schema/hunts";
 import { notices } from "../../db/schema/notices";
+import { jsonArray } from "../../lib/json-pieces";
 import { announceHunt } from "../hunts/announce";
 import { huntIdsOf } from "../hunts/read";
 import { toNotice } from "../notices/inbox";
@@ -12,23 +13,25 @@ import { dropNoticesNaming } from "../notices/notices";
 const fixesOf = (userId: string, huntIds: string[]) =>
   and(inArray(positionFixes.huntId, huntIds), eq(positionFixes.subjectId, userId));
 
+/** One at a time, since each boundary can be megabytes. */
+async function* groundsWithRoles({ db }: Context, userId: string): AsyncGenerator<object> {
+  const own = await db.select().from(memberships).where(eq(memberships.userId, userId));
+  for (const { groundId, role, joinedAt } of own) {
+    const [ground] = await db
+      .select({ id: grounds.id, name: grounds.name, boundary: grounds.boundary })
+      .from(grounds)
+      .where(eq(grounds.id, groundId));
+    if (ground) yield { ...ground, role, joinedAt };
+  }
+}
+
 export async function exportMemberships(
   ctx: Context,
   userId: string,
 ): Promise<Record<string, unknown>> {
   const { db } = ctx;
   return {
-    grounds: await db
-      .select({
-        id: grounds.id,
-        name: grounds.name,
-        boundary: grounds.boundary,
-        role: memberships.role,
-        joinedAt: memberships.joinedAt,
-      })
-      .from(memberships)
-      .innerJoin(grounds, eq(grounds.id, memberships.groundId))
-      .where(eq(memberships.userId, userId)),
+    grounds: jsonArray(groundsWithRoles(ctx, userId)),
     hunts: await db
       .select({
         id: hunts.id,

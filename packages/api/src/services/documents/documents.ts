@@ -1,4 +1,4 @@
-import type { Keyed } from "@hgm/shared/schemas/common";
+import type { Keyed, Page, PageQuery } from "@hgm/shared/schemas/common";
 import {
   MAX_DOCUMENTS_PER_GROUND,
   type DocumentInput,
@@ -8,6 +8,7 @@ import { and, eq, getTableColumns, type SQL } from "drizzle-orm";
 import { inTransaction, type Context } from "../../context";
 import { documents } from "../../db/schema/documents";
 import { grounds } from "../../db/schema/grounds";
+import { offsetOf, pageCounted } from "../../lib/paging";
 import { notFound, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
@@ -16,27 +17,38 @@ import { documentReaderIds, documentsVisibleTo } from "../access/records";
 import { lockGround } from "../grounds/ground-map";
 import { attachMedia } from "../media/attach";
 
-/** Soonest expiry first. */
-export function documentsOf(ctx: Context, userId: string, only?: SQL): Promise<HuntingDocument[]> {
+function selectDocuments(ctx: Context, where: SQL | undefined) {
   return ctx.db
     .select({ ...getTableColumns(documents), groundName: grounds.name })
     .from(documents)
     .innerJoin(grounds, eq(grounds.id, documents.groundId))
-    .where(and(documentsVisibleTo(ctx, userId), only))
-    .orderBy(documents.expiresAt, documents.id);
+    .where(where);
 }
 
-export async function documentsOn(
+/** On one ground or on all, soonest expiry first. */
+export async function documentsOf(
   ctx: Context,
   userId: string,
-  groundId: string,
-): Promise<HuntingDocument[]> {
-  await requireGround(ctx, userId, groundId, "member");
-  return documentsOf(ctx, userId, eq(documents.groundId, groundId));
+  query: PageQuery,
+  groundId?: string,
+): Promise<Page<HuntingDocument>> {
+  if (groundId) await requireGround(ctx, userId, groundId, "member");
+  const wanted = and(
+    documentsVisibleTo(ctx, userId),
+    groundId ? eq(documents.groundId, groundId) : undefined,
+  );
+  const items = await selectDocuments(ctx, wanted)
+    .orderBy(documents.expiresAt, documents.id)
+    .limit(query.limit)
+    .offset(offsetOf(query));
+  return pageCounted(query, items, () => ctx.db.$count(documents, wanted));
 }
 
 async function requireDocument(ctx: Context, userId: string, id: string): Promise<HuntingDocument> {
-  const [document] = await documentsOf(ctx, userId, eq(documents.id, id));
+  const [document] = await selectDocuments(
+    ctx,
+    and(documentsVisibleTo(ctx, userId), eq(documents.id, id)),
+  );
   if (!document) throw notFound("document");
   return document;
 }

@@ -1,77 +1,22 @@
-import type { Keyed, Page, PageQuery } from "@hgm/shared/schemas/common";
+import type { Keyed } from "@hgm/shared/schemas/common";
 import type { Outline } from "@hgm/shared/schemas/geometry";
-import { GROUND_LIMITS, type Ground, type GroundSummary } from "@hgm/shared/schemas/ground";
-import { and, desc, eq, gte, inArray, or, sql } from "drizzle-orm";
+import { GROUND_LIMITS, type Ground } from "@hgm/shared/schemas/ground";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
 import { areas, grounds, memberships } from "../../db/schema/grounds";
 import { hunts, positionFixes } from "../../db/schema/hunts";
-import { pageOfAll } from "../../lib/paging";
 import { overLimit, Refusal } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { cutSockets, groundRoom } from "../../realtime/audience";
 import { groundRoles, requireGround } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
 import { editGround } from "./edit";
-import { announceGroundMap, byName, lockGround, readGroundMap } from "./ground-map";
+import { announceGroundMap, lockGround, readGroundMap } from "./ground-map";
 import { surveyDrawing } from "./survey";
 
 interface GroundInput {
   name: string;
   boundary: Outline;
-}
-
-export async function groundsOf(
-  ctx: Context,
-  userId: string,
-  query: PageQuery,
-): Promise<Page<GroundSummary>> {
-  const mine = await ctx.db
-    .select({ id: grounds.id, name: grounds.name, role: memberships.role })
-    .from(memberships)
-    .innerJoin(grounds, eq(grounds.id, memberships.groundId))
-    .where(eq(memberships.userId, userId));
-  const page = pageOfAll(query, mine.sort(byName));
-  const nextHunts = await ctx.db
-    .selectDistinctOn([hunts.groundId], {
-      groundId: hunts.groundId,
-      id: hunts.id,
-      title: hunts.title,
-      startAt: hunts.startAt,
-      isLive: sql<boolean>`${hunts.status} = 'live'`,
-    })
-    .from(hunts)
-    .where(
-      and(
-        inArray(
-          hunts.groundId,
-          page.items.map(({ id }) => id),
-        ),
-        or(
-          eq(hunts.status, "live"),
-          and(eq(hunts.status, "planned"), gte(hunts.endAt, nowDate(ctx))),
-        ),
-      ),
-    )
-    .orderBy(hunts.groundId, desc(eq(hunts.status, "live")), hunts.startAt);
-
-  const items = page.items.map(async ({ id, role }): Promise<GroundSummary> => {
-    const { areas, pins, ...ground } = await readGroundMap(ctx, id);
-    const next = nextHunts.find(({ groundId }) => groundId === id);
-    return {
-      ...ground,
-      role,
-      memberCount: (await groundRoles.get(ctx, id)).size,
-      nextHunt: next
-        ? {
-            id: next.id,
-            title: next.title,
-            startAt: next.startAt.toISOString(),
-            status: next.isLive ? "live" : "planned",
-          }
-        : null,
-    };
-  });
-  return { ...page, items: await Promise.all(items) };
 }
 
 export async function readGround(ctx: Context, userId: string, groundId: string): Promise<Ground> {

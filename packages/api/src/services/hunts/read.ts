@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, participants } from "../../db/schema/hunts";
-import { offsetOf, pageAt } from "../../lib/paging";
+import { offsetOf, pageCounted } from "../../lib/paging";
 import { notFound } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 
@@ -153,6 +153,5 @@ export async function huntsOf(
     ctx,
     rows.map(({ id }) => id),
   );
-  const isAll = !query.cursor && rows.length < query.limit;
-  return pageAt(query, items, isAll ? items.length : await ctx.db.$count(hunts, wanted));
+  return pageCounted(query, items, () => ctx.db.$count(hunts, wanted));
 }

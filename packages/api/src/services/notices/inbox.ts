@@ -16,7 +16,7 @@ import {
 } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
 import { notices } from "../../db/schema/notices";
-import { offsetOf, pageAt } from "../../lib/paging";
+import { offsetOf, pageCounted } from "../../lib/paging";
 import { sharedCache } from "../../lib/shared-cache";
 import type { Caller } from "../accounts/sessions";
 
@@ -100,12 +100,8 @@ export async function noticesOf(
     .orderBy(desc(notices.createdAt), notices.id)
     .limit(query.limit)
     .offset(offsetOf(query));
-  const isAll = !query.cursor && rows.length < query.limit;
-  return pageAt(
-    query,
-    rows.map(onlyWaiting ? toWaiting : toNotice),
-    isAll ? rows.length : await ctx.db.$count(notices, wanted),
-  );
+  const items = rows.map(onlyWaiting ? toWaiting : toNotice);
+  return pageCounted(query, items, () => ctx.db.$count(notices, wanted));
 }
 
 export function confirmNotices(

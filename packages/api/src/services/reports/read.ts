@@ -25,20 +25,30 @@ export async function readReports(ctx: Context, ...conditions: SQL[]): Promise<R
   }));
 }
 
+/** What each of the caches below may hold, as JSON: thousands of usual hunts, or two of the largest. */
+const CACHED_CHARACTERS = 24_000_000;
+const weigh = (list: Report[]): number =>
+  list.reduce((sum, { note }) => sum + 500 + (note?.length ?? 0), 500);
+
 export const huntReports = sharedCache(
   "reports",
   (ctx, huntId) => readReports(ctx, eq(reports.huntId, huntId), NOT_WITHDRAWN),
-  2000,
+  CACHED_CHARACTERS,
+  weigh,
 );
 
-export const soughtAnimals = sharedCache("wounded", (ctx, groundId) =>
-  readReports(
-    ctx,
-    eq(reports.groundId, groundId),
-    eq(reports.outcome, "wounded"),
-    isNull(reports.searchResult),
-    NOT_WITHDRAWN,
-  ),
+export const soughtAnimals = sharedCache(
+  "wounded",
+  (ctx, groundId) =>
+    readReports(
+      ctx,
+      eq(reports.groundId, groundId),
+      eq(reports.outcome, "wounded"),
+      isNull(reports.searchResult),
+      NOT_WITHDRAWN,
+    ),
+  CACHED_CHARACTERS,
+  weigh,
 );
 
 export async function reportsOf(ctx: Context, userId: string, huntId: string): Promise<Report[]> {

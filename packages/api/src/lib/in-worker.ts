@@ -13,11 +13,16 @@ const poolOf = perServer((ctx) => {
   return pool;
 });
 
-/** Calls the default export of `src/workers/<name>.worker.ts` off the main thread. */
+/**
+ * Calls the default export of `src/workers/<name>.worker.ts` off the main thread. Those parts of the
+ * input that are `handedOver` are not copied, and are empty here afterwards.
+ */
 export function inWorker<Task extends (input: never) => unknown>(
   ctx: Context,
   name: string,
   input: Parameters<Task>[0],
+  handedOver: Uint8Array<ArrayBuffer>[] = [],
 ): Promise<Awaited<ReturnType<Task>>> {
-  return poolOf(ctx).run(input, { filename: workerFile(name) });
+  const transferList = handedOver.map(({ buffer }) => buffer);
+  return poolOf(ctx).run(input, { filename: workerFile(name), transferList });
 }

@@ -64,21 +64,27 @@ export function* piecesOf(value: unknown): Generator<string> {
   else yield* Array.isArray(value) ? listPieces(value) : objectPieces(value);
 }
 
-/** A list on its way to or from a worker. Text crosses at once; objects are copied one by one. */
+/** A list on its way to or from a worker, as runs of JSON. Objects would be copied one by one. */
 export interface Packed<Item> {
-  runs: string[];
+  runs: Uint8Array<ArrayBuffer>[];
   /** Never set: it carries the type. */
   item?: Item;
 }
 
-export async function pack<Item>(items: readonly Item[]): Promise<Packed<Item>> {
-  const runs: string[] = [];
+/** The items as JSON arrays, each of which is quick to read. */
+export async function* jsonRuns(items: readonly unknown[]): AsyncGenerator<string> {
   for await (const run of paced(runsOf(items))) {
-    runs.push((await mapPaced(piecesOf(run), String)).join(""));
+    yield (await mapPaced(piecesOf(run), String)).join("");
   }
+}
+
+export async function pack<Item>(items: readonly Item[]): Promise<Packed<Item>> {
+  const runs = [];
+  for await (const run of jsonRuns(items)) runs.push(new TextEncoder().encode(run));
   return { runs };
 }
 
 export async function unpack<Item>({ runs }: Packed<Item>): Promise<Item[]> {
-  return (await mapPaced(runs, (run) => JSON.parse(run) as Item[])).flat();
+  const utf8 = new TextDecoder();
+  return (await mapPaced(runs, (run) => JSON.parse(utf8.decode(run)) as Item[])).flat();
 }

@@ -13,5 +13,6 @@ export async function exportStands(
   await requireGround(ctx, userId, groundId, "member");
   const { name, pins } = await readGroundMap(ctx, groundId);
   const stands = await pack(pins.filter(({ kind }) => kind === "stand"));
-  return { name, gpx: await inWorker<typeof writeStands>(ctx, "gpx-write", { name, stands }) };
+  const gpx = await inWorker<typeof writeStands>(ctx, "gpx-write", { name, stands }, stands.runs);
+  return { name, gpx };
 }

@@ -5,7 +5,7 @@ import { GROUND_LIMITS } from "@hgm/shared/schemas/ground";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { areas, grounds, pins } from "../../db/schema/grounds";
-import { pack } from "../../lib/long-json";
+import { jsonRuns } from "../../lib/long-json";
 import { mapPaced, paced } from "../../lib/paced";
 import { badField, overLimit } from "../../lib/refusal";
 import { editGround } from "../grounds/edit";
@@ -35,7 +35,7 @@ async function addPins(ctx: Context, groundId: string, wanted: FilePin[]): Promi
   );
   await requireRoomForPins(ctx, groundId, fresh.length);
   // As one parameter: building a parameter for each value takes several times as long.
-  for (const rows of (await pack(fresh)).runs) {
+  for await (const rows of jsonRuns(fresh)) {
     await ctx.db.execute(sql`
       insert into ${pins} (ground_id, kind, name, lat, lon, note)
       select ${groundId}::uuid, kind, name, lat, lon, note
@@ -76,7 +76,7 @@ async function addAreas(
     .filter(({ kind, geometry }) => geometry || kind === "outOfBounds");
   if (present.length + rows.length > GROUND_LIMITS.areas)
     throw overLimit(GROUND_LIMITS.areas, "areas on a ground");
-  for (const run of (await pack(rows)).runs) {
+  for await (const run of jsonRuns(rows)) {
     await ctx.db.execute(sql`
       insert into ${areas} (ground_id, kind, name, note, geometry, drawn_geometry, clipped)
       select ${groundId}::uuid, kind, name, note, geometry, "drawnGeometry", clipped

@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import type { Database } from "../../db/open-database";
 import { areas, grounds, pins } from "../../db/schema/grounds";
 import { roughLength } from "../../lib/long-json";
-import { sortPaced } from "../../lib/paced";
+import { paced, sortPaced } from "../../lib/paced";
 import { notFound } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 import { emitChanged } from "../../realtime/audience";
@@ -28,24 +28,26 @@ export async function pinsOf(db: Database, groundId: string): Promise<Pin[]> {
   return rows;
 }
 
-const maps = sharedCache(
-  "ground",
-  async ({ db }, id): Promise<GroundMap> => {
-    const [ground] = await db.select().from(grounds).where(eq(grounds.id, id));
-    if (!ground) throw notFound("ground");
-    return {
-      ...ground,
-      createdAt: ground.createdAt.toISOString(),
-      areas: (await db.select().from(areas).where(eq(areas.groundId, id))).sort(byName),
-      pins: await sortPaced(await pinsOf(db, id), byName),
-    };
-  },
-  CACHED_MAP_CHARACTERS,
-  roughLength,
-);
+async function loadMap({ db }: Context, id: string): Promise<{ map: GroundMap; length: number }> {
+  const [ground] = await db.select().from(grounds).where(eq(grounds.id, id));
+  if (!ground) throw notFound("ground");
+  const map = {
+    ...ground,
+    createdAt: ground.createdAt.toISOString(),
+    areas: (await db.select().from(areas).where(eq(areas.groundId, id))).sort(byName),
+    pins: await sortPaced(await pinsOf(db, id), byName),
+  };
+  let length = 0;
+  for await (const part of paced([ground, ...map.areas, ...map.pins])) length += roughLength(part);
+  return { map, length };
+}
+
+const maps = sharedCache("ground", loadMap, CACHED_MAP_CHARACTERS, ({ length }) => length);
 
 /** A ground with its areas and pins, shared between callers: do not change it. Checks no rights. */
-export const readGroundMap = maps.get;
+export async function readGroundMap(ctx: Context, groundId: string): Promise<GroundMap> {
+  return (await maps.get(ctx, groundId)).map;
+}
 
 /** Call after changing a ground, its areas or its pins. */
 export async function announceGroundMap(ctx: Context, groundId: string): Promise<void> {

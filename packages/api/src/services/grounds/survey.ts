@@ -21,7 +21,7 @@ export async function surveyDrawing(
   { drawn, boundary, shapes }: Survey,
 ): Promise<{ hectares: number; clippings: Clipping[] }> {
   const outlines = await pack([drawn, boundary, ...shapes]);
-  const result = await inWorker<typeof survey>(ctx, "geometry", outlines);
+  const result = await inWorker<typeof survey>(ctx, "geometry", outlines, outlines.runs);
   if ("fault" in result) throw badField(field, result.fault.message, result.fault.code);
   return { ...result, clippings: await unpack(result.clippings) };
 }

@@ -37,8 +37,8 @@ async function fetchLayers(
   async function bytesOf(layer: Layer, tile: Tile) {
     try {
       if (deadline.aborted) return undefined;
-      // A blob reaches the worker without a copy, which for all tiles at once would be a long one.
-      return new Blob([(await obtainTile(ctx, userId, layer, tile)).bytes]);
+      // A copy of its own, which can be handed over to the worker.
+      return new Uint8Array((await obtainTile(ctx, userId, layer, tile)).bytes);
     } catch (error) {
       if (!(error instanceof AgencyFault)) throw error;
     }
@@ -73,24 +73,26 @@ async function makePrint(
     .filter(({ fetched }) => fetched.length > 0)
     .map(({ layer }) => layer.printCredit.replace("{date}", month));
   const missing = layers.flatMap((layer) => layer.missing);
-  const pdf = await queuesOf(ctx).drawing(async () =>
-    inWorker<typeof printGround>(ctx, "print", {
-      ground: {
-        name: ground.name,
-        hectares: ground.hectares,
-        boundary: await pack([ground.boundary]),
-        areas: await pack(ground.areas),
-        pins: await pack(ground.pins),
-      },
-      sheet,
-      date,
-      missing,
-      language: options.language,
-      layers: layers.map(({ fetched }) => fetched),
-      unmapped: background.unmapped,
-      bordersLeftOut: background.bordersLeftOut,
-      credits: [...new Set(credits)],
-    }),
+  const [boundary, areas, pins] = [
+    await pack([ground.boundary]),
+    await pack(ground.areas),
+    await pack(ground.pins),
+  ];
+  const tiles = layers.map(({ fetched }) => fetched);
+  const job = {
+    ground: { name: ground.name, hectares: ground.hectares, boundary, areas, pins },
+    sheet,
+    date,
+    missing,
+    language: options.language,
+    layers: tiles,
+    unmapped: background.unmapped,
+    bordersLeftOut: background.bordersLeftOut,
+    credits: [...new Set(credits)],
+  };
+  const bulk = [...areas.runs, ...pins.runs, ...tiles.flat().map(({ bytes }) => bytes)];
+  const pdf = await queuesOf(ctx).drawing(() =>
+    inWorker<typeof printGround>(ctx, "print", job, bulk),
   );
   return { pdf, missingTiles: missing.length };
 }

@@ -9,13 +9,12 @@ const TILES_AT_A_TIME = 3;
 
 export interface FetchedTile {
   tile: Tile;
-  bytes: Blob;
+  bytes: Uint8Array;
 }
 
 async function paintTile(canvas: Canvas, sheet: Sheet, { tile, bytes }: FetchedTile) {
   const { x, y, width, height } = tileOnPaper(sheet, tile);
-  const decoded = sharp(await bytes.arrayBuffer()).raw();
-  const { data, info } = await decoded.toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(bytes).raw().toBuffer({ resolveWithObject: true });
   paint(
     canvas,
     { data, ...info },

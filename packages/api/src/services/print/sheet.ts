@@ -1,7 +1,7 @@
 import { toLatLon, toPosition } from "@hgm/shared/geo/measure";
 import { boundsOf } from "@hgm/shared/geo/outline";
 import { boundsAround, type Bounds } from "@hgm/shared/geo/rings";
-import { boxesMeet, fromGrid, HALF_WORLD_M, toGrid, widenBox } from "@hgm/shared/geo/tiles";
+import { fromGrid, HALF_WORLD_M, toGrid, widenBox } from "@hgm/shared/geo/tiles";
 import type { Tile } from "@hgm/shared/geo/tiles";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Ground, Pin } from "@hgm/shared/schemas/ground";
@@ -52,7 +52,9 @@ export interface PrintedGround extends Pick<Ground, "name" | "boundary" | "hecta
 function boundsToShow({ boundary, pins }: PrintedGround): Bounds {
   const bounds = boundsOf(boundary);
   const reach = widenBox(bounds, PIN_REACH_M);
-  const near = pins.filter(({ lat, lon }) => boxesMeet(reach, [lon, lat, lon, lat]));
+  const near = pins.filter(
+    ({ lat, lon }) => lon >= reach[0] && lat >= reach[1] && lon <= reach[2] && lat <= reach[3],
+  );
   return boundsAround([bounds.slice(0, 2), bounds.slice(2), ...near.map(toPosition)]);
 }
 

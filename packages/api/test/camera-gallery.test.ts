@@ -1,4 +1,5 @@
 import * as api from "@hgm/shared/api/cameras";
+import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import { deleteGround } from "@hgm/shared/api/grounds";
 import { endHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
@@ -7,6 +8,7 @@ import { eq } from "drizzle-orm";
 import { afterEach, describe, expect, it } from "vitest";
 import { cameraMedia } from "../src/db/schema/cameras";
 import { newCamera, picture, secondsAgo, type TestCamera } from "./support/cameras";
+import { cameraCorrections } from "../src/db/schema/cameras";
 import { newTeam } from "./support/people";
 import { serverForFile } from "./support/server";
 
@@ -268,4 +270,24 @@ it("counts visits by local hour, without empty frames and doubtful times", async
   expect(Object.fromEntries(busyHours)).toEqual({ moose: [6, 19], null: [7] });
   expect(activity.doubtful).toBe(1);
   expect(activity.sunriseH).toBeLessThan(activity.sunsetH!);
+});
+
+it("marks a selection of more bursts than are regrouped in one step", async () => {
+  const { camera, mark, gallery } = await scene();
+  const times = Array.from({ length: 25 }, (_, index) => `07:${10 + 2 * index}:00`);
+  const mediaIds = await card(camera, ...onOct3(...times));
+  expect(await mark({ mediaIds, empty: true })).toEqual({ count: 25 });
+  expect([(await gallery()).total, (await gallery({ empty: true })).total]).toEqual([0, 25]);
+});
+
+it("limits a camera's corrections", async () => {
+  const { camera, correct } = await scene();
+  const [mediaId] = await card(camera, ...onOct3("07:00:00"));
+  const earlier = { cameraId: camera.id, shiftS: 1, count: 0, createdAt: new Date() };
+  await server.ctx.db
+    .insert(cameraCorrections)
+    .values(Array(CAMERA_LIMITS.correctionsPerCamera - 1).fill(earlier));
+  const body = { mediaId, scope: "burst", actualTime: "2026-10-03T08:00:00" };
+  await correct(body);
+  await expect(correct(body)).rejects.toThrow("corrections for a camera");
 });

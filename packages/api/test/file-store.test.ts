@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from "node:crypto";
-import { mkdtemp, open, readdir, rm } from "node:fs/promises";
+import { mkdtemp, open, readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
@@ -107,4 +107,16 @@ test("the disk store syncs the file and each folder above it before it answers",
   await store.put("photos/one.jpg", Buffer.from("x"));
 
   expect(sync).toHaveBeenCalledTimes(3);
+});
+
+test("what a crash left half made is cleared within hours, with no second restart", async () => {
+  await openFileStore(folder);
+  await writeFile(join(folder, ".scratch/half-a-video"), "x");
+  const restarted = await openFileStore(folder);
+  expect(await readdir(join(folder, ".scratch"))).toHaveLength(1);
+
+  vi.spyOn(Date, "now").mockReturnValue(Date.now() + 2 * 3_600_000);
+  await restarted.put("one", Buffer.from("x"));
+
+  expect(await readdir(join(folder, ".scratch"))).toEqual([]);
 });

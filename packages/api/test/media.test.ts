@@ -63,6 +63,13 @@ describe("photos", () => {
     await expect(upload(claim)).rejects.toMatchObject({ status: 413, code: "file_too_large" });
   });
 
+  test("that must be decoded whole have a lower limit", async () => {
+    const create = { width: 5001, height: 5000, channels: 3, background: "green" } as const;
+    const jpeg = (progressive: boolean) => sharp({ create }).jpeg({ progressive }).toBuffer();
+    expect(await upload(await jpeg(false))).toMatchObject({ width: 1600 });
+    await expect(upload(await jpeg(true))).rejects.toThrow("more than 25 megapixels");
+  });
+
   test.skipIf(!process.env.SAMPLES_DIR)("from real cameras are all taken", async () => {
     const folder = join(process.env.SAMPLES_DIR, "cameras");
     for (const name of readdirSync(folder).filter((name) => name.endsWith(".jpg"))) {

@@ -1,20 +1,19 @@
 import sharp from "sharp";
-import { pictureCopiesJob, videoCopiesJob } from "../jobs/camera-copies";
+import { copiesJobs } from "../jobs/camera-copies";
 import { cameraRoutes } from "../routes/cameras";
 import { discardFilesOfGround } from "../services/cameras/cameras";
 import { retryUnconverted } from "../services/cameras/copies";
 import { leftoversJob } from "../services/cameras/leftovers";
 import { startListeners } from "../services/cameras/listeners";
+import { warnOfSilence } from "../services/cameras/notices";
 import { fileForKey } from "../services/cameras/present";
 import { cameraSettings } from "../services/cameras/settings";
-import { warnOfSilence } from "../services/cameras/status";
 import type { Feature } from "./feature";
 
 export const camerasFeature: Feature = {
   routes: cameraRoutes,
   jobs: [
-    pictureCopiesJob,
-    videoCopiesJob,
+    ...Object.values(copiesJobs),
     leftoversJob,
     { name: "camera-silence", cron: "10 * * * *", run: warnOfSilence },
   ],

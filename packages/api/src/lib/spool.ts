@@ -1,7 +1,10 @@
 import { open } from "node:fs/promises";
 import type { IncomingMessage } from "node:http";
 import type { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { Refusal } from "./refusal";
+
+const WRITTEN_AT_ONCE_BYTES = 512 * 1024;
 
 export interface SpoolRules {
   /** Sees each chunk first, with the size so far, and may refuse the rest by throwing. */
@@ -20,17 +23,17 @@ export async function spool(source: Readable, path: string, rules: SpoolRules): 
       throw rules.cutOff();
     }
   }
-  const file = await open(path, "w");
   let size = 0;
-  try {
+  async function* checked(): AsyncGenerator<Buffer> {
     for await (const chunk of chunks()) {
       await rules.check(chunk, (size += chunk.length));
-      await file.appendFile(chunk);
+      yield chunk;
     }
-    return size;
-  } finally {
-    await file.close();
   }
+  // Opened first: a stream that failed while still opening would leave its file behind.
+  const file = await open(path, "w");
+  await pipeline(checked, file.createWriteStream({ highWaterMark: WRITTEN_AT_ONCE_BYTES }));
+  return size;
 }
 
 /** The same for a request's body, which is refused as soon as it is known to be too long. */

@@ -12,13 +12,13 @@ import {
   updateCamera,
 } from "../services/cameras/cameras";
 import { applyCorrection, correctionsOf, revertCorrection } from "../services/cameras/corrections";
-import { channelForToken } from "../services/cameras/credentials";
 import { deliveriesOf } from "../services/cameras/delivery-log";
 import { framesOfBurst, galleryOf, mediaOfCamera } from "../services/cameras/gallery";
 import { takeUpload } from "../services/cameras/http-intake";
 import { deleteSelected, markSelected } from "../services/cameras/marks";
 import { markSeen } from "../services/cameras/news";
-import { follow } from "../services/cameras/status";
+import { follow } from "../services/cameras/notices";
+import { channelForToken } from "../services/cameras/reception";
 
 export const cameraRoutes: Route[] = [
   route(api.listCameras, ({ ctx, userId, params }) => camerasOf(ctx, userId, params.id)),

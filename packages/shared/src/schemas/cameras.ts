@@ -16,6 +16,7 @@ export const CAMERA_LIMITS = {
   mailBytes: 30 * MB,
   filesPerDelivery: 100,
   picturesPerCorrection: 20_000,
+  correctionsPerCamera: 1000,
   logLines: 200,
   unseenCount: 100,
 } as const;

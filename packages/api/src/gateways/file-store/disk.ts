@@ -1,7 +1,7 @@
-import { mkdir, open, opendir, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, open, opendir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
 import { checkedKey, errorCodeOf, type FileStore, type ListedFile } from "./file-store";
-import { openScratch } from "./scratch";
+import { openScratch, throughScratch } from "./scratch";
 
 /** Inside the store, so that a finished file is renamed into place. No key starts with a dot. */
 export const SCRATCH_FOLDER = ".scratch";
@@ -11,24 +11,24 @@ export async function openDiskStore(folder: string): Promise<FileStore> {
   const withScratchFile = await openScratch(join(root, SCRATCH_FOLDER));
   const pathOf = (key: string): string => join(root, checkedKey(key));
 
+  async function putScratchFile(key: string, scratch: string): Promise<number> {
+    const target = pathOf(key);
+    const [{ size }] = await Promise.all([
+      stat(scratch),
+      sync(scratch),
+      mkdir(dirname(target), { recursive: true }),
+    ]);
+    await rename(scratch, target);
+    // A new name is only on disk once the folders that lead to it are.
+    const folders = key.split("/").map((_, depth, names) => join(root, ...names.slice(0, depth)));
+    await Promise.all(folders.map(sync));
+    return size;
+  }
+
   return {
     withScratchFile,
-
-    put: (key, content) =>
-      withScratchFile(async (scratch) => {
-        const target = pathOf(key);
-        await writeFile(scratch, content);
-        await sync(scratch);
-        const { size } = await stat(scratch);
-        await mkdir(dirname(target), { recursive: true });
-        await rename(scratch, target);
-        // A new name is only on disk once the folders that lead to it are.
-        for (let above = target; above !== root;) {
-          above = dirname(above);
-          await sync(above);
-        }
-        return size;
-      }),
+    putScratchFile,
+    put: throughScratch(withScratchFile, putScratchFile),
 
     async open(key, range) {
       const file = await open(pathOf(key)).catch(nullIfMissing);

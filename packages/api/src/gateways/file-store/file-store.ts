@@ -17,6 +17,8 @@ export interface ListedFile {
 export interface FileStore {
   /** Resolves with the size once the file would survive a power cut. It appears whole or not at all. */
   put(key: string, content: FileContent): Promise<number>;
+  /** The same for a scratch file, which is not copied and must not be used afterwards. */
+  putScratchFile(key: string, path: string): Promise<number>;
   /** Null when there is no such file. A range must lie within the file. */
   open(key: string, range?: ByteRange): Promise<Readable | null>;
   sizeOf(key: string): Promise<number | null>;

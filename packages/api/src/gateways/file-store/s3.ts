@@ -1,10 +1,9 @@
 import { openAsBlob } from "node:fs";
-import { writeFile } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { AwsClient } from "aws4fetch";
 import { XMLParser } from "fast-xml-parser";
 import { checkedKey, type FileStore, type ListedFile } from "./file-store";
-import { openScratch } from "./scratch";
+import { openScratch, throughScratch } from "./scratch";
 
 /** A bucket that has not begun to answer by then counts as lost. Uploads get time for their size. */
 const ANSWER_WITHIN_MS = 30_000;
@@ -62,19 +61,19 @@ export async function openS3Store(s3Url: string, scratchFolder: string): Promise
 
   if (!(await call(bucketUrl, { method: "HEAD" }))) await call(bucketUrl, { method: "PUT" });
 
+  async function putScratchFile(key: string, scratch: string): Promise<number> {
+    const body = await openAsBlob(scratch);
+    const reply = await call(urlOf(key), { method: "PUT", body });
+    if (!reply) throw new Error(`The S3 bucket ${bucket} does not exist`);
+    await reply.body?.cancel();
+    return body.size;
+  }
+
   return {
     withScratchFile,
-
+    putScratchFile,
     // S3 wants the length first, so a stream is written to a local file on the way.
-    put: (key, content) =>
-      withScratchFile(async (scratch) => {
-        await writeFile(scratch, content);
-        const body = await openAsBlob(scratch);
-        const reply = await call(urlOf(key), { method: "PUT", body });
-        if (!reply) throw new Error(`The S3 bucket ${bucket} does not exist`);
-        await reply.body?.cancel();
-        return body.size;
-      }),
+    put: throughScratch(withScratchFile, putScratchFile),
 
     async open(key, range) {
       const headers = range && { range: `bytes=${range.start}-${range.end}` };

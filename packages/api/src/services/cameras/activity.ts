@@ -6,7 +6,7 @@ import type { Activity, ActivityQuery } from "@hgm/shared/schemas/camera-media";
 import { and, eq, gte, sql } from "drizzle-orm";
 import { type Context, nowDate } from "../../context";
 import { cameraBursts } from "../../db/schema/cameras";
-import { notFound } from "../../lib/refusal";
+import { mapPaced } from "../../lib/paced";
 import { requireCameras } from "../access/camera";
 import { readGroundMap } from "../grounds/ground-map";
 
@@ -34,7 +34,6 @@ export async function activityOf(
     group by camera_id, tag`);
 
   const ground = await readGroundMap(ctx, groundId);
-  if (!ground) throw notFound("ground");
   const sun = sunDay(centreOf(ground.boundary), nowDate(ctx));
   const hourOf = (at: Date | null) => at && ((+at + offsetMs(timeZone, +at)) % DAY_MS) / HOUR_MS;
   return {
@@ -42,7 +41,7 @@ export async function activityOf(
     sunriseH: hourOf(sun.sunrise),
     sunsetH: hourOf(sun.sunset),
     polarNight: sun.polar === "night",
-    series: rows.map(({ camera_id, species, spans }) => ({
+    series: await mapPaced(rows, ({ camera_id, species, spans }) => ({
       cameraId: camera_id,
       species,
       hours: countByHour(visitStarts(spans), timeZone),

@@ -21,9 +21,9 @@ import { newLogin, newSecrets } from "./credentials";
 import { discardFiles } from "./leftovers";
 import { listeningPorts } from "./listeners";
 import { newsOf } from "./news";
+import { followerIs } from "./notices";
 import { lockCamera } from "./regroup";
 import { allowanceBytes, cameraHost, cameraSettings } from "./settings";
-import { followerIs } from "./status";
 
 async function describe(ctx: Context, userId: string, rows: CameraRow[]): Promise<Camera[]> {
   const news = await newsOf(ctx, userId, rows);

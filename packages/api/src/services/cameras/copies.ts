@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream } from "node:fs";
+import { createWriteStream } from "node:fs";
 import { pipeline } from "node:stream/promises";
 import { MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
 import type { CameraMediaKind, CopyState } from "@hgm/shared/schemas/camera-media";
@@ -74,7 +74,7 @@ function copyVideo(ctx: Context, media: MediaRow, path: string): Promise<CopySta
       .then(thumbnailOf);
     const thumb = await decoded(ctx, converted);
     if (!thumb) return "failed";
-    await ctx.files.put(filesOf(media).view, createReadStream(mp4));
+    await ctx.files.putScratchFile(filesOf(media).view, mp4);
     await ctx.files.put(filesOf(media).thumb, thumb);
     return "ready";
   });

@@ -121,6 +121,10 @@ export async function applyCorrection(
   if (actual > +anchor.receivedAt + MINUTE_MS) {
     throw badField("actualTime", "Is later than the picture arrived", "after_arrival");
   }
+  const made = await ctx.db.$count(cameraCorrections, eq(cameraCorrections.cameraId, cameraId));
+  if (made >= CAMERA_LIMITS.correctionsPerCamera) {
+    throw overLimit(CAMERA_LIMITS.correctionsPerCamera, "corrections for a camera");
+  }
   const limit = CAMERA_LIMITS.picturesPerCorrection;
   const range = or(isAnchor, rangeOf(input, anchor, camera));
   const rows = await idsWhere(ctx, camera, range).limit(limit + 1);

@@ -4,7 +4,7 @@ import { type Context, perServer } from "../../context";
 import { listenForFtp } from "../../gateways/camera-listeners/ftp";
 import { listenForMail } from "../../gateways/camera-listeners/smtp";
 import { SetupError } from "../../lib/setup-error";
-import { receptionOf } from "./credentials";
+import { receptionOf } from "./reception";
 import { cameraHost, cameraSettings } from "./settings";
 
 const PORT_SETTINGS = ["SMTP_PORT", "SMTPS_PORT", "FTP_PORT", "FTPS_PORT"] as const;

@@ -10,6 +10,8 @@ import { lockCamera, regroup } from "./regroup";
 
 type Change = (ctx: Context, which: SQL | undefined) => Promise<{ burstId: string }[]>;
 
+/** A burst may have a hundred frames, and all those of a step are read in one turn. */
+const BURSTS_PER_STEP = 20;
 const BURST_ID = { burstId: cameraMedia.burstId };
 
 /** Changes the selected frames camera by camera. Ids from other grounds select nothing. */
@@ -29,11 +31,10 @@ function changeSelected(ctx: Context, groundId: string, selection: Selection, ch
     for (const { id } of owners) {
       const camera = await lockCamera(ctx, id);
       const changed = await change(ctx, and(selected, eq(cameraMedia.cameraId, id)));
-      await regroup(
-        ctx,
-        camera,
-        changed.map(({ burstId }) => burstId),
-      );
+      const burstIds = [...new Set(changed.map(({ burstId }) => burstId))];
+      for (let at = 0; at < burstIds.length; at += BURSTS_PER_STEP) {
+        await regroup(ctx, camera, burstIds.slice(at, at + BURSTS_PER_STEP));
+      }
       count += changed.length;
     }
     return { count };

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { createReadStream } from "node:fs";
 import { captureTimeOf, doubtOf, isRecent } from "@hgm/shared/rules/cameras/capture-time";
 import { DAY_MS } from "@hgm/shared/rules/cameras/wall-clock";
 import { and, between, desc, eq, gt, sql, sum } from "drizzle-orm";
@@ -11,16 +10,16 @@ import {
   type CameraRow,
   cameras,
 } from "../../db/schema/cameras";
-import { pictureCopiesJob, videoCopiesJob } from "../../jobs/camera-copies";
-import { wakeJob } from "../../jobs/job-runner";
+import { askForCopies } from "../../jobs/camera-copies";
 import { filesOf } from "./files";
 import type { MediaFacts } from "./formats/facts";
 import { writeMp4WithoutPosition } from "./formats/mp4";
 import { writeFullSizeCopy } from "./formats/picture";
+import { tellOfNewPictures } from "./notices";
 import { DeliveryRefusal } from "./refusals";
 import { lockCamera, regroup } from "./regroup";
 import { allowanceBytes } from "./settings";
-import { noteReport, tellOfNewPictures } from "./status";
+import { noteReport } from "./status";
 
 /** A checked picture or video in a scratch file. */
 export interface Arrival {
@@ -112,12 +111,13 @@ async function timesOf(ctx: Context, camera: CameraRow, arrival: Arrival) {
 
 async function putFiles(ctx: Context, id: string, { path, extension, facts }: Arrival) {
   const files = filesOf({ id, extension });
-  await ctx.files.put(files.original, createReadStream(path));
-  if (!facts.mayHoldPosition) return;
-  await ctx.files.withScratchFile(async (clean) => {
-    await (facts.kind === "image" ? writeFullSizeCopy : writeMp4WithoutPosition)(path, clean);
-    await ctx.files.put(files.clean, createReadStream(clean));
-  });
+  if (facts.mayHoldPosition) {
+    await ctx.files.withScratchFile(async (clean) => {
+      await (facts.kind === "image" ? writeFullSizeCopy : writeMp4WithoutPosition)(path, clean);
+      await ctx.files.putScratchFile(files.clean, clean);
+    });
+  }
+  await ctx.files.putScratchFile(files.original, path);
 }
 
 /** The file first and then its row, so that a listed picture is never missing. */
@@ -152,7 +152,7 @@ export async function storeMedia(
     if (!fromCard) await noteReport(ctx, cameraId, report, times.receivedAt);
     else if (!times.doubt) await noteReport(ctx, cameraId, report, times.takenAt);
     if (!fromCard && !timeLapse) await tellOfNewPictures(ctx, camera);
-    wakeJob(ctx, kind === "image" ? pictureCopiesJob : videoCopiesJob);
+    askForCopies(ctx, kind);
     return { outcome: "stored", mediaId: id };
   });
 }

@@ -8,8 +8,8 @@ import {
 } from "@hgm/shared/schemas/media";
 import { fileTypeFromFile } from "file-type";
 import { parseFile } from "music-metadata";
-import pLimit from "p-limit";
 import sharp from "sharp";
+import { decodeInTurn, isDecodedWhole } from "../../lib/decoding";
 import { Refusal } from "../../lib/refusal";
 
 /** What an upload turned out to be. */
@@ -24,6 +24,7 @@ export interface Recognised {
 }
 
 const MAX_PHOTO_PIXELS = 120_000_000;
+const MAX_WHOLE_PHOTO_PIXELS = 25_000_000;
 /** Encoders pad a recording, and a recorder stops a moment after it is told to. */
 const VOICE_NOTE_GRACE_S = 1;
 const PDF_TAIL_BYTES = 64 * 1024;
@@ -38,9 +39,6 @@ const SOUNDS: Record<string, { extension: string; codec: RegExp }> = {
   mp4: { extension: "m4a", codec: /AAC/ },
   wav: { extension: "wav", codec: /PCM/ },
 };
-
-/** Pictures are decoded on the threads that also read and write files, so leave some free. */
-const fewAtATime = pLimit(2);
 
 export function tooLarge(maxBytes: number): Refusal {
   return new Refusal(413, "file_too_large", `The file is larger than ${maxBytes / 2 ** 20} MB.`);
@@ -61,7 +59,7 @@ export async function recognise(path: string, size: number): Promise<Recognised>
   if (size === 0) throw new Refusal(400, "empty_file", "The file is empty.");
   const type = await fileTypeFromFile(path).catch(() => undefined);
   if (!type) throw unsupported("of no known type");
-  if (PICTURES.includes(type.ext)) return fewAtATime(() => preparePhoto(path));
+  if (PICTURES.includes(type.ext)) return decodeInTurn(() => preparePhoto(path));
   if (type.ext === "pdf") return checkPdf(path, size);
   const sound = SOUNDS[type.ext];
   if (!sound) throw unsupported(`of the type ${type.mime}`);
@@ -84,24 +82,31 @@ export async function recognise(path: string, size: number): Promise<Recognised>
 
 /** Upright, cut to size, and encoded afresh, which leaves every tag behind, the GPS position too. */
 async function preparePhoto(path: string): Promise<Recognised> {
-  try {
-    // Many cameras write files that draw a warning and are perfectly good.
-    const { data, info } = await sharp(path, {
-      failOn: "error",
-      limitInputPixels: MAX_PHOTO_PIXELS,
-    })
-      .autoOrient()
-      .resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: 82 })
-      .toBuffer({ resolveWithObject: true });
-    const { width, height } = info;
-    return { kind: "image", extension: "jpg", converted: data, width, height };
-  } catch (error) {
-    if (!String(error).includes("pixel limit")) throw damaged("a picture");
-    const message = `The picture has more than ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
+  const refuseUnreadable = (): never => {
+    throw damaged("a picture");
+  };
+  // Many cameras write files that draw a warning and are perfectly good.
+  const photo = sharp(path, { failOn: "error", limitInputPixels: false });
+  const meta = await photo.metadata().catch(refuseUnreadable);
+  const limit = isDecodedWhole(meta) ? MAX_WHOLE_PHOTO_PIXELS : MAX_PHOTO_PIXELS;
+  if (meta.width * meta.height > limit) {
+    const message = `The picture has more than ${limit / 1e6} megapixels. A plain JPEG or PNG may have ${MAX_PHOTO_PIXELS / 1e6}.`;
     throw new Refusal(413, "file_too_large", message);
   }
+  const { data, info } = await photo
+    .autoOrient()
+    .resize(PHOTO_EDGE_PX, PHOTO_EDGE_PX, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseUnreadable);
+  return {
+    kind: "image",
+    extension: "jpg",
+    converted: data,
+    width: info.width,
+    height: info.height,
+  };
 }
 
 /** A licence that was only half downloaded should fail now, and not at a warden's check. */

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { createReadStream } from "node:fs";
 import type { IncomingMessage } from "node:http";
 import { MEDIA_MAX_BYTES, type UploadedMedia } from "@hgm/shared/schemas/media";
 import { and, eq, sum } from "drizzle-orm";
@@ -35,7 +34,8 @@ export async function storeUpload(
     // The row goes first: whatever a crash then leaves behind, the sweep knows of it.
     await ctx.db.insert(media).values(row);
     try {
-      await ctx.files.put(fileKeyOf(row.key), converted ?? createReadStream(path));
+      const key = fileKeyOf(row.key);
+      await (converted ? ctx.files.put(key, converted) : ctx.files.putScratchFile(key, path));
     } catch (error) {
       await ctx.db.delete(media).where(eq(media.key, row.key));
       throw error;

@@ -1,6 +1,6 @@
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
-import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
+import { decodeInTurn, isDecodedWhole } from "../../../lib/decoding";
 import { DeliveryRefusal } from "../refusals";
 import { readExif } from "./exif";
 import type { MediaFacts } from "./facts";
@@ -9,9 +9,6 @@ import type { MediaFacts } from "./facts";
 const FULL_SIZE_PX = 6000;
 const VIEW_PX = 1600;
 const THUMB = { width: 400, height: 300 };
-
-/** Decoding is what takes memory, so however many files are arriving, two are decoded at a time. */
-const inTurn = pLimit(2);
 
 /** Cheap firmware writes JPEGs that raise warnings and show fine, so only a missing end fails. */
 function open(source: string | Buffer): Sharp {
@@ -22,13 +19,12 @@ export async function inspectPicture(path: string, contentType: string): Promise
   const meta = await sharp(path, { failOn: "none", limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
-  const decodedWhole = meta.isProgressive || meta.format === "webp";
-  const limit = decodedWhole ? CAMERA_LIMITS.wholeImagePixels : CAMERA_LIMITS.imagePixels;
+  const limit = isDecodedWhole(meta) ? CAMERA_LIMITS.wholeImagePixels : CAMERA_LIMITS.imagePixels;
   if (meta.width * meta.height > limit) throw new DeliveryRefusal("too_many_pixels");
 
   // FTP cannot tell a dropped link from a finished file. Only decoding to the last row can.
   const glimpse = open(path).resize(64, 64, { fit: "fill" }).raw();
-  await inTurn(() => glimpse.toBuffer()).catch(refuseUnreadable);
+  await decodeInTurn(() => glimpse.toBuffer()).catch(refuseUnreadable);
 
   const exif = readExif(meta.exif);
   return {
@@ -54,7 +50,7 @@ export async function writeFullSizeCopy(path: string, target: string): Promise<v
     .autoOrient()
     .resize(FULL_SIZE_PX, FULL_SIZE_PX, { fit: "inside", withoutEnlargement: true })
     .jpeg({ quality: 92, optimiseCoding: false });
-  await inTurn(() => copy.toFile(target));
+  await decodeInTurn(() => copy.toFile(target));
 }
 
 export function viewingCopyOf(source: string | Buffer): Promise<Buffer> {

@@ -136,6 +136,17 @@ tryLimits("Cameras", {
     return refusal;
   }),
 
+  "Corrections of a camera": withCamera(async ({ admin, camera, seed }, most) => {
+    const [{ mediaId }] = await camera.send(await picture(secondsAgo(600)));
+    const body = { mediaId, actualTime: secondsAgo(900), scope: "burst" };
+    const correct = () => admin.call(api.correctClock, { params: camera, body });
+    const { id } = await correct();
+    await seed(({ copy }) => copy("camera_corrections", `id = '${id}'`, most - 2));
+    const refusal = await pastCount(1, correct);
+    expect((await admin.call(api.listCorrections, { params: camera })).total).toBe(most);
+    return refusal;
+  }),
+
   "Lines in a delivery log": withCamera(async ({ camera }, most) => {
     for (let line = 0; line <= most; line++)
       await outcomeOf(camera.send(Buffer.from("?"), `${line}`));

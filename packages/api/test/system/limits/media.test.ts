@@ -1,6 +1,6 @@
 import { MB, padded, pastCount, pastSize, tryLimits } from "../../support/limit-trials";
 import { jpegOf, TINY_PDF, wavOf } from "../../support/media-files";
-import { pastPixels, STREAMED } from "./pictures";
+import { pastPixels, STREAMED, WHOLE } from "./pictures";
 
 const upload = ({ admin }, file) => admin.fetch("POST", "/media", file);
 
@@ -14,6 +14,9 @@ tryLimits("Media", {
   },
 
   "A photo": (bench, megapixels) => pastPixels(megapixels, (file) => upload(bench, file), STREAMED),
+
+  "One that is not a plain JPEG or PNG": (bench, megapixels) =>
+    pastPixels(megapixels, (file) => upload(bench, file), WHOLE),
 
   "A voice note's file": (bench, mb) =>
     pastSize(mb * MB, (bytes) => upload(bench, padded(wavOf(1), bytes))),

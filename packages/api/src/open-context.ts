@@ -1,13 +1,11 @@
 import { createHmac, randomBytes } from "node:crypto";
-import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
 import { eq } from "drizzle-orm";
 import type { Clock, Context } from "./context";
 import { openDatabase, type Database } from "./db/open-database";
 import { serverSecrets } from "./db/schema/accounts";
 import { ALL_FEATURES } from "./features/all";
 import { Bus } from "./gateways/bus";
-import { openFileStore } from "./gateways/file-store/open";
+import { openServerFiles } from "./gateways/file-store/open";
 import { joinServers } from "./gateways/join-servers";
 import { LocalPushSender } from "./gateways/push-sender";
 import { createLogger } from "./lib/logger";
@@ -32,7 +30,6 @@ async function loadRootSecret(db: Database): Promise<string> {
 export async function openContext(env: Env, clock: Clock = Date): Promise<Opened> {
   const settings = readSettings(env);
   const log = createLogger(settings.LOG_LEVEL);
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const { db, pool, close } = await openDatabase(settings, log);
 
   const closers: (() => unknown)[] = [close];
@@ -57,7 +54,7 @@ export async function openContext(env: Env, clock: Clock = Date): Promise<Opened
       env,
       publicUrl: settings.PUBLIC_URL ?? localUrl(settings),
       bus: new Bus(),
-      files: await openFileStore(join(settings.DATA_DIR, "media"), settings.S3_URL),
+      files: await openServerFiles(settings),
       push: new LocalPushSender(),
       features: ALL_FEATURES,
       keyFor: (purpose) => createHmac("sha256", rootSecret).update(purpose).digest(),

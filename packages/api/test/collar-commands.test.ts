@@ -23,7 +23,7 @@ it("provisions a collar that can be paired, and plays a dog's day through it", a
   }
 
   await run(provisionCollarsCommand, ["2", "batch"]);
-  await expect(run(provisionCollarsCommand, ["2", "batch"])).rejects.toThrow("exists already");
+  await expect(run(provisionCollarsCommand, ["2", "batch"])).rejects.toThrow("is not empty");
   const [, line] = (await readFile(join(cwd, "batch/collars.csv"), "utf8")).split("\n");
   const [trackerSerial, pairingCode, secret] = line!.split(",") as [string, string, string];
   const labels = await readFile(join(cwd, "batch/labels.html"), "utf8");
@@ -41,7 +41,7 @@ it("provisions a collar that can be paired, and plays a dog's day through it", a
   });
   await run(simulateCollarCommand, [secret], {
     url: server.url,
-    lat: "60.5",
+    lat: "60,5",
     lon: "15",
     ago: "28",
     seed: "1",

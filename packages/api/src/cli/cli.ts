@@ -1,26 +1,14 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { version } from "../../package.json";
-import { FolderInUse } from "../db/embedded/folder-lock";
 import { ALL_FEATURES } from "../features/all";
 import { Refusal } from "../lib/refusal";
 import { SetupError } from "../lib/setup-error";
-import { openContext } from "../open-context";
-import { readSettings } from "../settings";
-import type { CommandCall, OperatorCommand } from "./command";
-import { runInServer } from "./control";
+import { runCommand } from "./run-command";
 import { serve } from "./serve";
 
-async function runCommand(command: OperatorCommand, call: CommandCall): Promise<unknown> {
-  if ("runAlone" in command) return command.runAlone(process.env, call);
-  const opened = await openContext({ LOG_LEVEL: "warn", ...process.env }).catch(
-    (error: unknown) => {
-      if (!(error instanceof FolderInUse)) throw error;
-    },
-  );
-  if (!opened) return runInServer(readSettings(process.env).DATA_DIR, command.usage, call);
-  return command.run(opened.ctx, call).finally(opened.stop);
-}
+// Data and backups hold secrets and places, also in a folder that the operator has made.
+process.umask(0o077);
 
 const program = new Command("hunting-group-map")
   .version(version)
@@ -40,7 +28,7 @@ for (const command of ALL_FEATURES.flatMap((feature) => feature.commands ?? []))
   const entry = program.command(command.usage).description(command.description);
   for (const option of command.options ?? []) entry.option(...option);
   entry.action(async () => {
-    await runCommand(command, {
+    await runCommand(process.env, command, {
       args: entry.args,
       options: entry.opts(),
       cwd: process.cwd(),
@@ -52,7 +40,9 @@ for (const command of ALL_FEATURES.flatMap((feature) => feature.commands ?? []))
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof SetupError || error instanceof Refusal)) throw error;
+  // The system's own errors, such as a full disk or a forbidden folder, name their cause and path.
+  const fromSystem = error instanceof Error && "syscall" in error;
+  if (!(error instanceof SetupError || error instanceof Refusal || fromSystem)) throw error;
   console.error(error.message);
   process.exit(1);
 }

@@ -17,19 +17,15 @@ interface CommandHelp {
   options?: [flags: string, description: string, preset?: string][];
 }
 
+interface ServerCommand extends CommandHelp {
+  /** Runs inside the server that has the embedded database open, if there is one. */
+  run(ctx: Context, call: CommandCall): Promise<unknown>;
+}
+
+interface LoneCommand extends CommandHelp {
+  /** Is given no open database, and runs in the operator's own process. */
+  runAlone(env: Env, call: CommandCall): Promise<unknown>;
+}
+
 /** Throw a `SetupError` or a `Refusal` to fail with a message. */
-export type OperatorCommand = CommandHelp &
-  (
-    | {
-        /** Runs inside the server that has the data folder open, if there is one. */ run(
-          ctx: Context,
-          call: CommandCall,
-        ): Promise<unknown>;
-      }
-    | {
-        /** Needs no database, and runs in the operator's own process. */ runAlone(
-          env: Env,
-          call: CommandCall,
-        ): Promise<unknown>;
-      }
-  );
+export type OperatorCommand = ServerCommand | LoneCommand;

@@ -13,6 +13,7 @@ import { SetupError } from "../lib/setup-error";
 import type { CommandCall } from "./command";
 
 type Order = Omit<CommandCall, "print"> & { usage: string };
+type Address = { port: number; secret: string };
 type Line = { print: string } | { failed: string } | { done: true };
 
 /** Whoever may read the data folder may give orders, and no one else. */
@@ -25,6 +26,7 @@ export async function openControl(ctx: Context): Promise<void> {
     const given = Buffer.from(incoming.headers.authorization ?? "");
     if (given.length !== secret.length || !timingSafeEqual(given, secret))
       return void response.writeHead(401).end();
+    response.flushHeaders();
     const say = (line: Line): void => void response.write(`${JSON.stringify(line)}\n`);
     try {
       const order = (await json(incoming)) as Order;
@@ -41,11 +43,21 @@ export async function openControl(ctx: Context): Promise<void> {
   await once(server.listen(0, "127.0.0.1"), "listening");
   const { port } = server.address() as AddressInfo;
   const file = addressFile(ctx.settings.DATA_DIR);
-  await writeFile(file, JSON.stringify({ port, secret: secret.toString() }), { mode: 0o600 });
+  await writeFile(file, JSON.stringify({ port, secret: secret.toString() } satisfies Address), {
+    mode: 0o600,
+  });
   ctx.onStop(async () => {
     server.close();
     await rm(file, { force: true });
   });
+}
+
+async function sendOrder(dataDir: string, order: Order): Promise<IncomingMessage> {
+  const { port, secret } = JSON.parse(await readFile(addressFile(dataDir), "utf8")) as Address;
+  const headers = { authorization: secret };
+  const sending = request({ host: "127.0.0.1", port, method: "POST", headers, agent: false });
+  const [response] = await once(sending.end(JSON.stringify(order)), "response");
+  return response as IncomingMessage;
 }
 
 export async function runInServer(
@@ -53,33 +65,20 @@ export async function runInServer(
   usage: string,
   { print, ...call }: CommandCall,
 ): Promise<void> {
-  let response: IncomingMessage;
-  try {
-    const { port, secret } = JSON.parse(await readFile(addressFile(dataDir), "utf8")) as {
-      port: number;
-      secret: string;
-    };
-    const order = request({
-      host: "127.0.0.1",
-      port,
-      method: "POST",
-      headers: { authorization: secret },
-      agent: false,
-    });
-    [response] = (await once(
-      order.end(JSON.stringify({ ...call, usage } satisfies Order)),
-      "response",
-    )) as [IncomingMessage];
-  } catch {
+  const response = await sendOrder(dataDir, { ...call, usage }).catch(() => {
     throw new SetupError(
-      `${dataDir} is in use by a server that is starting or stopping. Try again shortly.`,
+      `${dataDir} is in use by another command, or a server that is starting or stopping. Try again shortly.`,
     );
-  }
-  for await (const text of createInterface(response)) {
-    const line = JSON.parse(text) as Line;
-    if ("done" in line) return;
-    if ("failed" in line) throw new SetupError(line.failed);
-    print(line.print);
+  });
+  try {
+    for await (const text of createInterface(response)) {
+      const line = JSON.parse(text) as Line;
+      if ("done" in line) return;
+      if ("failed" in line) throw new SetupError(line.failed);
+      print(line.print);
+    }
+  } catch (error) {
+    if (!response.errored) throw error;
   }
   throw new SetupError("The server stopped before the command was done.");
 }

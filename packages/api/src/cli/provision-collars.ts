@@ -1,6 +1,7 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { setImmediate } from "node:timers/promises";
+import { requireNewFolder } from "../lib/new-folder";
 import { SetupError } from "../lib/setup-error";
 import { provisionCollars, type NewCollar } from "../services/trackers/provision";
 import type { OperatorCommand } from "./command";
@@ -32,15 +33,14 @@ export const provisionCollarsCommand: OperatorCommand = {
       throw new SetupError(`The count must be a whole number from 1 to ${MAX_COLLARS}.`);
     }
     const folder = resolve(cwd, folderName);
-    // An earlier batch's file is the only copy of its secrets, and must not be written over.
-    if (!(await mkdir(folder, { recursive: true, mode: 0o700 }))) {
-      throw new SetupError(`${folder} exists already. Name a new folder.`);
-    }
+    await requireNewFolder(folder);
     const collars = await provisionCollars(ctx, count);
     const lines = collars.map(
       ({ serial, pairingCode, secret }) => `${serial},${pairingCode},${secret}\n`,
     );
-    await writeFile(join(folder, "collars.csv"), ["serial,pairingCode,secret\n", ...lines]);
+    await writeFile(join(folder, "collars.csv"), ["serial,pairingCode,secret\n", ...lines], {
+      flush: true,
+    });
     await writeFile(join(folder, "labels.html"), await labelSheet(ctx.publicUrl, collars));
     print(
       `Made ${count} collars. Their secrets are in ${join(folder, "collars.csv")} and nowhere else.`,

@@ -7,9 +7,13 @@ const LONGEST_SHUTDOWN_MS = 20_000;
 /** Starts the server, says where it is, and stops it in good order on a signal. */
 export async function serve(env: Env): Promise<Context> {
   const { ctx, stop } = await startServer(env);
+  const giveUp = (): never => {
+    ctx.log.error("the server did not stop in time");
+    process.exit(1);
+  };
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS).unref();
+      setTimeout(giveUp, LONGEST_SHUTDOWN_MS).unref();
       void stop().then(() => process.exit(0));
     });
   }

@@ -4,16 +4,19 @@ import { latitude, longitude } from "@hgm/shared/schemas/common";
 import { z } from "zod";
 import { parseInput } from "../lib/refusal";
 import { SetupError } from "../lib/setup-error";
+import { decimal } from "../services/trackers/report";
 import { playCollar } from "../simulator/collar";
 import { DAY_MINUTES, dogsDay } from "../simulator/dogs-day";
 import type { OperatorCommand } from "./command";
 
 const LONGEST_CODE = 12;
 
+const degrees = z.string().transform(decimal);
+
 const optionsSchema = z.object({
   url: z.url(),
-  lat: z.coerce.number().pipe(latitude),
-  lon: z.coerce.number().pipe(longitude),
+  lat: degrees.pipe(latitude),
+  lon: degrees.pipe(longitude),
   ago: z.coerce.number().min(0).max(100_000),
   seed: z.coerce.number().int(),
 });

@@ -1,11 +1,12 @@
-import { join } from "node:path";
+import { randomUUID } from "node:crypto";
+import { mkdir } from "node:fs/promises";
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Logger } from "pino";
 import { SetupError } from "../lib/setup-error";
-import { MIGRATIONS_DIR } from "../paths";
+import { databaseFolder, MIGRATIONS_DIR } from "../paths";
 import type { Settings } from "../settings";
 import { takingTurns } from "./connection";
 import { lockFolder } from "./embedded/folder-lock";
@@ -22,6 +23,8 @@ export interface OpenDatabase {
 
 type Storage = Pick<Settings, "DATA_DIR" | "DATABASE_URL">;
 
+export const APPLICATION_NAME = "hunting-group-map";
+
 /** How long a query may wait for a connection before its caller is told to try later. */
 const WAIT_FOR_CONNECTION_MS = 20_000;
 
@@ -32,14 +35,18 @@ async function connect(
     return {
       config: {
         connectionString: settings.DATABASE_URL,
+        // One connection stays open, by which a restore knows that a server is running.
+        min: 1,
         max: 16,
+        application_name: `${APPLICATION_NAME} ${randomUUID()}`,
         keepAlive: true,
         options: "-c timezone=UTC",
       },
     };
   }
+  await mkdir(settings.DATA_DIR, { recursive: true });
   const unlock = lockFolder(settings.DATA_DIR);
-  const server = embeddedServer(join(settings.DATA_DIR, "database"));
+  const server = embeddedServer(databaseFolder(settings.DATA_DIR));
   // Before the pool's patience counts. A failure is reported by the first query.
   await server.start().catch(() => {});
   return {

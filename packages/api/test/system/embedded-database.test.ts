@@ -2,25 +2,19 @@ import fs from "node:fs";
 import { join } from "node:path";
 import { PGlite } from "@electric-sql/pglite";
 import { getMe } from "@hgm/shared/api/auth";
-import { expect, it, onTestFinished, vi } from "vitest";
+import { expect, it, vi } from "vitest";
 import apiPackage from "../../package.json";
 import rootPackage from "../../../../package.json";
 import { openPglite } from "../../src/db/embedded/open-pglite";
 import { openContext } from "../../src/open-context";
 import { inTransaction } from "../../src/context";
 import { users } from "../../src/db/schema/accounts";
-import { freshStorage } from "../support/data-dir";
+import { emptyStorage } from "../support/command";
 import { newPerson } from "../support/people";
 import { spawnServer } from "../support/server-process";
 
-async function embeddedStorage() {
-  const storage = await freshStorage("embedded");
-  onTestFinished(storage.remove);
-  return storage.env;
-}
-
 it("lets one process have a folder, and a crash frees it", async () => {
-  const env = await embeddedStorage();
+  const env = await emptyStorage();
   const first = await spawnServer(env);
   const person = await newPerson(first);
   await expect(spawnServer(env)).rejects.toThrow(/Another server is using/);
@@ -31,7 +25,7 @@ it("lets one process have a folder, and a crash frees it", async () => {
 });
 
 it("syncs to disk for each commit", async () => {
-  const pglite = await openPglite(join((await embeddedStorage()).DATA_DIR, "database"));
+  const pglite = await openPglite(join((await emptyStorage()).DATA_DIR, "database"));
   await pglite.exec("create table counted (n int)");
   const syncs = vi.spyOn(fs, "fsyncSync");
   for (let n = 0; n < 50; n++) await pglite.query("insert into counted values ($1)", [n]);
@@ -49,7 +43,7 @@ it("pins PGlite to the version whose folders are released", () => {
 });
 
 it("leaves the main thread free during a slow query, and goes on after a failed transaction", async () => {
-  const { ctx, stop } = await openContext(await embeddedStorage());
+  const { ctx, stop } = await openContext(await emptyStorage());
   const slow = ctx.pool.query("select count(*) from generate_series(1, 2000000)");
   const turns = [];
   const timer = setInterval(() => turns.push(1), 1);

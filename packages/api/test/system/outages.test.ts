@@ -1,6 +1,5 @@
 import { execFileSync, spawnSync } from "node:child_process";
-import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { cp, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { getHealth } from "@hgm/shared/api/auth";
 import { createPin, getGround } from "@hgm/shared/api/grounds";
@@ -8,6 +7,7 @@ import pg from "pg";
 import { expect, it, onTestFinished } from "vitest";
 import { explainFailure } from "../../src/lib/explain-failure";
 import { openContext } from "../../src/open-context";
+import { emptyFolder } from "../support/command";
 import { emptyDatabase } from "../support/data-dir";
 import { jpegOf } from "../support/media-files";
 import { CENTRE, fixAt, newTeam } from "../support/people";
@@ -39,12 +39,6 @@ async function huntOn(settings) {
   };
 }
 
-async function scratchFolder() {
-  const folder = await mkdtemp(join(tmpdir(), "hgm-outage-"));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return folder;
-}
-
 it.skipIf(!process.env.TEST_DATABASE_URL)(
   "keeps positions flowing without PostgreSQL, and stores them when it is back",
   async () => {
@@ -52,7 +46,7 @@ it.skipIf(!process.env.TEST_DATABASE_URL)(
     onTestFinished(postgres.remove);
     const { server, admin, addPin, expectPositionsToFlow } = await huntOn({
       DATABASE_URL: postgres.url,
-      DATA_DIR: await scratchFolder(),
+      DATA_DIR: await emptyFolder(),
     });
     await postgres.kill();
     const fix = await expectPositionsToFlow();
@@ -79,7 +73,7 @@ const mayMount =
   process.platform === "linux" && spawnSync("unshare", ["--mount", "true"]).status === 0;
 
 async function smallDisk() {
-  const disk = await scratchFolder();
+  const disk = await emptyFolder();
   execFileSync("mount", ["-t", "tmpfs", "-o", "size=200m", "tmpfs", disk]);
   onTestFinished(() => void execFileSync("umount", ["--lazy", disk]));
   await cp(await emptyDatabase(), join(disk, "database"), { recursive: true });

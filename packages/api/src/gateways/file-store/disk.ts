@@ -1,6 +1,6 @@
 import { mkdir, open, opendir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, resolve } from "node:path";
-import { checkedKey, errorCodeOf, type FileStore, type ListedFile } from "./file-store";
+import { checkedKey, errorCodeOf, isKey, type FileStore, type ListedFile } from "./file-store";
 import { openScratch, throughScratch } from "./scratch";
 
 /** Inside the store, so that a finished file is renamed into place. No key starts with a dot. */
@@ -61,7 +61,7 @@ async function sync(path: string): Promise<void> {
 
 async function* walk(root: string, prefix: string): AsyncGenerator<ListedFile> {
   for await (const entry of await opendir(join(root, prefix))) {
-    if (entry.name.startsWith(".")) continue;
+    if (!isKey(entry.name)) continue;
     const key = prefix + entry.name;
     if (entry.isDirectory()) {
       yield* walk(root, `${key}/`);

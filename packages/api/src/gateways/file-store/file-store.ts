@@ -24,6 +24,7 @@ export interface FileStore {
   sizeOf(key: string): Promise<number | null>;
   /** Removing a file that is not there succeeds. */
   remove(key: string): Promise<void>;
+  /** Leaves out what has no key for a name, such as `lost+found` or `Thumbs.db`. */
   list(): AsyncIterable<ListedFile>;
   /** Lends a local path, for tools that need a real file, and deletes it afterwards. */
   withScratchFile<Result>(work: (path: string) => Promise<Result>): Promise<Result>;
@@ -32,8 +33,10 @@ export interface FileStore {
 /** Lower-case segments, such as `cameras/<uuid>.jpg`. None starts with a dot, so none can climb. */
 const KEY_PATTERN = /^[a-z0-9][a-z0-9._-]*(\/[a-z0-9][a-z0-9._-]*)*$/;
 
+export const isKey = (text: string): boolean => KEY_PATTERN.test(text);
+
 export function checkedKey(key: string): string {
-  if (!KEY_PATTERN.test(key)) throw new Error(`Not a file key: ${JSON.stringify(key)}`);
+  if (!isKey(key)) throw new Error(`Not a file key: ${JSON.stringify(key)}`);
   return key;
 }
 

@@ -2,7 +2,7 @@ import { openAsBlob } from "node:fs";
 import { Readable } from "node:stream";
 import { AwsClient } from "aws4fetch";
 import { XMLParser } from "fast-xml-parser";
-import { checkedKey, type FileStore, type ListedFile } from "./file-store";
+import { checkedKey, isKey, type FileStore, type ListedFile } from "./file-store";
 import { openScratch, throughScratch } from "./scratch";
 
 /** A bucket that has not begun to answer by then counts as lost. Uploads get time for their size. */
@@ -100,7 +100,8 @@ export async function openS3Store(s3Url: string, scratchFolder: string): Promise
         if (!reply) throw new Error(`The S3 bucket ${bucket} does not exist`);
         const page = (listingParser.parse(await reply.text()) as Listing).ListBucketResult;
         for (const { Key, Size } of page.Contents ?? []) {
-          if (!Key.endsWith("/")) yield { key: Key.slice(prefix.length), size: Number(Size) };
+          const key = Key.slice(prefix.length);
+          if (isKey(key)) yield { key, size: Number(Size) };
         }
         token = page.NextContinuationToken;
       } while (token);

@@ -1,32 +1,25 @@
-import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { withConnection } from "../../db/connection";
+import type pg from "pg";
+import { countMigrations, isInUse, isServed } from "../../db/installation";
+import { readJournal, withMigrations } from "../../db/migrations";
 import { openDatabase, type OpenDatabase } from "../../db/open-database";
-import { users } from "../../db/schema/accounts";
-import { openFileStore } from "../../gateways/file-store/open";
+import type { FileStore } from "../../gateways/file-store/file-store";
+import { openFileStore, openServerFiles } from "../../gateways/file-store/open";
 import { createLogger } from "../../lib/logger";
 import { SetupError } from "../../lib/setup-error";
-import { MIGRATIONS_DIR } from "../../paths";
 import type { Settings } from "../../settings";
-import { copyFiles, countFiles } from "./files";
-import {
-  JOURNAL_FILE,
-  MANIFEST_FILE,
-  manifestSchema,
-  readJournal,
-  type Manifest,
-} from "./manifest";
+import { copyFiles, measureFiles } from "./files";
+import { FILES_FOLDER, readManifest, TABLES_FOLDER, type Manifest } from "./manifest";
 import { loadTables } from "./tables";
 
-async function readManifest(folder: string): Promise<Manifest> {
-  try {
-    return manifestSchema.parse(JSON.parse(await readFile(join(folder, MANIFEST_FILE), "utf8")));
-  } catch {
-    throw new SetupError(
-      `${folder} holds no finished backup: ${MANIFEST_FILE} is missing or unreadable.`,
-    );
-  }
+async function openCopies(folder: string, manifest: Manifest): Promise<FileStore> {
+  const copies = await openFileStore(join(folder, FILES_FOLDER));
+  const { files, bytes } = await measureFiles(copies);
+  if (files < manifest.files)
+    throw new SetupError(`The backup is damaged: it has ${files} of its ${manifest.files} files.`);
+  if (bytes < manifest.bytes)
+    throw new SetupError(`The backup is damaged: its files lack ${manifest.bytes - bytes} bytes.`);
+  return copies;
 }
 
 /** Opens the database with the tables of the release that made the backup. */
@@ -35,42 +28,40 @@ async function openAsItWas(settings: Settings, { migrations }: Manifest): Promis
   const entries = journal.entries.filter(({ tag }) => migrations.includes(tag));
   if (entries.length < migrations.length)
     throw new SetupError("This backup was made by a later release. Upgrade first.");
-  const folder = await mkdtemp(join(tmpdir(), "migrations-"));
-  try {
-    await cp(MIGRATIONS_DIR, folder, { recursive: true });
-    await writeFile(join(folder, JOURNAL_FILE), JSON.stringify({ ...journal, entries }));
-    await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-    return await openDatabase(settings, createLogger(settings.LOG_LEVEL), folder);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+  return withMigrations({ ...journal, entries }, (folder) =>
+    openDatabase(settings, createLogger(settings.LOG_LEVEL), folder),
+  );
 }
 
-/** Fills an empty installation. The next start applies any later migrations. */
+async function requireUnused(pool: pg.Pool, { migrations }: Manifest): Promise<void> {
+  const advice = "Set DATA_DIR or DATABASE_URL to a new one.";
+  if (await isInUse(pool))
+    throw new SetupError(`This database is in use, and a restore never overwrites. ${advice}`);
+  if ((await countMigrations(pool)) > migrations.length)
+    throw new SetupError(
+      `This database has the tables of a later release than the backup. ${advice}`,
+    );
+  // It would go on with the secret that it made at its start, and so sign everyone out.
+  if (await isServed(pool))
+    throw new SetupError("A server is connected to this database. Stop it, and restore again.");
+}
+
+/** Fills an empty installation. Resolves to the manifest, with the rows of the tables that were loaded. */
 export async function restore(settings: Settings, folder: string): Promise<Manifest> {
   const manifest = await readManifest(folder);
-  const files = await openFileStore(join(folder, "files"));
-  const fileCount = await countFiles(files);
-  if (fileCount < manifest.files)
-    throw new SetupError(
-      `The backup is damaged: it has ${fileCount} of its ${manifest.files} files.`,
-    );
-
-  const { db, pool, close } = await openAsItWas(settings, manifest);
+  const copies = await openCopies(folder, manifest);
+  const { pool, close } = await openAsItWas(settings, manifest);
   try {
-    const applied = await pool.query("select from drizzle.__drizzle_migrations");
-    if ((await db.$count(users)) > 0 || applied.rowCount !== manifest.migrations.length) {
-      throw new SetupError(
-        "This database is in use, and a restore never overwrites. Set DATA_DIR or DATABASE_URL to a new one.",
-      );
-    }
-    await copyFiles(files, await openFileStore(join(settings.DATA_DIR, "media"), settings.S3_URL));
-    await withConnection(pool, (client) =>
-      loadTables(client, join(folder, "tables"), manifest.rows),
+    await requireUnused(pool, manifest);
+    const files = await openServerFiles(settings);
+    // Files go in once the rows have proved whole, and before those count.
+    const rows = await loadTables(pool, join(folder, TABLES_FOLDER), manifest.rows, () =>
+      copyFiles(copies, files),
     ).catch((error: Error) => {
       throw new SetupError(`No rows were restored: ${error.message}`);
     });
-    return manifest;
+    await pool.query("analyze");
+    return { ...manifest, rows };
   } finally {
     await close();
   }

@@ -16,6 +16,7 @@ import { radius, space } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import type { LayerStanding } from "./LayerChip";
+import { MapboxLogo } from "./MapboxLogo";
 import { MapCredit } from "./MapCredit";
 
 interface LayerNotesProps extends LayerStanding {
@@ -63,6 +64,7 @@ export function LayerNotes(props: LayerNotesProps): ReactElement {
           </Text>
         </View>
       ))}
+      {hasToken && <MapboxLogo />}
       <MapCredit credits={credits} />
     </>
   );

@@ -18,8 +18,9 @@ import { Screen } from "../../ui/Screen";
 import { Segments } from "../../ui/Segments";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { Text } from "../../ui/Text";
+import { CardUploadPanel } from "./CardUploadPanel";
 import { DeliveryLog } from "./DeliveryLog";
-import { setupLines, type Way, WAYS } from "./setup-lines";
+import { firstWay, setupLines, type Way, WAYS } from "./setup-lines";
 import type { CameraScreenProps } from "./WithCamera";
 
 function Encryption({
@@ -64,9 +65,7 @@ function Instructions(props: CameraScreenProps & { setup: CameraSetup }): ReactE
   const { camera, setup } = props;
   const { t } = useTranslation(["cameras", "common"]);
   const secrets = useCameraSecrets((all) => all[camera.id]);
-  const [way, setWay] = useState<Way>(
-    () => WAYS.find((one) => one !== "http" && setupLines(one, setup).length > 0) ?? "smtp",
-  );
+  const [way, setWay] = useState<Way>(() => firstWay(setup));
   const lines = setupLines(way, setup, secrets);
   const renewal = useApiMutation(renewCameraSecrets, {
     changes: [],
@@ -91,7 +90,12 @@ function Instructions(props: CameraScreenProps & { setup: CameraSetup }): ReactE
         value={way}
         onChange={setWay}
       />
-      {lines.length === 0 ? (
+      {way === "card" ? (
+        <>
+          <Text color="secondary">{t("setup.how.card")}</Text>
+          <CardUploadPanel {...props} />
+        </>
+      ) : lines.length === 0 ? (
         <Banner
           tone="amber"
           message={t("setup.closed", { setting: way === "smtp" ? "SMTP_PORT" : "FTP_PORT" })}
@@ -129,14 +133,16 @@ function Instructions(props: CameraScreenProps & { setup: CameraSetup }): ReactE
       )}
       <DeliveryLog cameraId={camera.id} />
       <ErrorBanner error={renewal.error} />
-      <Button
-        variant="secondary"
-        icon="refresh"
-        testID="renew-secrets"
-        label={t("setup.renew")}
-        busy={renewal.isPending}
-        onPress={renew}
-      />
+      {lines.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          testID="renew-secrets"
+          label={t("setup.renew")}
+          busy={renewal.isPending}
+          onPress={renew}
+        />
+      )}
     </>
   );
 }

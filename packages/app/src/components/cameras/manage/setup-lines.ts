@@ -1,7 +1,7 @@
 import type { CameraSecrets, CameraSetup } from "@hgm/shared/schemas/cameras";
 import type texts from "../../../i18n/en/cameras.json";
 
-export const WAYS = ["smtp", "ftp", "http"] as const;
+export const WAYS = ["smtp", "ftp", "card", "http"] as const;
 export type Way = (typeof WAYS)[number];
 
 export interface SetupLine {
@@ -12,6 +12,7 @@ export interface SetupLine {
 
 /** What to type into a camera that sends this way. Nothing, where the server does not listen. */
 export function setupLines(way: Way, setup: CameraSetup, secrets?: CameraSecrets): SetupLine[] {
+  if (way === "card") return [];
   if (way === "http") {
     return [
       { name: "url", value: setup.ingestUrl },
@@ -36,4 +37,9 @@ export function setupLines(way: Way, setup: CameraSetup, secrets?: CameraSecrets
       ? { name: "recipient", value: secrets?.mailAddress }
       : { name: "folder", value: "/" },
   ];
+}
+
+/** The camera's own ways where the server listens for them, and else the one that always works. */
+export function firstWay(setup: CameraSetup): Way {
+  return (["smtp", "ftp"] as const).find((way) => setupLines(way, setup).length > 0) ?? "card";
 }

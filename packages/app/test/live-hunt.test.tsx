@@ -22,6 +22,11 @@ const mockSensors = {
   heading: (_reading: object) => {},
   gravity: (_reading: object) => {},
 };
+// The screen is drawn without a navigator, and is always in front.
+jest.mock("expo-router", () => ({
+  ...jest.requireActual("expo-router"),
+  useFocusEffect: (effect: () => void) => jest.requireActual("react").useEffect(effect, [effect]),
+}));
 jest.mock("expo-location", () => {
   const granted = async () => ({ status: "granted", granted: true });
   return {

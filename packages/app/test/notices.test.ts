@@ -33,7 +33,7 @@ beforeEach(async () => {
   await holdSession(SESSION);
   heard = answerCalls({ "POST /notices/seen": { ok: true } });
   AppState.currentState = "background";
-  useToasts.setState({ shown: [] });
+  useToasts.setState({ queue: [] });
 });
 
 it("shows a notice once, without a sound in the pocket, and confirms it", async () => {
@@ -70,7 +70,7 @@ it("leaves a notice waiting while the system may not show it, and shows it in th
   expect(heard).toEqual([]);
   AppState.currentState = "active";
   await deliverNotices([notice()]);
-  expect(useToasts.getState().shown).toMatchObject([{ title: "Opening day" }]);
+  expect(useToasts.getState().queue).toMatchObject([{ title: "Opening day" }]);
 });
 
 describe("a reminder that both the phone and the server send", () => {

@@ -28,6 +28,7 @@ export function MapView({ ref, ...props }: MapViewProps): ReactElement {
       stage ?? {
         show: (target) => void (early.current = target),
         zoomBy: () => undefined,
+        restore: () => undefined,
         viewport: () => null,
       },
     [stage],

@@ -131,6 +131,8 @@ export interface MapHandle {
   /** Fits bounds or centres a point, in the part of the map that `padding` leaves free. */
   show(target: CameraTarget, options?: { animate?: boolean }): void;
   zoomBy(levels: number): void;
+  /** Goes back to an earlier view exactly, whatever the padding is now. */
+  restore(camera: Camera): void;
   /** Null until the map has a size. */
   viewport(): Viewport | null;
 }

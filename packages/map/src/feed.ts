@@ -25,7 +25,7 @@ export function createFeed<Value>(initial: Value): WritableFeed<Value> {
   };
 }
 
-export function isFeed<Value extends object>(source: Value | Feed<Value>): source is Feed<Value> {
+function isFeed<Value extends object>(source: Value | Feed<Value>): source is Feed<Value> {
   return "subscribe" in source;
 }
 

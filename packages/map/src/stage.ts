@@ -99,6 +99,7 @@ export function createStage(firstSize: Size, props: () => MapViewProps): Stage {
       const { centre, zoom } = heading ?? viewport;
       moveTo({ centre, zoom: clampZoom(zoom + levels) }, true);
     },
+    restore: ({ centre, zoom }) => moveTo({ centre, zoom }, true),
     resize(size) {
       if (size.width === viewport.width && size.height === viewport.height) return;
       viewport = viewportOf(viewport, size);

@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 import { checkScreen } from "../support/looks";
 import { CENTRE, PASSWORD, squareAround } from "../support/world";
 
-test("acceptance 3: whoever enters an invite code sees the ground as a member, without edit tools", async ({
+test("whoever enters an invite code sees the ground as a member, without edit tools", async ({
   open,
   world,
 }) => {
@@ -48,10 +48,7 @@ test("acceptance 3: whoever enters an invite code sees the ground as a member, w
   await expect(admin.getByTestId("map-tools")).toBeVisible();
 });
 
-test("acceptance 4: the only admin cannot leave or step down until there is another", async ({
-  open,
-  world,
-}) => {
+test("the only admin cannot leave or step down until there is another", async ({ open, world }) => {
   const [anna, bo] = [await world.person(), await world.person("Bo Lind")];
   const ground = await world.ground(anna, { members: [bo] });
   const page = await open(anna, `/grounds/${ground.id}/members`);

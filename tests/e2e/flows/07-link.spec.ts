@@ -1,5 +1,7 @@
 import { endHunt } from "@hgm/shared/api/hunts";
+import type { Page } from "@playwright/test";
 import { expect, test } from "../support/fixtures";
+import { checkScreen } from "../support/looks";
 
 test("a link that dies silently in a hunt shows as offline, and the hunt's end is learned on return", async ({
   open,
@@ -44,4 +46,45 @@ test("signing out asks first while a message is unsent, and then removes it", as
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain("Late for");
+});
+
+/** A first visit, on which the browser has kept none of the app's files. */
+async function withoutPart(page: Page, name: string) {
+  await page.route(`**/${name}-*.js`, (request) => request.abort());
+}
+
+test("a section that is lost with the link says so, and leaves its screen usable", async ({
+  open,
+  world,
+}) => {
+  const anna = await world.person();
+  const ground = await world.ground(anna);
+  const page = await open(anna, `/grounds/${ground.id}`, {
+    serviceWorkers: "block",
+    before: (blank) => withoutPart(blank, "CamerasCard"),
+  });
+  await expect(page.getByTestId("part-failed")).toBeVisible();
+  await expect(page.getByTestId("plan-hunt")).toBeVisible();
+  await checkScreen(page, "part-failed");
+  await page.unrouteAll();
+  await page.getByTestId("part-failed").getByRole("button").click();
+  await expect(page.getByTestId("link-cameras")).toBeVisible();
+});
+
+test("a sheet that is lost with the link leaves the hunt running, and opens when the link is back", async ({
+  open,
+  world,
+}) => {
+  const { people } = await world.liveHunt("Anna Berg");
+  const page = await open(people[0], "/hunt", {
+    serviceWorkers: "block",
+    before: (blank) => withoutPart(blank, "ReportSheet"),
+  });
+  await page.getByTestId("report").click();
+  await expect(page.getByTestId("part-failed")).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByTestId("offline")).toBeVisible();
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect(page.getByTestId("report-sheet")).toBeVisible();
 });

@@ -23,10 +23,7 @@ async function chooseTool(page: Page, tool: string) {
   return mapOf(page);
 }
 
-test("check 1: a ground drawn with four corners is listed with the role admin", async ({
-  world,
-  open,
-}) => {
+test("a ground drawn with four corners is listed with the role admin", async ({ world, open }) => {
   const anna = await world.person();
   const page = await open(anna, "/", { at: CENTRE });
   await page.getByRole("button", { name: "New ground" }).first().click();
@@ -45,10 +42,7 @@ test("check 1: a ground drawn with four corners is listed with the role admin", 
   expect(distanceM(centreOf(ground!.boundary), CENTRE)).toBeLessThan(1500);
 });
 
-test("check 2: a zone that sticks out gets a warning and is saved clipped", async ({
-  world,
-  open,
-}) => {
+test("a zone that sticks out gets a warning and is saved clipped", async ({ world, open }) => {
   const anna = await world.person();
   const ground = await world.ground(anna);
   const page = await open(anna, `/grounds/${ground.id}/map`);

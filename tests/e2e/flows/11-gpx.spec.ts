@@ -14,7 +14,7 @@ async function chooseFile(page: Page, text: string) {
   ).setFiles({ name: "stands.gpx", mimeType: "application/gpx+xml", buffer: Buffer.from(text) });
 }
 
-test("check 9: five waypoints, one invalid, give four stands and export as four", async ({
+test("five waypoints, one invalid, give four stands and export as four", async ({
   world,
   open,
 }) => {

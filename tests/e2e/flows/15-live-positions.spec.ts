@@ -23,7 +23,7 @@ async function positionOf(person: Person, huntId: string) {
   return items.find(({ subjectId }) => subjectId === person.id);
 }
 
-test("acceptance 5: A sees B's marker move within 10 s", async ({ world, open }) => {
+test("A sees B's marker move within 10 s", async ({ world, open }) => {
   const [anna, bo] = (await world.liveHunt("Anna Berg", "Bo Lund")).people;
   const a = await open(anna, "/hunt", { at: CENTRE, before });
   const b = await open(bo, "/hunt", { at: away(90, 400) });
@@ -42,7 +42,7 @@ test("acceptance 5: A sees B's marker move within 10 s", async ({ world, open })
   await checkScreen(a, "live-card");
 });
 
-test("acceptance 6: B stops sharing, and turns grey and stale", async ({ world, open }) => {
+test("B stops sharing, and turns grey and stale", async ({ world, open }) => {
   const { people, hunt } = await world.liveHunt("Anna Berg", "Bo Lund", "Cecilia Holm", "Dag Moe");
   const [anna, bo, cecilia, dag] = people;
   await sendFix(bo, hunt.id, away(90, 600), 180_000);

@@ -11,7 +11,7 @@ import { CENTRE } from "../support/world";
 const before = watchDevice;
 const vibrationsOf = (page: Page) => expect.poll(async () => (await watched(page)).vibrations);
 
-test("acceptance 7: aiming at B gives a red warning and vibration", async ({ world, open }) => {
+test("aiming at B gives a red warning and vibration", async ({ world, open }) => {
   const [anna, bo] = (await world.liveHunt("Anna Berg", "Bo Lund")).people;
   const b = await open(bo, "/hunt", { at: away(90, 800), before });
   const a = await open(anna, "/hunt", { at: CENTRE, before });

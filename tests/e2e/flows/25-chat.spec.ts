@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 import { checkScreen } from "../support/looks";
 import { CENTRE } from "../support/world";
 
-test("acceptance 8: offline messages are pending, survive a restart, and arrive in order", async ({
+test("offline messages are pending, survive a restart, and arrive in order", async ({
   world,
   open,
   newWire,

@@ -59,7 +59,7 @@ async function downloaded(page: Page, testId: string) {
   return readFile(await (await download).path(), "utf8");
 }
 
-test("acceptance 10: an ended hunt is in the diary with both events, and Play report animates them", async ({
+test("an ended hunt is in the diary with both events, and Play report animates them", async ({
   world,
   open,
 }) => {

@@ -19,7 +19,7 @@ async function remindersTo(person: Person) {
   return (await person.call(listNotices)).items.filter(({ kind }) => kind === "document_expiring");
 }
 
-test("acceptance 11: a licence that expires in 30 days reminds the admins once", async ({
+test("a licence that expires in 30 days reminds the admins once", async ({
   world,
   open,
   server,

@@ -44,13 +44,16 @@ test("in a live hunt, borders can be shown and a property tapped", async ({ worl
   await checkScreen(page, "layers-live");
 });
 
-test("the diary has the same switch and credit", async ({ world, open }) => {
+test("the diary has the same switch, credit and property card", async ({ world, open }) => {
   const { people, hunt } = await world.liveHunt("Anna Berg");
   await people[0].call(endHunt, { params: { id: hunt.id } });
   const page = await open(people[0], `/diary/${hunt.id}`, { desktop: true });
   await expect(page.getByTestId("map-credit")).toContainText("© Kartverket");
   await switchBorders(page);
   await expectBorders(page);
+  const map = await mapOf(page);
+  await map.tap([map.middle[0] - 70, map.middle[1] - 90]);
+  await expect(page.getByTestId("parcel-designation")).toHaveText(/^0301-/);
   await checkScreen(page, "layers-diary");
 });
 

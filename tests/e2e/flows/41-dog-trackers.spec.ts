@@ -11,10 +11,7 @@ import { aimAt, away, labelsOn, watchDevice } from "../support/live";
 import { checkScreen } from "../support/looks";
 import { CENTRE } from "../support/world";
 
-test("acceptance 12: Free is refused a third-party tracker, and offered GPS Plus", async ({
-  world,
-  open,
-}) => {
+test("Free is refused a third-party tracker, and offered GPS Plus", async ({ world, open }) => {
   const anna = await world.person("Anna");
   const { id } = await anna.call(createDog, { body: { name: "Sako" } });
   const page = await open(anna, `/dogs/${id}/collar`);

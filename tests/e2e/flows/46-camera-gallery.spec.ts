@@ -192,3 +192,18 @@ test("a stranger is told that there is nothing to see", async ({ world, open, se
   await expect(page.getByTestId("failed")).toContainText("no longer have access");
   await checkScreen(page, "cameras-failed");
 });
+
+test("cameras come before a ground's other links, and their set-up opens on a way that works", async ({
+  world,
+  open,
+  server,
+}) => {
+  const { anna, ground, gallery, camera } = await groundWithCamera(server, world);
+  const page = await open(anna, `/grounds/${ground.id}`);
+  await expect(page.getByTestId("link-cameras")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId(/^(link-cameras|open-members)$/).first()).toContainText("Cameras");
+  await page.goto(`/app${gallery}/${camera.id}/setup`);
+  await expect(page.getByTestId("way-card")).toBeChecked();
+  await expect(page.getByTestId("upload-card")).toBeVisible();
+  await checkScreen(page, "camera-setup-card");
+});

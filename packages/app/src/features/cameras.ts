@@ -1,7 +1,7 @@
 import { getGround } from "@hgm/shared/api/grounds";
 import type { Ground } from "@hgm/shared/schemas/ground";
 import type { Notice } from "@hgm/shared/schemas/notice";
-import { lazy } from "react";
+import { lazyPart } from "../components/ui/lazy-part";
 import { i18n } from "../i18n/i18n";
 import { cameraHref, galleryHref } from "../services/cameras/paths";
 import { queryKeyOf } from "../services/queries";
@@ -15,9 +15,9 @@ const cameraIn = (params: Notice["params"]) => ({
 });
 
 export const camerasFeature: AppFeature = {
-  GroundSection: lazy(async () => ({
-    default: (await import("../components/cameras/CamerasCard")).CamerasCard,
-  })),
+  GroundSection: lazyPart(
+    async () => (await import("../components/cameras/CamerasCard")).CamerasCard,
+  ),
   huntLinks({ groundId }) {
     // A hunt's screens have loaded its ground, which tells a member from a guest.
     const ground = queryClient.getQueryData<Ground>(

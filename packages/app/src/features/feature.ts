@@ -20,16 +20,21 @@ export interface NoticeWording {
   href?: Href;
   /** Not shown while the app is in front, where the news itself arrives. */
   awayOnly?: boolean;
+  /** Kept to the list of notices, since the user has been told in another way. */
+  listOnly?: boolean;
 }
 
 /**
  * How one part of the product plugs into the frame. The first screen loads all of these, so
- * anything heavy goes behind `lazy(() => import(…))`. Functions may word text with `i18n.t`.
+ * a heavy section goes behind `lazyPart`. Runtimes, warnings and overlays never do, since they
+ * must work when the link is gone. Functions may word text with `i18n.t`.
  */
 export interface AppFeature {
   /** Mounted while someone is signed in. It draws nothing. */
   Runtime?: ComponentType;
-  /** Under the header of every screen. */
+  /** Under the header of every screen: what concerns safety. */
+  Warning?: ComponentType;
+  /** Under the warnings, except on a hunt's own screens. */
   Banner?: ComponentType;
   /** Over everything, sheets included. It is mounted anew when a sheet opens, so it keeps no state. */
   Overlay?: ComponentType;
@@ -38,11 +43,14 @@ export interface AppFeature {
   /** Rows on a hunt's screen. */
   huntLinks?: (hunt: Hunt) => FeatureLink[];
   accountLinks?: () => FeatureLink[];
+  /** What is new on a ground, above its links. */
   GroundSection?: ComponentType<{ ground: Ground }>;
+  /** Below its links. */
+  GroundTools?: ComponentType<{ ground: Ground }>;
   HuntSection?: ComponentType<{ hunt: Hunt }>;
   AccountSection?: ComponentType;
-  /** The wording of each kind of notice. Null shows nothing, as when the user has seen it already. */
-  notices?: Record<string, (params: Notice["params"], notice: Notice) => NoticeWording | null>;
+  /** The wording of each kind of notice. */
+  notices?: Record<string, (params: Notice["params"], notice: Notice) => NoticeWording>;
   /** Forgets the user's data in memory and files. Stored keys go anyway, but for `device:…`. */
   clear?: () => unknown;
 }

@@ -21,16 +21,22 @@ function onMap({ huntId }: Params, title: string, body?: string): NoticeWording 
   return { title, body, href: `/hunts/${huntId}/live` };
 }
 
-function alarmWording(_params: Params, notice: Notice): NoticeWording | null {
+function alarmWording(_params: Params, notice: Notice): NoticeWording {
   const alarm = alarmOfNotice(notice);
-  if (!alarm) return null;
+  if (!alarm) return { title: notice.title, body: notice.body };
   const told = { name: nameText(alarm.callerName), time: formatTime(alarm.ts) };
   if (useLeading.getState().closedIds.includes(alarm.id))
     return {
       title: i18n.t(`leading:${alarm.kind}.name`),
       body: i18n.t("leading:notices.over", told),
     };
-  if (inFront()) return null;
+  if (inFront())
+    return {
+      title: i18n.t(`leading:${alarm.kind}.name`),
+      body: `${told.name} · ${told.time}`,
+      href: "/alarms",
+      listOnly: true,
+    };
   if (alarm.kind === "ceaseFire")
     return onMap(
       notice.params,
@@ -49,7 +55,7 @@ function alarmWording(_params: Params, notice: Notice): NoticeWording | null {
 
 export const leadingFeature: AppFeature = {
   Runtime: LeadingRuntime,
-  Banner: LeadingBanners,
+  Warning: LeadingBanners,
   Overlay: AlarmOverlay,
   notices: {
     cease_fire: alarmWording,
@@ -64,19 +70,16 @@ export const leadingFeature: AppFeature = {
             kind === "ceaseFire" && huntId === params.huntId && !lifted.includes(id),
         );
       const time = formatTime(notice.createdAt);
-      return another
-        ? null
-        : onMap(
-            params,
-            i18n.t("leading:ceaseFire.lifted"),
-            i18n.t("leading:notices.lifted", { time }),
-          );
+      const body = i18n.t("leading:notices.lifted", { time });
+      return { ...onMap(params, i18n.t("leading:ceaseFire.lifted"), body), listOnly: another };
     },
     help_over: ({ name }) => ({
       title: i18n.t("leading:notices.helpOver", { name: nameText(name) }),
     }),
-    zone_entered: (params) =>
-      inFront() ? null : onMap(params, i18n.t("leading:zone.inside"), String(params.name)),
+    zone_entered: (params) => ({
+      ...onMap(params, i18n.t("leading:zone.inside"), String(params.name)),
+      listOnly: inFront(),
+    }),
     stand_changed: (params) =>
       onMap(
         params,

@@ -1,8 +1,11 @@
-import { lazy } from "react";
+import { createElement } from "react";
 import { AppState } from "react-native";
+import { AimedAtAlert } from "../components/live/AimedAtAlert";
+import { forgetLeftHunt, HuntOverBanner } from "../components/live/HuntOverBanner";
 import { leaveTheField, LiveRuntime } from "../components/live/LiveRuntime";
 import { LocationSettings } from "../components/live/LocationSettings";
 import { RunningHuntBanner } from "../components/live/RunningHuntBanner";
+import { lazyPart } from "../components/ui/lazy-part";
 import { i18n } from "../i18n/i18n";
 import { distanceText } from "../services/live/wording";
 import { UNASKED, useBackgroundSharing } from "../stores/background-sharing";
@@ -12,20 +15,21 @@ import type { AppFeature } from "./feature";
 
 export const liveFeature: AppFeature = {
   Runtime: LiveRuntime,
+  Warning: () => [AimedAtAlert, HuntOverBanner].map((Part, key) => createElement(Part, { key })),
   Banner: RunningHuntBanner,
   AccountSection: LocationSettings,
-  HuntSection: lazy(async () => ({
-    default: (await import("../components/live/Readiness")).ReadinessIfPlanned,
-  })),
+  HuntSection: lazyPart(
+    async () => (await import("../components/live/Readiness")).ReadinessIfPlanned,
+  ),
   notices: {
     aimed_at({ huntId, name, distanceM }) {
       // With the hunt's feed on screen, the red banner has said so already.
       const { joined, huntId: followed } = useParty.getState();
-      if (AppState.currentState === "active" && joined && followed === huntId) return null;
       return {
         title: i18n.t("live:banner.aimedAt", { name }),
         body: i18n.t("live:banner.aimedAway", { distance: distanceText(Number(distanceM)) }),
         href: `/hunts/${huntId}/live`,
+        listOnly: AppState.currentState === "active" && joined && followed === huntId,
       };
     },
     sharing_moved: ({ huntId, title }) => ({
@@ -37,6 +41,7 @@ export const liveFeature: AppFeature = {
   clear() {
     leaveTheField();
     useLiveHunts.setState(NO_LIVE_HUNTS);
+    forgetLeftHunt();
     useBackgroundSharing.setState(UNASKED);
   },
 };

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from "react-native";
+import { useTextScale } from "../theme/text-scale";
 
-const SMALLEST_PHONE_PX = 320;
+const ROOMY_LINE_PX = 340;
 
-/** True when large text leaves a line less room than the smallest phone has at normal size. */
+/** True on the smallest phones, and where large text leaves a line as little room as they have. */
 export function useTight(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < SMALLEST_PHONE_PX;
+  return useWindowDimensions().width / useTextScale() < ROOMY_LINE_PX;
 }

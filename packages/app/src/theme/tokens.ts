@@ -27,6 +27,9 @@ export const typeScale = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** How many times text may grow with the user's text size. Large type grows less, as on Android. */
+export const textLimit = { page: 2, title: 1.6, display: 1.3, overMap: 1.5, strip: 1.3 };
+
 /** For whatever floats over a map or a page. */
 export const lifted = { boxShadow: "0 2px 8px rgba(0, 0, 0, 0.22)" };
 export const pressedLook = { opacity: 0.65 };

@@ -18,7 +18,7 @@ const SECTORS_FROM_ZOOM = 12.5;
 /** Each number is an image of its own, so beyond this many pins they share one badge. */
 const MAX_NUMBERED = 300;
 
-export function pinBadge(kind: PinKind, scheme: Scheme, size = 26): Badge {
+function pinBadge(kind: PinKind, scheme: Scheme, size = 26): Badge {
   const { stand, pin } = PALETTES[scheme];
   return kind === "stand"
     ? { shape: "square", size, fill: stand, icon: ICONS.stand }

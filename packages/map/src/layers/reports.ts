@@ -26,7 +26,7 @@ export interface ReportOnMap {
   highlighted?: boolean;
 }
 
-export function reportMarker({ report, label, detail, highlighted }: ReportOnMap): Marker {
+function reportMarker({ report, label, detail, highlighted }: ReportOnMap): Marker {
   const urgent = highlighted || isSought(report);
   return {
     id: report.id,

@@ -9,7 +9,7 @@ import { ICONS } from "../icons";
 import { PALETTES } from "../palette";
 import { boundsWithMargin, isWithin, projectorOf } from "../viewport";
 
-export const CORNERS_LAYER = "corners";
+const CORNERS_LAYER = "corners";
 
 /** A loop with more corners than this shows only as many handles as fit along it. */
 const ALWAYS_SHOWN = 60;

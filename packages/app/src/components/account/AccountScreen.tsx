@@ -12,7 +12,7 @@ import { useApi } from "../../services/queries";
 import { useConnection } from "../../stores/connection";
 import { usePreferences } from "../../stores/preferences";
 import { useUser } from "../../stores/session";
-import { FeatureLinks, FeatureParts } from "../frame/FeatureParts";
+import { FeatureLinks, FeatureSections } from "../frame/FeatureParts";
 import { Avatar } from "../ui/Avatar";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
@@ -78,7 +78,7 @@ export function AccountScreen(): ReactElement {
           icon="ribbon-outline"
           testID="open-subscription"
           title={t("subscription")}
-          trailing={
+          status={
             <Badge
               label={t(`tiers.${user.tier}`)}
               tone={user.tier === "free" ? "neutral" : "green"}
@@ -89,7 +89,7 @@ export function AccountScreen(): ReactElement {
         <InsuranceRow />
       </RowGroup>
       <FeatureLinks pick={(feature) => feature.accountLinks?.()} />
-      <FeatureParts draw={({ AccountSection }) => AccountSection && <AccountSection />} />
+      <FeatureSections draw={({ AccountSection }) => AccountSection && <AccountSection />} />
 
       <Section title={t("appearance")}>
         <Segments

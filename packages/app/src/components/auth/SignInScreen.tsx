@@ -1,7 +1,7 @@
 import { logIn, signUp } from "@hgm/shared/api/auth";
 import { displayNameSchema, loginSchema, signupSchema } from "@hgm/shared/schemas/account";
 import { router } from "expo-router";
-import { lazy, type ReactElement, type ReactNode, Suspense, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { useForm } from "../../hooks/use-form";
@@ -18,13 +18,14 @@ import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
 import { Field } from "../ui/Field";
 import { Column } from "../ui/Layout";
+import { FailedSheet, lazyPart } from "../ui/lazy-part";
 import { ErrorBanner } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Segments } from "../ui/Segments";
 import { Text } from "../ui/Text";
 import { Welcome } from "./Welcome";
 
-const ServerSheet = lazy(async () => ({ default: (await import("./ServerSheet")).ServerSheet }));
+const ServerSheet = lazyPart(async () => (await import("./ServerSheet")).ServerSheet, FailedSheet);
 
 /** The API lets the name be left out, but a team needs one to know who is where. */
 const namedSignupSchema = signupSchema.extend({ displayName: displayNameSchema });
@@ -130,9 +131,7 @@ export function SignInScreen({ children }: { children?: ReactNode }): ReactEleme
           onPress={() => router.push("/collar")}
         />
       </Column>
-      <Suspense>
-        {choosingServer && <ServerSheet onClose={() => setChoosingServer(false)} />}
-      </Suspense>
+      {choosingServer && <ServerSheet onClose={() => setChoosingServer(false)} />}
     </Welcome>
   );
 }

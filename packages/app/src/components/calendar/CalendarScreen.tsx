@@ -90,7 +90,7 @@ export function CalendarScreen(): ReactElement {
                 icon="document-text-outline"
                 title={title}
                 subtitle={`${formatDay(expiresAt)} · ${groundName}`}
-                trailing={
+                status={
                   expiryState(expiresAt, today) === "expired" && (
                     <Badge tone="red" label={t("calendar.expired")} />
                   )

@@ -14,7 +14,7 @@ export function contactText({ lastContactAt }: Camera, now: number): string {
   return i18n.t("cameras:status.heard", { age: formatDuration(now - Date.parse(lastContactAt)) });
 }
 
-export function batteryText({ batteryPct, batteryV }: Camera): string | null {
+function batteryText({ batteryPct, batteryV }: Camera): string | null {
   if (batteryPct !== null) return `${formatNumber(batteryPct)} %`;
   return batteryV === null ? null : `${formatNumber(batteryV, 1)} V`;
 }

@@ -35,7 +35,7 @@ function Chat({ conversation }: { conversation: Conversation }): ReactElement {
   return (
     <Screen
       fill
-      hideBanners={place.type === "hunt"}
+      banners={place.type === "hunt" ? "warnings" : "all"}
       testID="chat"
       title={peerId ? peerName : t("team")}
       subtitle={placeName}

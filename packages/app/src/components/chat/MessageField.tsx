@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, TextInput, type TextInputKeyPressEvent, View } from "react-native";
-import { makeStyles, useTheme, useWide } from "../../theme/theme";
+import { Platform, type TextInputKeyPressEvent, View } from "react-native";
+import { makeStyles, useWide } from "../../theme/theme";
 import { space, target, typeScale } from "../../theme/tokens";
+import { Input } from "../ui/Input";
 import { Text } from "../ui/Text";
 
 interface MessageFieldProps {
@@ -16,7 +17,6 @@ interface MessageFieldProps {
 export function MessageField({ value, wrong, onChange, onSend }: MessageFieldProps): ReactElement {
   const { t } = useTranslation("chat");
   const styles = useStyles();
-  const { colors, dark } = useTheme();
   const atDesk = useWide() && Platform.OS === "web";
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -32,14 +32,12 @@ export function MessageField({ value, wrong, onChange, onSend }: MessageFieldPro
       <Text aria-hidden numberOfLines={6} style={[styles.padded, styles.unseen]}>
         {`${value.slice(0, 1500)}\u200b`}
       </Text>
-      <TextInput
+      <Input
         multiline
         value={value}
         aria-label={t("composer.label")}
         aria-invalid={wrong}
         placeholder={t("composer.label")}
-        placeholderTextColor={colors.faint}
-        keyboardAppearance={dark ? "dark" : "light"}
         testID="chat-input"
         style={[styles.padded, styles.input]}
         onChangeText={onChange}

@@ -59,7 +59,7 @@ function Point({ conversation }: { conversation: Conversation }): ReactElement {
   return (
     <Screen
       fill
-      hideBanners
+      banners="warnings"
       testID="chat-point-screen"
       title={t(shared ? "point.name" : "point.share")}
       subtitle={placeName}

@@ -37,7 +37,7 @@ export function ReceiptSheet(props: ReceiptSheetProps): ReactElement {
             title={displayName}
             leading={<Avatar name={displayName} />}
             testID="receipt"
-            trailing={
+            status={
               has ? (
                 <Badge tone="green" icon="checkmark-done" label={t("status.received")} />
               ) : (

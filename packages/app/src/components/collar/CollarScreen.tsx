@@ -42,7 +42,7 @@ export function CollarScreen(): ReactElement {
     <Screen
       title={t("collar.title")}
       back={phase === "paired" ? false : "/"}
-      hideBanners
+      banners="none"
       testID="collar"
     >
       {phase === "revoked" && <Banner tone="amber" message={t("collar.revoked")} />}

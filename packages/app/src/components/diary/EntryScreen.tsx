@@ -11,7 +11,9 @@ import { sceneOf } from "../../services/diary/scene";
 import { useShownReports } from "../../services/reports/use-shown-reports";
 import { useUser } from "../../stores/session";
 import { useWide } from "../../theme/theme";
+import { useTappedParcel } from "../layers/use-tapped-parcel";
 import { GroundMap } from "../map/GroundMap";
+import { MapDock } from "../map/MapDock";
 import { ReportView } from "../reports/ReportView";
 import { useReportsLayer } from "../reports/use-reports-layer";
 import { Button } from "../ui/Button";
@@ -62,7 +64,8 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
     [actors, trackId],
   );
   const marks = useReportsLayer(events, openId);
-  const layers = useMemo(() => [tracks, marks], [tracks, marks]);
+  const parcel = useTappedParcel();
+  const layers = useMemo(() => [...parcel.layers, tracks, marks], [parcel.layers, tracks, marks]);
 
   // The tracks may arrive after the map has opened. Later changes leave the user's view alone.
   const view = useRef<MapHandle>(null);
@@ -82,8 +85,13 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
       ground={entry.ground}
       layers={layers}
       controls={wide}
-      onPress={({ hit }) => hit?.layerId === REPORTS_LAYER && setOpenId(hit.id)}
-    />
+      onPress={(press) => {
+        parcel.onPress(press);
+        if (press.hit?.layerId === REPORTS_LAYER) setOpenId(press.hit.id);
+      }}
+    >
+      <MapDock card={parcel.card} />
+    </GroundMap>
   );
   const details = (
     <>

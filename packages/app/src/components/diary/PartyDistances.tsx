@@ -38,7 +38,7 @@ export function PartyDistances({
         leading={<SubjectDisc subject={{ type, id, name, colour }} fresh={Boolean(track)} />}
         title={name}
         subtitle={facts.filter(Boolean).join(" · ")}
-        trailing={
+        status={
           track && <Text variant="strong">{formatDistance(track.distanceM, currentLocale())}</Text>
         }
         selected={track && id === chosenId}

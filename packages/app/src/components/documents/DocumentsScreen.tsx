@@ -42,7 +42,7 @@ function DocumentRow({
       title={document.title}
       subtitle={`${t(`type.${document.type}`)} · ${t("validThrough", { date: formatDate(document.expiresAt) })}`}
       danger={state === "expired"}
-      trailing={
+      status={
         state !== "valid" && (
           <Badge
             testID="document-state"

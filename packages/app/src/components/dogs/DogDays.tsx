@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDay, formatTime } from "../../i18n/format";
 import { useApiPages } from "../../services/queries";
-import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
 import { ErrorBanner } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Section } from "../ui/Section";
+import { ShowMore } from "../ui/ShowMore";
 
 const PAGE = 10;
 const REFRESH_MS = 60_000;
@@ -45,14 +45,7 @@ export function DogDays({ dogId: id }: { dogId: string }): ReactElement | null {
       ) : (
         <ErrorBanner error={days.error} />
       )}
-      {days.hasMore && (
-        <Button
-          variant="ghost"
-          label={t("common:showMore")}
-          busy={days.loadingMore}
-          onPress={days.loadMore}
-        />
-      )}
+      <ShowMore pages={days} />
     </Section>
   );
 }

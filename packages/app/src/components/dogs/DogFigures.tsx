@@ -30,7 +30,7 @@ export function DogBadges({ status }: { status: DogStatus }): ReactElement {
   const silent = isOutOfDate(status, now);
   const unplaced = !status.fix || isStale(Date.parse(status.fix.ts), now);
   return (
-    <Inline wrap gap="sm">
+    <Inline wrap gap="sm" style={{ maxWidth: "100%" }}>
       <Badge
         testID="dog-state"
         label={statusText(status, now)}

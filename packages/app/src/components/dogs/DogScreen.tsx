@@ -13,7 +13,7 @@ import { RowGroup } from "../ui/Card";
 import { confirm } from "../ui/confirm";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
-import { Inline } from "../ui/Layout";
+import { Column, Inline } from "../ui/Layout";
 import { ErrorBanner, Loaded } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
@@ -81,9 +81,9 @@ function DogView({ dog }: { dog: Dog }): ReactElement {
         <>
           <Inline gap="md">
             <DogPicture dog={dog} size={40} />
-            <Inline grow>
+            <Column grow>
               <DogBadges status={status} />
-            </Inline>
+            </Column>
           </Inline>
           <DogFigures status={status} />
           <Inline wrap>

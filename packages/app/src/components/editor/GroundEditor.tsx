@@ -5,12 +5,11 @@ import type { Ground } from "@hgm/shared/schemas/ground";
 import { router } from "expo-router";
 import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { currentLocale } from "../../i18n/format";
 import { setApiData } from "../../services/queries";
 import { useWide } from "../../theme/theme";
-import { space, width } from "../../theme/tokens";
 import { GroundMap } from "../map/GroundMap";
+import { MapDock } from "../map/MapDock";
 import { useDiscardGuard } from "../ui/discard";
 import { IconButton } from "../ui/IconButton";
 import { RoundButton } from "../ui/RoundButton";
@@ -79,6 +78,7 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
   const dock = (
     <EditorDock ground={ground} editor={editor} locating={locating} onCreated={openCreated} />
   );
+  const hasCard = isBusy ? !isWide : editor.selected || extensions.some(({ card }) => card);
   const more = ground && (
     <>
       <ActionRows actions={actions} onChosen={close} />
@@ -127,7 +127,7 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
           selectedId={editor.selected?.id}
           hiddenId={reworkedId}
           drawing={isBusy}
-          padding={{ bottom: dockHeight > 0 ? dockHeight + space.md : 0 }}
+          padding={{ bottom: dockHeight }}
           ownPosition={locating.position}
           onLocate={() => void locating.locate().then((found) => found && locating.reveal(found))}
           onViewChange={editor.onViewChange}
@@ -153,14 +153,7 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
             )
           }
         >
-          <View style={styles.dock}>
-            <View
-              style={styles.card}
-              onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
-            >
-              {isWide && isBusy ? null : dock}
-            </View>
-          </View>
+          <MapDock card={hasCard && dock} onHeight={setDockHeight} />
         </GroundMap>
       </WithSidePanel>
       <Sheet open={sheet === "tools"} title={t("tools.title")} onClose={close}>
@@ -177,15 +170,3 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  dock: {
-    position: "absolute",
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
-  card: { width: "100%", maxWidth: width.dialog },
-});

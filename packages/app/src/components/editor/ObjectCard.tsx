@@ -13,9 +13,10 @@ import { useGroundEdit } from "../../services/map/use-ground-edit";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { CardHeader } from "../ui/CardHeader";
 import { confirm } from "../ui/confirm";
 import { IconButton } from "../ui/IconButton";
-import { Column, Inline } from "../ui/Layout";
+import { Inline } from "../ui/Layout";
 import { ErrorBanner } from "../ui/Loaded";
 import { Text } from "../ui/Text";
 import { AreaSheet } from "./AreaSheet";
@@ -117,23 +118,12 @@ export function ObjectCard(props: ObjectCardProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
   return (
     <Card floating testID="object-card">
-      <Inline gap="md">
-        <ObjectIcon kind={object.kind} />
-        <Column gap="hair" grow>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {object.name}
-          </Text>
-          <Text variant="small" color="faint" selectable>
-            {[t(`kind.${object.kind}`), ...factsOf(object, ownPosition)].join(" · ")}
-          </Text>
-        </Column>
-        <IconButton
-          icon="close"
-          label={t("common:close")}
-          testID="object-close"
-          onPress={onClose}
-        />
-      </Inline>
+      <CardHeader
+        title={object.name}
+        subtitle={[t(`kind.${object.kind}`), ...factsOf(object, ownPosition)].join(" · ")}
+        leading={<ObjectIcon kind={object.kind} />}
+        onClose={onClose}
+      />
       {object.kind === "stand" && object.noShootSectors.length > 0 && (
         <Inline>
           <Badge

@@ -8,7 +8,9 @@ import { createPlayer, reelOf } from "../../services/diary/player";
 import { actorsOf, useDiaryEntry, useFilm } from "../../services/diary/queries";
 import { sceneOf } from "../../services/diary/scene";
 import { EntryEvents } from "../diary/EntryParts";
+import { useTappedParcel } from "../layers/use-tapped-parcel";
 import { GroundMap } from "../map/GroundMap";
+import { MapDock } from "../map/MapDock";
 import { useReportsLayer } from "../reports/use-reports-layer";
 import { Loaded } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
@@ -64,7 +66,8 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
     events[shown - 1]?.id,
   );
   const cast = useActorLayer(player, actors);
-  const layers = useMemo(() => [marks, cast], [marks, cast]);
+  const parcel = useTappedParcel();
+  const layers = useMemo(() => [...parcel.layers, marks, cast], [parcel.layers, marks, cast]);
 
   function jumpTo(eventId: string): void {
     player.showEvent(events.findIndex(({ id }) => id === eventId));
@@ -79,9 +82,13 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
         layers={layers}
         initial={scene}
         padding={CAPTION_ROOM}
-        onPress={({ hit }) => hit?.layerId === REPORTS_LAYER && jumpTo(hit.id)}
+        onPress={(press) => {
+          parcel.onPress(press);
+          if (press.hit?.layerId === REPORTS_LAYER) jumpTo(press.hit.id);
+        }}
       >
         <FilmCaption player={player} report={events[shown - 1]} />
+        <MapDock card={parcel.card} />
       </GroundMap>
       <FilmControls player={player} events={events} onList={() => setListing(true)} />
       <Sheet open={listing} title={t("film.jump")} onClose={() => setListing(false)}>

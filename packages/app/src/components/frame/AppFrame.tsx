@@ -25,6 +25,7 @@ const OPEN_GROUP = "(open)";
 const SIGNED_OUT_SLOTS: FrameSlots = {};
 const SIGNED_IN_SLOTS: FrameSlots = {
   status: <ConnectionMark />,
+  warnings: <FeatureParts draw={({ Warning }) => Warning && <Warning />} />,
   banners: <FeatureParts draw={({ Banner }) => Banner && <Banner />} />,
   overlays: <FeatureParts draw={({ Overlay }) => Overlay && <Overlay />} />,
 };

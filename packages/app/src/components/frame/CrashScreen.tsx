@@ -1,11 +1,11 @@
-import { Component, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { i18n } from "../../i18n/i18n";
 import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { goBack } from "../ui/Header";
+import { Guard } from "./Guard";
 
 export function CrashScreen({
   retry,
@@ -32,20 +32,18 @@ export function CrashScreen({
   );
 }
 
-/** Keeps one screen's failure to that screen, so that the link and position sharing run on. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
-  override state = { crashed: false };
-
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <CrashScreen retry={() => this.setState({ crashed: false })}>
-        <Button variant="ghost" label={i18n.t("back")} onPress={() => goBack()} />
-      </CrashScreen>
-    );
-  }
+/** Keeps one screen's failure to that screen. */
+export function CrashGuard({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Guard
+      instead={(retry) => (
+        <CrashScreen retry={retry}>
+          <Button variant="ghost" label={t("back")} onPress={() => goBack()} />
+        </CrashScreen>
+      )}
+    >
+      {children}
+    </Guard>
+  );
 }

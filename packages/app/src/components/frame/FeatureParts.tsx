@@ -1,19 +1,31 @@
 import { router } from "expo-router";
-import { type ReactElement, type ReactNode, Suspense } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { FEATURES } from "../../features/all";
 import type { AppFeature, FeatureLink } from "../../features/feature";
 import { RowGroup } from "../ui/Card";
+import { FailedPart } from "../ui/lazy-part";
 import { Row } from "../ui/Row";
+import { Guard } from "./Guard";
 
-/** Draws one kind of part for every feature that has it. */
-export function FeatureParts({ draw }: { draw: (feature: AppFeature) => ReactNode }): ReactElement {
-  return (
-    <>
-      {FEATURES.map((feature, index) => (
-        <Suspense key={index}>{draw(feature)}</Suspense>
-      ))}
-    </>
-  );
+interface FeaturePartsProps {
+  draw: (feature: AppFeature) => ReactNode;
+}
+
+/**
+ * Draws one kind of part for every feature that has it. Nothing catches a failure here: a
+ * runtime, a warning or an alarm that has stopped must not leave a screen that looks well.
+ */
+export function FeatureParts({ draw }: FeaturePartsProps): ReactNode {
+  return FEATURES.map((feature, index) => <Fragment key={index}>{draw(feature)}</Fragment>);
+}
+
+/** The sections of a page. One that fails says so, and leaves the others usable. */
+export function FeatureSections({ draw }: FeaturePartsProps): ReactNode {
+  return FEATURES.map((feature, index) => (
+    <Guard key={index} instead={(retry) => <FailedPart retry={retry} />}>
+      {draw(feature)}
+    </Guard>
+  ));
 }
 
 interface FeatureLinksProps {

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { currentLocale } from "../../i18n/format";
 import { useRoom } from "../../services/link/hooks";
 import { useApi, useApiList } from "../../services/queries";
-import { FeatureLinks, FeatureParts } from "../frame/FeatureParts";
+import { FeatureLinks, FeatureSections } from "../frame/FeatureParts";
 import { HuntRows } from "../hunts/HuntRows";
 import { Button } from "../ui/Button";
 import { Card, RowGroup } from "../ui/Card";
@@ -101,12 +101,15 @@ export function GroundScreen(): ReactElement {
             <ComingHunts ground={ground} />
             {ground.role !== "guest" && (
               <>
-                <Section title={t("more")}>
-                  <FeatureLinks pick={(feature) => feature.groundLinks?.(ground)} />
-                </Section>
-                <FeatureParts
+                <FeatureSections
                   draw={({ GroundSection }) => GroundSection && <GroundSection ground={ground} />}
                 />
+                <Section title={t("more")}>
+                  <FeatureLinks pick={(feature) => feature.groundLinks?.(ground)} />
+                  <FeatureSections
+                    draw={({ GroundTools }) => GroundTools && <GroundTools ground={ground} />}
+                  />
+                </Section>
               </>
             )}
             {settingsOpen && (

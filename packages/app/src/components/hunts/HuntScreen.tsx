@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../i18n/format";
 import { useApi } from "../../services/queries";
 import { useUser } from "../../stores/session";
-import { FeatureLinks, FeatureParts } from "../frame/FeatureParts";
+import { FeatureLinks, FeatureSections } from "../frame/FeatureParts";
 import { GroundSketch } from "../grounds/GroundSketch";
 import { Invites } from "../members/Invites";
 import { Avatar } from "../ui/Avatar";
@@ -81,13 +81,13 @@ function HuntPlan({ hunt }: { hunt: Hunt }): ReactElement {
               ]
                 .filter(Boolean)
                 .join(" · ")}
-              trailing={<AnswerBadge rsvp={rsvp} />}
+              status={<AnswerBadge rsvp={rsvp} />}
             />
           ))}
         </RowGroup>
       </Section>
       <FeatureLinks pick={(feature) => feature.huntLinks?.(hunt)} />
-      <FeatureParts draw={({ HuntSection }) => HuntSection && <HuntSection hunt={hunt} />} />
+      <FeatureSections draw={({ HuntSection }) => HuntSection && <HuntSection hunt={hunt} />} />
       {open && (hunt.leaderId === myId || ground?.role === "admin") && (
         <Invites groundId={hunt.groundId} huntId={hunt.id} name={hunt.title} />
       )}

@@ -1,7 +1,8 @@
 import type { Pin } from "@hgm/shared/schemas/ground";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useTextScale } from "../../theme/text-scale";
 import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
@@ -34,7 +35,7 @@ export function PartyPicker({
   onChange,
 }: PartyPickerProps): ReactElement {
   const { t } = useTranslation("hunts");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const [placing, setPlacing] = useState<Candidate>();
   const party = candidates.filter(({ invited, declined }) => invited && !declined);
   const inviteAll = (): void =>

@@ -10,7 +10,7 @@ import { askToDelete } from "./ask-to-delete";
 import { StorageMeter } from "./StorageMeter";
 
 /** Every download on this device, those of grounds that the user has left included. */
-export default function DownloadedMaps(): ReactElement | null {
+export function DownloadedMaps(): ReactElement | null {
   const { t } = useTranslation("layers");
   const downloads = Object.values(useMapDownloads());
   if (downloads.length === 0) return null;

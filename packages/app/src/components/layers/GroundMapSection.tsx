@@ -4,7 +4,7 @@ import { RowGroup } from "../ui/Card";
 import { Row } from "../ui/Row";
 import { useGroundMapActions } from "./use-ground-map-actions";
 
-export default function GroundMapSection({ ground }: { ground: Ground }): ReactElement {
+export function GroundMapSection({ ground }: { ground: Ground }): ReactElement {
   const { actions, sheet } = useGroundMapActions(ground);
   return (
     <>

@@ -11,6 +11,7 @@ import { space, target, width } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
+import { clearToasts } from "../ui/toast";
 import { ALARM_ICONS, useCallLine } from "./alarm-lines";
 
 /** Takes the whole screen until the user has acknowledged each alarm. */
@@ -31,6 +32,8 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // One that still waits may say that an earlier cease-fire is lifted.
+    clearToasts();
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
@@ -48,7 +51,6 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
           variant="display"
           color="onAccent"
           center
-          maxFontSizeMultiplier={1.3}
           style={kind === "ceaseFire" && styles.order}
         >
           {title}

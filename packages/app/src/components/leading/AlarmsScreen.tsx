@@ -20,7 +20,7 @@ export function AlarmsScreen(): ReactElement {
   const offline = useConnection(({ state }) => state === "offline");
   const ofKind = (kind: string): typeof standing => standing.filter(([one]) => one.kind === kind);
   return (
-    <Screen title={t("alarms.title")} testID="alarms" hideBanners>
+    <Screen title={t("alarms.title")} testID="alarms" banners="none">
       {offline && undelivered.length === 0 && <Banner tone="amber" message={t("alarms.offline")} />}
       <Column gap="big">
         {undelivered.map((item) => (

@@ -10,11 +10,10 @@ import { useApiMutation } from "../../services/queries";
 import { dropHunt, takeHunt, useLiveHunts } from "../../stores/live-hunts";
 import { useUser } from "../../stores/session";
 import { space } from "../../theme/tokens";
-import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { Strip } from "../ui/Strips";
 import { Text } from "../ui/Text";
 import { toast } from "../ui/toast";
-import { EDGE_TO_EDGE } from "./strip";
 
 /** By the phone's own reckoning, so that it shows without coverage too. */
 export function EndingBanner({ hunt }: { hunt: Hunt }): ReactElement | null {
@@ -33,13 +32,12 @@ export function EndingBanner({ hunt }: { hunt: Hunt }): ReactElement | null {
   const endsAt = autoEndAt(hunt.startedAt ?? hunt.startAt);
   if (endsAt - now > AUTO_END_WARNING_MS) return null;
   return (
-    <Banner
+    <Strip
       tone="amber"
       icon="time-outline"
       testID="ending-banner"
       title={t("ending.title", { time: formatTime(endsAt) })}
       message={t(leads ? "ending.leader" : "ending.hunter")}
-      style={EDGE_TO_EDGE}
     >
       {goOn.error && <Text variant="strong">{errorText(goOn.error)}</Text>}
       {leads && (
@@ -52,6 +50,6 @@ export function EndingBanner({ hunt }: { hunt: Hunt }): ReactElement | null {
           onPress={() => goOn.mutate({ params: { id: hunt.id } })}
         />
       )}
-    </Banner>
+    </Strip>
   );
 }

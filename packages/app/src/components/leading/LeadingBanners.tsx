@@ -12,12 +12,11 @@ import { useCurrentHunt, useLiveHunts } from "../../stores/live-hunts";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
-import { Banner } from "../ui/Banner";
+import { Strip } from "../ui/Strips";
 import { Text } from "../ui/Text";
 import { ALARM_ICONS, useReachLine } from "./alarm-lines";
 import { CallLine } from "./CallLine";
 import { EndingBanner } from "./EndingBanner";
-import { EDGE_TO_EDGE } from "./strip";
 import { Undelivered } from "./Undelivered";
 
 const openAlarms = (): void => router.navigate("/alarms");
@@ -28,11 +27,11 @@ export function LeadingBanners(): ReactElement {
   const { standing, undelivered } = useAlarms();
   return (
     <>
-      {undelivered.map((item) => (
-        <Undelivered key={item.id} item={item} style={EDGE_TO_EDGE} onOpen={openAlarms} />
-      ))}
       {standing.map((alarms) => (
         <AlarmBanner key={alarms[0].id} alarms={alarms} />
+      ))}
+      {undelivered.map((item) => (
+        <Undelivered key={item.id} item={item} onOpen={openAlarms} />
       ))}
       {hunt && <ZoneBanner hunt={hunt} />}
       {hunt && <EndingBanner hunt={hunt} />}
@@ -50,14 +49,13 @@ function AlarmBanner({ alarms }: { alarms: AlarmGroup }): ReactElement {
   const helpTitle =
     callerId === userId ? t("help.yours") : t("help.needs", { name: nameText(callerName) });
   return (
-    <Banner
+    <Strip
       solid
       tone="red"
       icon={ALARM_ICONS[kind]}
       testID={`${kind}-banner`}
       title={kind === "help" ? helpTitle : t("ceaseFire.order")}
       action={{ label: t("open"), onPress: openAlarms, testID: `${kind}-open` }}
-      style={EDGE_TO_EDGE}
     >
       <CallLine alarm={alarms[0]} />
       {reach && (isOwn || hunt?.leaderId === userId) && (
@@ -65,7 +63,7 @@ function AlarmBanner({ alarms }: { alarms: AlarmGroup }): ReactElement {
           {reach}
         </Text>
       )}
-    </Banner>
+    </Strip>
   );
 }
 
@@ -77,14 +75,13 @@ function ZoneBanner({ hunt }: { hunt: Hunt }): ReactElement | null {
   const zones = useMemo(() => (areas && fix ? zonesAround(areas, fix) : []), [areas, fix]);
   if (stale || zones.length === 0) return null;
   return (
-    <Banner
+    <Strip
       solid
       tone="red"
       icon="ban"
       testID="zone-banner"
       title={t("zone.inside")}
       message={zones.map(({ name }) => name).join(", ")}
-      style={EDGE_TO_EDGE}
     />
   );
 }

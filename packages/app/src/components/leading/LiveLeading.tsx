@@ -10,7 +10,7 @@ import { closeLeadingSheet, openLeadingSheet, useLeadingSheet } from "../../stor
 import { PARTY_LAYER, type Target } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { useUser } from "../../stores/session";
-import type { LiveProps } from "../live/extension";
+import type { ChipProps, LiveProps } from "../live/extension";
 import { Invites } from "../members/Invites";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
@@ -42,7 +42,7 @@ export function AlarmButton(): ReactElement {
 }
 
 /** The user's own status. On reaching their stand, one tap says so; it is never said for them. */
-export function StatusChip({ hunt, ground }: LiveProps): ReactElement | null {
+export function StatusChip({ hunt, ground, compact }: ChipProps): ReactElement | null {
   const { t } = useTranslation(["leading", "common"]);
   const { id: userId } = useUser();
   const [line] = useRoll(hunt, userId);
@@ -67,6 +67,8 @@ export function StatusChip({ hunt, ground }: LiveProps): ReactElement | null {
   return (
     <Chip
       floating
+      // That the leader has not heard it yet is always spelled out.
+      round={compact && !line.pending}
       icon={STATUS_LOOKS[line.status].icon}
       label={label}
       testID="own-status"

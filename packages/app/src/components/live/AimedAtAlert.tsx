@@ -8,7 +8,7 @@ import { useCurrentHunt } from "../../stores/live-hunts";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
-import { Strip } from "./Strip";
+import { Strip } from "../ui/Strips";
 import { useWarningBuzz } from "./use-warning-buzz";
 
 /** The aims whose sector holds the user. */

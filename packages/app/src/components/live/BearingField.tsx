@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput } from "react-native";
 import { turnAim } from "../../stores/live-view";
 import { makeStyles } from "../../theme/theme";
 import { radius, space, target, typeScale } from "../../theme/tokens";
 import { IconButton } from "../ui/IconButton";
+import { Input } from "../ui/Input";
 import { Inline } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -33,7 +33,7 @@ export function BearingField({ bearingDeg }: { bearingDeg: number }): ReactEleme
         style={styles.step}
       />
       <Inline gap="hair">
-        <TextInput
+        <Input
           aria-label={t("aim.bearing")}
           testID="aim-bearing"
           inputMode="numeric"

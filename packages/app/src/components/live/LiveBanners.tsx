@@ -5,25 +5,25 @@ import { useSentElsewhere, useSharing } from "../../services/live/sharing";
 import { useBackgroundSharing } from "../../stores/background-sharing";
 import { useConnection } from "../../stores/connection";
 import { useOwnPosition } from "../../stores/own-position";
+import { Strip, Strips } from "../ui/Strips";
 import { AimedAtAlert } from "./AimedAtAlert";
 import type { LiveProps } from "./extension";
 import { chooseSharing, mendLocationAccess } from "./sharing-choices";
 import { Slot } from "./Slot";
-import { Strip } from "./Strip";
 import { useLiveValue } from "./use-live-value";
 
 export function LiveBanners(props: LiveProps): ReactElement {
   const { t } = useTranslation("live");
   const offline = useConnection((connection) => connection.state === "offline");
   return (
-    <>
+    <Strips>
       <AimedAtAlert />
       <Slot name="Banners" props={props} />
       {offline && (
         <Strip icon="cloud-offline-outline" testID="offline" title={t("banner.offline")} />
       )}
       <VisibilityBanner {...props} />
-    </>
+    </Strips>
   );
 }
 

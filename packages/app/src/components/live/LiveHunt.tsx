@@ -39,7 +39,8 @@ export function LiveHunt({ hunt }: { hunt: Hunt }): ReactElement {
   return (
     <Screen
       fill
-      hideBanners
+      banners="none"
+      ownToasts
       back={false}
       testID="live-hunt"
       title={hunt.title}

@@ -26,7 +26,7 @@ export function OpenLiveHunt(): ReactElement {
   }, [id, known, fetched]);
 
   return (
-    <Screen title={t("tab.title")} hideBanners>
+    <Screen title={t("tab.title")} banners="warnings">
       {query.error ? <FailedState error={query.error} onRetry={query.refetch} /> : <LoadingState />}
     </Screen>
   );

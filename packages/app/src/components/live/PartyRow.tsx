@@ -50,7 +50,7 @@ export const PartyRow = memo(function PartyRow(props: PartyRowProps): ReactEleme
       title={isUser ? t("party.you", { name }) : name}
       subtitle={role.filter(Boolean).join(" · ")}
       leading={<SubjectDisc subject={subject} fresh={fresh} />}
-      trailing={isUser ? undefined : <Way subjectId={id} />}
+      status={isUser ? undefined : <Way subjectId={id} />}
       onPress={placed ? show : undefined}
     >
       <FixLine subjectId={id} silent={silent} />

@@ -10,7 +10,6 @@ import { space, target } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
-import { AimedAtAlert } from "./AimedAtAlert";
 
 /** In whole minutes, so that it can rest between them. */
 export function useElapsed(hunt: Hunt): string {
@@ -28,13 +27,7 @@ function openHuntTab(): void {
 /** Leads back to the live map from every other screen. */
 export function RunningHuntBanner(): ReactElement | null {
   const hunt = useCurrentHunt();
-  if (!hunt) return null;
-  return (
-    <>
-      <AimedAtAlert />
-      <WayBack hunt={hunt} />
-    </>
-  );
+  return hunt ? <WayBack hunt={hunt} /> : null;
 }
 
 function WayBack({ hunt }: { hunt: Hunt }): ReactElement {
@@ -43,14 +36,12 @@ function WayBack({ hunt }: { hunt: Hunt }): ReactElement {
   const elapsed = useElapsed(hunt);
   return (
     <Tappable testID="running-hunt" style={styles.strip} onPress={openHuntTab}>
-      <Icon name="radio-outline" size={20} color="onAccent" />
-      <Text variant="small" color="onAccent" style={styles.title}>
+      <Icon name="radio-outline" size={20} color="green" />
+      <Text variant="small" style={styles.title}>
         {t("running", { title: hunt.title })}
       </Text>
-      <Text variant="small" color="onAccent">
-        {elapsed}
-      </Text>
-      <Icon name="chevron-forward" size={18} color="onAccent" />
+      <Text variant="small">{elapsed}</Text>
+      <Icon name="chevron-forward" size={18} />
     </Tappable>
   );
 }
@@ -63,7 +54,9 @@ const useStyles = makeStyles((colors) => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    backgroundColor: colors.green,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.green,
+    backgroundColor: colors.greenSoft,
   },
   title: { flex: 1, fontWeight: "700" },
 }));

@@ -5,10 +5,12 @@ import { AT_STAND_M, standOf } from "../../services/live/shot-scene";
 import { guideTo, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { Chip } from "../ui/Chip";
+import type { ChipProps } from "./extension";
 import type { PartyProps } from "./subjects";
 
 /** Offers the way to the user's stand, until they are there. */
-export function StandChip({ hunt, ground, userId }: PartyProps): ReactElement | null {
+export function StandChip(props: PartyProps & ChipProps): ReactElement | null {
+  const { hunt, ground, userId, compact } = props;
   const { t } = useTranslation("live");
   const stand = standOf(hunt, ground, userId);
   const away = useOwnPosition(({ fix }) => !!fix && !!stand && distanceM(fix, stand) > AT_STAND_M);
@@ -18,7 +20,8 @@ export function StandChip({ hunt, ground, userId }: PartyProps): ReactElement | 
   return (
     <Chip
       floating
-      icon="walk-outline"
+      round={compact}
+      icon="trail-sign-outline"
       label={t("guide.toStand")}
       testID="guide-to-stand"
       onPress={() => guideTo({ layerId: "pins", id, name, point: { lat, lon } })}

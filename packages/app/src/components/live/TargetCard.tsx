@@ -3,12 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { closeCard, guideTo, PARTY_LAYER, type Target } from "../../stores/live-view";
 import { useParty } from "../../stores/party";
-import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
-import { Column, Inline } from "../ui/Layout";
-import { Text } from "../ui/Text";
+import { CardHeader } from "../ui/CardHeader";
+import { Inline } from "../ui/Layout";
 import { Distance } from "./Distance";
 import { FixLine } from "./PartyRow";
 import { EXTENSIONS, Slot } from "./Slot";
@@ -17,7 +15,7 @@ import type { PartyProps } from "./subjects";
 
 export function TargetCard({ target, ...props }: PartyProps & { target: Target }): ReactElement {
   const { hunt, ground, subjects } = props;
-  const { t } = useTranslation(["live", "common"]);
+  const { t } = useTranslation("live");
   const titles = EXTENSIONS.map((extension) => extension.useCardTitle?.({ hunt, ground, target }));
   const name = titles.find(Boolean) ?? target.name;
   const subject = target.layerId === PARTY_LAYER ? subjects.get(target.id) : undefined;
@@ -27,27 +25,14 @@ export function TargetCard({ target, ...props }: PartyProps & { target: Target }
 
   return (
     <Card floating testID="target-card">
-      <Inline gap="md">
-        {subject && <SubjectDisc subject={subject} fresh={fresh} />}
-        <Column gap="hair" grow>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {name}
-          </Text>
-          {target.layerId === PARTY_LAYER && <FixLine subjectId={target.id} silent={silent} />}
-          {place && (
-            <Text variant="small" color="faint">
-              {[t(`card.${place.kind}`), place.note].filter(Boolean).join(" · ")}
-            </Text>
-          )}
-        </Column>
-        <IconButton
-          icon="close"
-          label={t("common:close")}
-          testID="card-close"
-          onPress={closeCard}
-          style={{ alignSelf: "flex-start", margin: -space.xs }}
-        />
-      </Inline>
+      <CardHeader
+        title={name}
+        subtitle={place && [t(`card.${place.kind}`), place.note].filter(Boolean).join(" · ")}
+        leading={subject && <SubjectDisc subject={subject} fresh={fresh} />}
+        onClose={closeCard}
+      >
+        {target.layerId === PARTY_LAYER && <FixLine subjectId={target.id} silent={silent} />}
+      </CardHeader>
       <Inline wrap justify="space-between">
         <Distance to={target} />
         <Button

@@ -10,11 +10,18 @@ export interface LiveProps {
   ground: Ground;
 }
 
+export interface ChipProps extends LiveProps {
+  /** The map is small or the text large, so every word takes room from the map. */
+  compact: boolean;
+}
+
 export interface LiveSlots {
   /** One large `RoundButton` in the row at the bottom, which has room for five in all. */
   Action: ComponentType<LiveProps>;
-  /** A floating chip under the wind's, at the map's top left. */
-  Chip: ComponentType<LiveProps>;
+  /** A floating chip after the wind's, at the map's top. */
+  Chip: ComponentType<ChipProps>;
+  /** A floating line under the chips. */
+  News: ComponentType<ChipProps>;
   /** Above the map. Each takes room from it, so show only what needs attention now. */
   Banners: ComponentType<LiveProps>;
   /** Mounted as long as the screen is, for sheets and effects. */

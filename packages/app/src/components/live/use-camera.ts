@@ -1,4 +1,4 @@
-import type { CameraTarget, MapHandle } from "@hgm/map/contract";
+import type { Camera, CameraTarget, MapHandle } from "@hgm/map/contract";
 import { toPosition } from "@hgm/shared/geo/measure";
 import { boundsAround } from "@hgm/shared/geo/rings";
 import type { LatLon } from "@hgm/shared/schemas/common";
@@ -32,6 +32,18 @@ export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): 
     const timer = setTimeout(() => useLiveView.setState({ shown: [] }), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [map, shown, coveredPx]);
+
+  // The Aim tool zooms out to a shot's reach. Closing it brings back what the user was looking at.
+  useEffect(() => {
+    let kept: { camera?: Camera | null; following: boolean } = { following: false };
+    return useLiveView.subscribe(({ aim }, before) => {
+      if (aim && !before.aim)
+        kept = { camera: map.current?.viewport(), following: before.following };
+      if (aim || !before.aim || !kept.camera) return;
+      map.current?.restore(kept.camera);
+      useLiveView.setState({ shown: [], following: kept.following });
+    });
+  }, [map]);
 
   // A card must not cover what it tells of.
   useEffect(() => {

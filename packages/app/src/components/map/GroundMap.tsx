@@ -24,8 +24,9 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { useApi } from "../../services/queries";
 import { useOnline } from "../../stores/connection";
-import { space } from "../../theme/tokens";
+import { space, textLimit } from "../../theme/tokens";
 import { EmptyState } from "../ui/EmptyState";
+import { TextLimit } from "../ui/text-size";
 import { MapControls } from "./MapControls";
 import { ScaleBar } from "./ScaleBar";
 import { useBaseMap } from "./use-base-map";
@@ -58,8 +59,8 @@ export interface GroundMapProps extends Pick<MapViewProps, PassedOn> {
   controls?: boolean;
   /** More round buttons, below the others. */
   actions?: ReactNode;
-  /** False leaves out the layer chip, on a small map. */
-  chip?: boolean;
+  /** False leaves out the layer chip, on a small map. `round` leaves out its words. */
+  chip?: boolean | "round";
   /** Drawn over the map. */
   children?: ReactNode;
 }
@@ -109,6 +110,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
     () => ({
       show: (...order) => map.current?.show(...order),
       zoomBy: (levels) => map.current?.zoomBy(levels),
+      restore: (camera) => map.current?.restore(camera),
       viewport: () => map.current?.viewport() ?? null,
     }),
     [],
@@ -116,7 +118,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
   const [view] = useState(() => createFeed<Viewport | null>(null));
   const config = useApi(getConfig);
   const mapboxToken = config.data?.mapboxToken ?? null;
-  const base = useBaseMap({ mapboxToken, view });
+  const base = useBaseMap({ mapboxToken, view, roundChip: chip === "round" });
   const layers = useGroundLayers(props);
   const boundary = ground?.boundary;
   const whole = useMemo(() => boundary && { bounds: boundsOf(boundary) }, [boundary]);
@@ -173,7 +175,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
           </View>
         )}
       </View>
-      {props.children}
+      <TextLimit value={textLimit.overMap}>{props.children}</TextLimit>
     </View>
   );
 }

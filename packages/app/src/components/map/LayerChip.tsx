@@ -11,7 +11,6 @@ import { type MapStyle, useBaseMapChoice } from "../../stores/base-map";
 import { RowGroup } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import type { IconName } from "../ui/Icon";
-import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
@@ -93,21 +92,22 @@ function LayerMenu(props: LayerStanding & { onClose: () => void }): ReactElement
   );
 }
 
-export function LayerChip(props: LayerStanding): ReactElement {
+export function LayerChip({ round, ...props }: LayerStanding & { round: boolean }): ReactElement {
   const { t } = useTranslation("layers");
   const [isOpen, setOpen] = useState(false);
   const name = t(`style.${useBaseMapChoice((choice) => choice.style)}`);
-  const isTight = useTight();
-  const button = {
-    icon: "layers-outline",
-    label: name,
-    "aria-label": `${t("title")}: ${name}`,
-    testID: "layer-chip",
-    onPress: () => setOpen(true),
-  } as const;
+  const isRound = useTight() || round;
   return (
     <>
-      {isTight ? <RoundButton {...button} /> : <Chip floating {...button} />}
+      <Chip
+        floating
+        round={isRound}
+        icon="layers-outline"
+        label={name}
+        aria-label={`${t("title")}: ${name}`}
+        testID="layer-chip"
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <LayerMenu {...props} onClose={() => setOpen(false)} />}
     </>
   );

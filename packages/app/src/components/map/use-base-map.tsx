@@ -30,6 +30,7 @@ export interface BaseMapOptions {
   mapboxToken: string | null;
   /** The view at rest. */
   view: Feed<Viewport | null>;
+  roundChip: boolean;
 }
 
 export interface BaseMap {
@@ -79,7 +80,7 @@ function useMapboxFailure(): [hasFailed: boolean, note: () => void] {
 }
 
 /** Everything that lies under the ground, with the controls that choose it. */
-export function useBaseMap({ mapboxToken, view }: BaseMapOptions): BaseMap {
+export function useBaseMap({ mapboxToken, view, roundChip }: BaseMapOptions): BaseMap {
   const choice = useBaseMapChoice();
   const catalogue = useCatalogue().data;
   const online = useOnline();
@@ -123,7 +124,7 @@ export function useBaseMap({ mapboxToken, view }: BaseMapOptions): BaseMap {
       loadBaseTile: mapboxLoader,
       onTileError: (id) => (id === "base" ? noteMapboxFailure() : onTileError()),
     },
-    chip: <LayerChip {...shared} />,
+    chip: <LayerChip {...shared} round={roundChip} />,
     credit: (
       <LayerNotes
         {...shared}

@@ -66,7 +66,7 @@ export function MembersScreen(): ReactElement {
                         ? t("common:you")
                         : t("members.joined", { day: formatDate(member.joinedAt) })
                     }
-                    trailing={
+                    status={
                       <Badge
                         label={t(`roles.${member.role}`)}
                         tone={member.role === "admin" ? "green" : "neutral"}

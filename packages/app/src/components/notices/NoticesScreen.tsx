@@ -8,16 +8,16 @@ import { formatDateTime } from "../../i18n/format";
 import { useLinkEvent } from "../../services/link/hooks";
 import { wordingOf } from "../../services/notices/raise";
 import { useApiPages } from "../../services/queries";
-import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { Loaded } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
+import { ShowMore } from "../ui/ShowMore";
 import { Text } from "../ui/Text";
 
 function NoticeRow({ notice }: { notice: Notice }): ReactElement {
-  const { title, body, href } = wordingOf(notice) ?? { title: notice.title, body: notice.body };
+  const { title, body, href } = wordingOf(notice);
   return (
     <Row
       icon={notice.urgency === "alert" ? "warning-outline" : "notifications-outline"}
@@ -56,14 +56,7 @@ export function NoticesScreen(): ReactElement {
           )
         }
       </Loaded>
-      {notices.hasMore && (
-        <Button
-          variant="secondary"
-          label={t("showMore")}
-          busy={notices.loadingMore}
-          onPress={notices.loadMore}
-        />
-      )}
+      <ShowMore pages={notices} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { typedNumber } from "@hgm/shared/rules/typed-number";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput } from "react-native";
 import { makeStyles } from "../../theme/theme";
 import { radius, target, typeScale } from "../../theme/tokens";
 import { IconButton } from "../ui/IconButton";
+import { Input } from "../ui/Input";
 import { Column, Inline } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -27,7 +27,7 @@ export function CountField({ value, error, onChangeText }: CountFieldProps): Rea
           {t("form.count")}
         </Text>
         <IconButton icon="remove" label={t("form.fewer")} style={styles.step} onPress={step(-1)} />
-        <TextInput
+        <Input
           aria-label={t("form.count")}
           testID="report-count"
           inputMode="numeric"

@@ -1,11 +1,16 @@
-import { lazy, type ReactElement, Suspense } from "react";
-import { useReportSheet } from "../../stores/report-sheet";
+import type { ReactElement } from "react";
+import { closeReportSheet, useReportSheet } from "../../stores/report-sheet";
+import { FailedSheet, lazyPart } from "../ui/lazy-part";
 
 export const loadReportSheet = (): Promise<typeof import("./ReportSheet")> =>
   import("./ReportSheet");
-const ReportSheet = lazy(async () => ({ default: (await loadReportSheet()).ReportSheet }));
 
-export function ReportSheetHost(): ReactElement {
+const ReportSheet = lazyPart(
+  async () => (await loadReportSheet()).ReportSheet,
+  ({ retry }) => <FailedSheet retry={retry} onClose={closeReportSheet} />,
+);
+
+export function ReportSheetHost(): ReactElement | undefined {
   const task = useReportSheet((sheet) => sheet.task);
-  return <Suspense>{task && <ReportSheet task={task} />}</Suspense>;
+  return task && <ReportSheet task={task} />;
 }

@@ -41,7 +41,7 @@ export function Banner(props: BannerProps): ReactElement {
   const words = solid ? "onAccent" : "text";
   const look = {
     backgroundColor: solid ? ink : fill,
-    borderColor: tone === "neutral" ? fill : ink,
+    borderColor: tone === "neutral" && !floating ? fill : ink,
   };
   return (
     <View

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { makeStyles } from "../../theme/theme";
 import { lifted, radius, space, target } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import { RoundButton } from "./RoundButton";
 import { Tappable, type TappableProps } from "./Tappable";
 import { Text } from "./Text";
 
@@ -12,12 +13,16 @@ interface ChipProps extends Omit<TappableProps, "children"> {
   selected?: boolean;
   /** Lifted, for use over a map. */
   floating?: boolean;
+  /** Only the icon is shown, and screen readers get the label. */
+  round?: boolean;
 }
 
-export function Chip({ label, icon, selected, floating, style, ...rest }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, icon, selected, floating, round, style, ...rest } = props;
   const styles = useStyles();
   const ink = selected ? "onAccent" : "text";
   const glyph = icon ?? (selected ? "checkmark" : undefined);
+  if (round && icon) return <RoundButton {...rest} icon={icon} label={label} style={style} />;
   return (
     <Tappable
       role={selected === undefined ? "button" : "checkbox"}

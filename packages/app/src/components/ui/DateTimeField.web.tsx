@@ -38,7 +38,8 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
           background: colors.surface,
           color: colors.text,
           colorScheme: dark ? "dark" : "light",
-          font: `${typeScale.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+          // A date and a time must fit on one line.
+          font: `min(1rem, ${typeScale.title.fontSize}px) -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
         }}
       />
     </FieldFrame>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../theme/theme";
-import { lifted, radius, space, width } from "../../theme/tokens";
+import { lifted, radius, space, textLimit, width } from "../../theme/tokens";
 import { useOpenWindow } from "./open-windows";
+import { TextLimit } from "./text-size";
 import { TopLayer } from "./TopLayer";
 
 interface ModalProps {
@@ -30,8 +31,10 @@ export function ModalWindow({ label, onClose, children }: ModalProps): ReactElem
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      {children}
-      <TopLayer windowId={id} />
+      <TextLimit value={textLimit.page}>
+        {children}
+        <TopLayer windowId={id} />
+      </TextLimit>
     </Modal>
   );
 }

@@ -1,30 +1,25 @@
-import { type ReactElement, type Ref, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
-import { useTheme } from "../../theme/theme";
+import { StyleSheet, View } from "react-native";
 import { space, target } from "../../theme/tokens";
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from "./FieldFrame";
 import { IconButton } from "./IconButton";
+import { Input, type InputProps } from "./Input";
 
-export interface FieldProps extends FieldFrameProps, TextInputProps {
-  ref?: Ref<TextInput>;
-}
+export type FieldProps = FieldFrameProps & InputProps;
 
 /** A labelled text input with its error beside it. A password gets a button that shows it. */
 export function Field(props: FieldProps): ReactElement {
   const { label, hint, error, secureTextEntry, style, ...input } = props;
   const { t } = useTranslation();
-  const { colors, dark } = useTheme();
   const box = useFieldStyles();
   const [revealed, setRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error} testID={input.testID}>
       <View>
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.faint}
-          keyboardAppearance={dark ? "dark" : "light"}
           secureTextEntry={secureTextEntry && !revealed}
           {...input}
           style={[

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTight } from "../../hooks/use-tight";
 import { space, target } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
-import { Column } from "./Layout";
+import { Column, Inline } from "./Layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -12,7 +13,9 @@ export interface RowProps {
   icon?: IconName;
   /** In place of the icon, such as an avatar or a thumbnail. */
   leading?: ReactNode;
-  /** Badges or a value. A row that is pressed must hold no control of its own. */
+  /** A badge or a value at the end. It moves below the words where the text is large. */
+  status?: ReactNode;
+  /** Something small that stays at the end. A row that is pressed must hold no control. */
   trailing?: ReactNode;
   /** Below the subtitle. */
   children?: ReactNode;
@@ -27,8 +30,9 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, subtitle, icon, leading, trailing, children, onPress } = props;
+  const { title, subtitle, icon, leading, status, trailing, children, onPress } = props;
   const { selected, multiple, danger, disabled, testID } = props;
+  const isTight = useTight();
   const choice = selected !== undefined;
   const content = (
     <>
@@ -43,7 +47,9 @@ export function Row(props: RowProps): ReactElement {
           </Text>
         ) : null}
         {children}
+        {isTight && status ? <Inline wrap>{status}</Inline> : null}
       </Column>
+      {!isTight && status}
       {trailing}
       {choice ? (
         <Tick selected={selected} multiple={multiple} />

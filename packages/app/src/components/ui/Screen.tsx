@@ -5,6 +5,8 @@ import { makeStyles } from "../../theme/theme";
 import { space, width } from "../../theme/tokens";
 import { FrameSlotsContext } from "./frame-slots";
 import { Header, type HeaderProps } from "./Header";
+import { Strips } from "./Strips";
+import { ToastPlace } from "./Toasts";
 
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -12,35 +14,45 @@ export interface ScreenProps extends HeaderProps {
   fill?: boolean;
   /** Stays at the bottom, above the keyboard: the screen's main action. */
   footer?: ReactNode;
-  /** Leaves out the banner of a running hunt, on the hunt's own screens. */
-  hideBanners?: boolean;
+  /** A hunt's own screens need no way back to it. `none` is for those that draw the warnings. */
+  banners?: "all" | "warnings" | "none";
+  /** The content has a `ToastPlace`. */
+  ownToasts?: boolean;
   testID?: string;
 }
 
 /** A header, and a column that scrolls and stays clear of the keyboard and the system's bars. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { children, fill, footer, hideBanners, testID, ...header } = props;
+  const { children, fill, footer, banners = "all", ownToasts, testID, ...header } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { banners } = useContext(FrameSlotsContext);
+  const slots = useContext(FrameSlotsContext);
   // On a tab, the tab bar already covers the home bar.
   const paddingBottom = header.back === false ? 0 : insets.bottom;
   return (
     <View testID={testID} style={[styles.screen, { paddingBottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <Header {...header} />
-        {!hideBanners && banners}
-        {fill ? (
-          <View style={styles.screen}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={page.column}
-          >
-            {children}
-          </ScrollView>
+        {banners !== "none" && (
+          <Strips>
+            {slots.warnings}
+            {banners === "all" && slots.banners}
+          </Strips>
         )}
+        <View style={styles.screen}>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={page.column}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {!ownToasts && <ToastPlace />}
+        </View>
         {footer ? (
           <View style={styles.footer}>
             <View style={[page.column, styles.footerColumn]}>{footer}</View>

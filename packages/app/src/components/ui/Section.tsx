@@ -13,7 +13,7 @@ interface SectionProps {
 export function Section({ title, action, children, testID }: SectionProps): ReactElement {
   return (
     <Column gap="sm" testID={testID}>
-      <Inline justify="space-between">
+      <Inline wrap justify="space-between">
         <Text variant="label" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
           {title}
         </Text>

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import type { Colors } from "../../theme/colors";
 import { useTheme } from "../../theme/theme";
-import { typeScale } from "../../theme/tokens";
+import { textLimit, typeScale } from "../../theme/tokens";
+import { useTextSize } from "./text-size";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -10,13 +11,17 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
+/** In a browser, a long word would push centred text past both sides of its column. */
+const CENTRED = { textAlign: "center", maxWidth: "100%" } as const;
+
 export function Text({ variant = "body", color, center, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme();
   const ink = colors[color ?? (variant === "label" ? "faint" : "text")];
-  return (
-    <NativeText
-      {...rest}
-      style={[typeScale[variant], { color: ink }, center && { textAlign: "center" }, style]}
-    />
-  );
+  const size = useTextSize({
+    maxFontSizeMultiplier:
+      variant === "title" || variant === "display" ? textLimit[variant] : undefined,
+    ...rest,
+    style: [typeScale[variant], { color: ink }, center && CENTRED, style],
+  });
+  return <NativeText {...rest} {...size} />;
 }

@@ -4,7 +4,9 @@ import { createContext, type ReactNode } from "react";
 export interface FrameSlots {
   /** At the end of the header. */
   status?: ReactNode;
-  /** Under the header. */
+  /** Under the header: what concerns safety. */
+  warnings?: ReactNode;
+  /** Under the warnings. */
   banners?: ReactNode;
   /** Over everything, open sheets included. */
   overlays?: ReactNode;

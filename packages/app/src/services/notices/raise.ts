@@ -15,7 +15,7 @@ import { systemNotices } from "./system-notices";
 const ALERT_PULSES = [0, 600, 200, 600];
 
 /** In the user's language, or in the server's English for a kind that this app does not know. */
-export function wordingOf(notice: Notice): NoticeWording | null {
+export function wordingOf(notice: Notice): NoticeWording {
   const word = FEATURES.map((feature) => feature.notices?.[notice.kind]).find(Boolean);
   return word ? word(notice.params, notice) : { title: notice.title, body: notice.body };
 }
@@ -23,7 +23,7 @@ export function wordingOf(notice: Notice): NoticeWording | null {
 /** False when the user cannot have been told. */
 async function show(key: string, notice: Notice): Promise<boolean> {
   const wording = wordingOf(notice);
-  if (!wording) return true;
+  if (wording.listOnly) return true;
   const alert = notice.urgency === "alert";
   // iOS vibrates for a notification only together with a sound.
   if (alert) Vibration.vibrate(ALERT_PULSES);

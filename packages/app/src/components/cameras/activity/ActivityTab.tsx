@@ -74,7 +74,7 @@ function Findings({ activity }: { activity: Activity }): ReactElement {
             <Row
               key={String(key)}
               title={nameOf(key)}
-              trailing={<Text color="secondary">{t("activity.visits", { count })}</Text>}
+              status={<Text color="secondary">{t("activity.visits", { count })}</Text>}
               selected={key === species}
               onPress={() => setWanted(key)}
             />

@@ -6,8 +6,8 @@ import { useNow } from "../../../hooks/use-now";
 import { formatDuration } from "../../../i18n/format";
 import { threadHref } from "../../../services/chat/routes";
 import { previewOf } from "../../../services/chat/wording";
-import { space, width } from "../../../theme/tokens";
-import type { LiveProps } from "../../live/extension";
+import { space, target, width } from "../../../theme/tokens";
+import type { ChipProps } from "../../live/extension";
 import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { Tappable } from "../../ui/Tappable";
@@ -17,7 +17,7 @@ import { useNewestUnread } from "./use-hunt-messages";
 const MINUTE_MS = 60_000;
 
 /** Over the map until it is read or put away, with its age, since old news must look old. */
-export function NewestMessage({ hunt }: LiveProps): ReactElement | null {
+export function NewestMessage({ hunt, compact }: ChipProps): ReactElement | null {
   const { t } = useTranslation(["chat", "common"]);
   const message = useNewestUnread(hunt.id);
   const [dismissedAt, setDismissedAt] = useState("");
@@ -34,10 +34,10 @@ export function NewestMessage({ hunt }: LiveProps): ReactElement | null {
         style={styles.words}
         onPress={() => router.push(threadHref(threadId))}
       >
-        <Text variant="caption" color="green">
+        <Text variant="caption" color="green" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {ageMs < MINUTE_MS ? from : `${from} · ${t("live.ago", { age: formatDuration(ageMs) })}`}
         </Text>
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={compact ? 1 : 2}>
           {previewOf(message)}
         </Text>
       </Tappable>
@@ -52,6 +52,19 @@ export function NewestMessage({ hunt }: LiveProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: width.panel, flexDirection: "row", gap: 0, padding: 0 },
-  words: { flexShrink: 1, paddingLeft: space.md, paddingVertical: space.sm },
+  card: {
+    width: "100%",
+    maxWidth: width.panel,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    padding: 0,
+  },
+  words: {
+    flex: 1,
+    minHeight: target.normal,
+    justifyContent: "center",
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+  },
 });

@@ -1,31 +1,22 @@
-import { AREAS_LAYER } from "@hgm/map/layers/ground";
 import { layersIn } from "@hgm/shared/rules/layers";
-import type { LatLon } from "@hgm/shared/schemas/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCatalogue } from "../../../services/layers/catalogue";
 import { shownLayers } from "../../../services/layers/selection";
-import { useParcel } from "../../../services/layers/use-parcel";
 import { useBaseMapChoice } from "../../../stores/base-map";
-import { ParcelFacts } from "../../layers/ParcelFacts";
 import { useGroundMapActions } from "../../layers/use-ground-map-actions";
 import { useParcelDrawing } from "../../layers/use-parcel-drawing";
-import { Card } from "../../ui/Card";
+import { useTappedParcel } from "../../layers/use-tapped-parcel";
 import { Chip } from "../../ui/Chip";
-import { IconButton } from "../../ui/IconButton";
-import { Column, Inline } from "../../ui/Layout";
-import { Text } from "../../ui/Text";
 import type { EditorExtension, EditorState } from "./extension";
 
 /** Property look-up, drawing from parcels, download and print. */
 export function useLayersExtension({ ground, viewport, draft }: EditorState): EditorExtension {
-  const { t } = useTranslation(["layers", "common"]);
+  const { t } = useTranslation("layers");
   const catalogue = useCatalogue().data;
   const bordersOn = useBaseMapChoice((choice) => choice.borders);
-  const [tapped, setTapped] = useState<LatLon | null>(null);
   const [wantsPicking, setPicking] = useState(false);
-  const asked = bordersOn && !draft ? tapped : null;
-  const lookup = useParcel(asked);
+  const tapped = useTappedParcel(!draft);
   const drawing = useParcelDrawing(draft);
   const { actions, sheet } = useGroundMapActions(ground);
   if (wantsPicking && !draft) setPicking(false);
@@ -43,14 +34,12 @@ export function useLayersExtension({ ground, viewport, draft }: EditorState): Ed
   return {
     actions,
     overlay: sheet,
-    layers: lookup.layers,
+    layers: tapped.layers,
     ...(snaps && !isPicking && { onCornerPlaced: drawing.settle }),
     ...(snaps && { snap: drawing.snap }),
-    onPress({ point, hits }) {
-      if (isPicking) drawing.toggleAt(point);
-      setTapped(
-        !draft && bordersOn && hits.every(({ layerId }) => layerId === AREAS_LAYER) ? point : null,
-      );
+    onPress(press) {
+      if (isPicking) drawing.toggleAt(press.point);
+      tapped.onPress(press);
       return isPicking;
     },
     drawingHint: drawing.news ?? (isPicking ? `${t("pick.hint")} ${t("indicative")}` : undefined),
@@ -67,18 +56,6 @@ export function useLayersExtension({ ground, viewport, draft }: EditorState): Ed
         }}
       />
     ),
-    card: asked && (
-      <Card floating testID="parcel-card">
-        <Inline align="flex-start">
-          <Column gap="xs" grow>
-            <Text variant="label" color="faint" role="heading" aria-level={2}>
-              {t("parcel.title")}
-            </Text>
-            <ParcelFacts {...lookup} />
-          </Column>
-          <IconButton icon="close" label={t("common:close")} onPress={() => setTapped(null)} />
-        </Inline>
-      </Card>
-    ),
+    card: tapped.card,
   };
 }

@@ -6,7 +6,7 @@ import type { LiveExtension } from "../extension";
 
 export const chatExtension: LiveExtension = {
   Action: ChatAction,
-  Chip: NewestMessage,
+  News: NewestMessage,
   CardDetail: ChatCardDetail,
   useLayers: useSharedPointLayers,
   useCardTitle: useSharedPointTitle,

@@ -1,64 +1,33 @@
-import { listCameras } from "@hgm/shared/api/cameras";
-import { listThreads } from "@hgm/shared/api/chat";
-import { listDogs } from "@hgm/shared/api/dogs";
-import { getGround } from "@hgm/shared/api/grounds";
-import { listHunts } from "@hgm/shared/api/hunts";
-import { createInvite } from "@hgm/shared/api/members";
-import { centreOf } from "@hgm/shared/geo/outline";
 import { test } from "../support/demo";
+import { lookAround } from "../support/demo-addresses";
 import { expect } from "../support/fixtures";
-import { checkScreen, misfitTexts } from "../support/looks";
+import { checkLargeText, setTextScale } from "../support/large-text";
 import { ROUTES } from "../support/routes";
-import type { Person } from "../support/world";
+import { follow, STATES } from "../support/states";
 
-/** The web build ignores the system's text size: this is a 390 × 844 phone with all at 130%. */
-const LARGE_TEXT = { width: 300, height: 650 };
-
-/** Where the visitor stands, and the address at which a route shows the demo's data. */
-async function lookAround({ call }: Person) {
-  const hunts = (await call(listHunts, {})).items;
-  const [live, planned, past] = ["live", "planned", "finished"].map((wanted) =>
-    hunts.findLast(({ status }) => status === wanted)!,
-  );
-  const params = { id: live!.groundId };
-  const at = centreOf((await call(getGround, { params })).boundary);
-  const values: Record<string, string | undefined> = {
-    grounds: params.id,
-    hunts: planned!.id,
-    diary: past!.id,
-    dogs: (await call(listDogs, {})).items[0]!.id,
-    cameras: (await call(listCameras, { params })).items[0]!.id,
-    chat: (await call(listThreads, { query: { huntId: live!.id } })).items.find(
-      ({ peerId }) => !peerId,
-    )!.threadId,
-    invite: (await call(createInvite, { params, body: {} })).code,
-  };
-  const special: Record<string, string> = {
-    "/hunts/[id]/live": `/hunts/${live!.id}/live`,
-    "/hunts/new": `/hunts/new?groundId=${params.id}`,
-    "/chat/[thread]/point": `/chat/${values.chat}/point?lat=${at.lat}&lon=${at.lon}`,
-  };
-  const addressOf = (route: string) =>
-    special[route] ?? route.replace(/(\w+)\/\[\w+]/g, (_, kind) => `${kind}/${values[kind]}`);
-  return { at, addressOf };
+for (const route of ROUTES) {
+  test(`${route} loads, fits and is accessible in Finnish with large text`, async ({
+    open,
+    visitor,
+  }) => {
+    const states = Object.entries({ first: [], ...STATES[route] });
+    test.setTimeout(60_000 * (states.length + 1));
+    const { at, addressOf } = await lookAround(visitor);
+    const page = await open(visitor, addressOf(route), { locale: "fi-FI", at });
+    for (const [state, steps] of states) {
+      await test.step(state, async () => {
+        if (steps.length > 0) await page.goto(`/app${addressOf(route)}`);
+        // At the largest size, to prove that each control can still be reached.
+        await setTextScale(page, 2);
+        await expect(page.locator("[dir=auto]").filter({ visible: true }).first()).toBeVisible();
+        await follow(page, steps);
+        await checkLargeText(page, `every${route.replace(/\W+/g, "-")}-${state}`);
+        await expect(page.getByTestId(/^(failed|part-failed|crash|chat-closed)$/)).toHaveCount(0);
+      });
+    }
+  });
 }
 
-test("every screen loads, fits and is accessible in Finnish with large text", async ({
-  open,
-  visitor,
-}) => {
-  test.setTimeout(600_000);
-  const { at, addressOf } = await lookAround(visitor);
-  const page = await open(visitor, "/", { locale: "fi-FI", viewport: LARGE_TEXT, at });
-  for (const route of ROUTES) {
-    await test.step(route, async () => {
-      await page.goto(`/app${addressOf(route)}`);
-      await expect(page.locator("[dir=auto]").filter({ visible: true }).first()).toBeVisible();
-      await checkScreen(page, `every${route.replace(/\W+/g, "-")}`);
-      expect
-        .soft(await page.getByTestId(/^(failed|crash|chat-closed)$/).allInnerTexts(), route)
-        .toEqual([]);
-      expect.soft(await misfitTexts(page), route).toEqual([]);
-    });
-  }
+test("each listed state belongs to a route", () => {
+  expect(ROUTES).toEqual(expect.arrayContaining(Object.keys(STATES)));
 });

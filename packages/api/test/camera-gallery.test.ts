@@ -3,7 +3,7 @@ import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import { deleteGround } from "@hgm/shared/api/grounds";
 import { endHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
-import { DAY_MS, HOUR_MS } from "@hgm/shared/rules/cameras/wall-clock";
+import { DAY_MS, HOUR_MS } from "@hgm/shared/time";
 import { eq } from "drizzle-orm";
 import { afterEach, describe, expect, it } from "vitest";
 import { cameraMedia } from "../src/db/schema/cameras";

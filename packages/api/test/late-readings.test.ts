@@ -1,6 +1,7 @@
 import { eraseTrack, exportTrack, getDiaryEntry, getFilm } from "@hgm/shared/api/diary";
 import { pathOf } from "@hgm/shared/api/endpoint";
 import { endHunt } from "@hgm/shared/api/hunts";
+import { MINUTE_MS } from "@hgm/shared/time";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import { afterEach, expect, it } from "vitest";
 import { newDog, readingsUntil } from "./support/dogs";
@@ -9,7 +10,6 @@ import { serverForFile } from "./support/server";
 
 const server = serverForFile({ ACCESS_TOKEN_SECONDS: "86400" });
 afterEach(() => void (server.clock.aheadMs = 0));
-const MINUTE_MS = 60_000;
 
 /** A hunt of an hour. The dog's readings run from ten minutes before it until ten after. */
 async function endedHunt() {

@@ -8,6 +8,7 @@ import {
   listWounded,
   withdrawReport,
 } from "@hgm/shared/api/reports";
+import { HOUR_MS } from "@hgm/shared/time";
 import { expect, test } from "vitest";
 import { jpegOf, TINY_PDF } from "./support/media-files";
 import { newLiveHunt, newPlannedHunt, newTeam } from "./support/people";
@@ -15,7 +16,6 @@ import { newReport, reportOf, signInAgain } from "./support/records";
 import { serverForFile } from "./support/server";
 
 const server = serverForFile();
-const HOUR_MS = 3_600_000;
 const NOT_LIVE = { status: 409, code: "hunt_not_live" };
 
 test("a report reaches the party at once, and the same id twice is one event", async () => {

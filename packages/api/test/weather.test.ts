@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
 import { getGroundWeather, getHuntWeather, reportWind } from "@hgm/shared/api/weather";
+import { MINUTE_MS } from "@hgm/shared/time";
 import { afterAll, describe, expect, test } from "vitest";
 import { readOpenMeteo } from "../src/gateways/open-meteo";
 import { windsOfHunt } from "../src/services/weather/hunt-wind";
@@ -14,7 +15,6 @@ const source = await startOpenMeteo();
 const server = serverForFile({ WEATHER_URL: source.url });
 afterAll(source.close);
 
-const MINUTE_MS = 60_000;
 const wind = (more = {}) => ({
   id: randomUUID(),
   fromDeg: 225,

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from "@hgm/shared/time";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import {
@@ -9,14 +10,7 @@ import {
 } from "../src/rules/cameras/bursts";
 import { captureTimeOf, doubtOf, timeInName } from "../src/rules/cameras/capture-time";
 import { isSilent, readReport } from "../src/rules/cameras/status-report";
-import {
-  DAY_MS,
-  instantOf,
-  isTimeZone,
-  MINUTE_MS,
-  wallTimeAt,
-  wallTimeOf,
-} from "../src/rules/cameras/wall-clock";
+import { instantOf, isTimeZone, wallTimeAt, wallTimeOf } from "../src/rules/cameras/wall-clock";
 
 const seeded = { seed: 7, numRuns: 200 };
 const oslo = { timeZone: "Europe/Oslo", clockMode: "local" } as const;

@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
-import { SPECIES_KEYS, searchSpecies, speciesKey, speciesName } from "../src/rules/species";
+import { searchSpecies, speciesKey, speciesName } from "../src/rules/species";
+import { SPECIES_TABLE } from "../src/rules/species-table";
 
 test("every name in every language leads back to its key", () => {
-  for (const key of SPECIES_KEYS) {
+  for (const [key] of Object.values(SPECIES_TABLE).flat()) {
     expect(speciesKey(key)).toBe(key);
     for (const language of ["en", "sv", "nb", "da", "fi"]) {
       expect(speciesKey(speciesName(key, language), language)).toBe(key);

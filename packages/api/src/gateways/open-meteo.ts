@@ -1,11 +1,11 @@
 import type { Conditions } from "@hgm/shared/schemas/weather";
+import { HOUR_MS } from "@hgm/shared/time";
 import axios from "axios";
 import { z } from "zod";
 import type { Outlook, WeatherSource } from "./weather-source";
 
 const TIMEOUT_MS = 5_000;
 const MAX_REPLY_BYTES = 1_000_000;
-const HOUR_MS = 3_600_000;
 const VARIABLES =
   "temperature_2m,precipitation,weather_code,wind_speed_10m,wind_direction_10m,wind_gusts_10m";
 

@@ -4,13 +4,13 @@ import { createPin } from "@hgm/shared/api/grounds";
 import * as hunts from "@hgm/shared/api/hunts";
 import { continueHunt } from "@hgm/shared/api/leading";
 import { listNotices, markNoticesSeen } from "@hgm/shared/api/notices";
+import { HOUR_MS } from "@hgm/shared/time";
 import { afterEach, describe, expect, it } from "vitest";
 import { CENTRE, fixAt, newTeam, PASSWORD, personOf } from "../support/people";
 import { serverForFile } from "../support/server";
 
 const server = serverForFile({ ACCESS_TOKEN_SECONDS: "86400" });
 afterEach(() => void (server.clock.aheadMs = 0));
-const HOUR_MS = 3_600_000;
 
 /** The same user, signed in once more. */
 async function deviceOf(person, hunt) {

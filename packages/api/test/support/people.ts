@@ -11,13 +11,13 @@ import { newRoster, readFixBatch } from "@hgm/shared/realtime/fix-batch";
 import type { Session } from "@hgm/shared/schemas/account";
 import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import type { Outline } from "@hgm/shared/schemas/geometry";
+import { HOUR_MS } from "@hgm/shared/time";
 import { io, type Socket } from "socket.io-client";
 
 interface Reachable {
   url: string;
 }
 
-const HOUR_MS = 3_600_000;
 export const PASSWORD = "moose at the mire";
 /** In the forests of Dalarna. */
 export const CENTRE = { lat: 60.5, lon: 15 };

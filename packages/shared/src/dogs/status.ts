@@ -1,4 +1,5 @@
 import type { DogStatus } from "../schemas/dogs";
+import { isoOf } from "../time";
 import { speedOf } from "./motion";
 import type { DogMemory } from "./state";
 import { barksPerMinute } from "./voice";
@@ -6,18 +7,16 @@ import { barksPerMinute } from "./voice";
 /** A speed is worth showing only beside a fix about as new as the reading. */
 const SPEED_KNOWN_MS = 60_000;
 
-const iso = (at: number): string => new Date(at).toISOString();
-
 export function statusOf(memory: DogMemory, heardAt: number): DogStatus {
   const { at, motion, gate } = memory;
   const fix = gate.newest;
   const speedKnown = motion && fix && at - fix.at <= SPEED_KNOWN_MS;
   return {
     state: memory.state,
-    stateSince: iso(memory.stateSince),
-    readAt: iso(at),
-    heardAt: iso(heardAt),
-    fix: fix ? { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, ts: iso(fix.at) } : null,
+    stateSince: isoOf(memory.stateSince),
+    readAt: isoOf(at),
+    heardAt: isoOf(heardAt),
+    fix: fix ? { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, ts: isoOf(fix.at) } : null,
     speedMps: speedKnown ? Math.round(speedOf(motion) * 10) / 10 : null,
     barksPerMinute: memory.hasBarkSensor ? barksPerMinute(memory.voice, at) : null,
     batteryPct: memory.batteryPct,

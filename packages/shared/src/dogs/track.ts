@@ -1,13 +1,13 @@
 import { distanceM } from "../geo/measure";
 import type { Placed } from "../rules/fix-quality";
 import type { DogTrack, TrackPoint } from "../schemas/dogs";
+import { MINUTE_MS, isoOf } from "../time";
 import { isBarking, type JudgedReading } from "./state";
 
 /** Longer than the slowest report interval: the collar was off, or had no fix. */
 export const TRACK_GAP_MS = 6 * 60_000;
 /** Distance is counted in steps of at least this, or jitter would add kilometres. */
 const MIN_STEP_M = 15;
-const MINUTE_MS = 60_000;
 
 export interface TrackBuilder {
   /** Takes readings in time order. */
@@ -35,7 +35,7 @@ export function buildTrack(): TrackBuilder {
 
     if (!resting) total.distanceM += stepM;
     drawn = fix;
-    const point: TrackPoint = { lat: fix.lat, lon: fix.lon, ts: iso(fix.at), state };
+    const point: TrackPoint = { lat: fix.lat, lon: fix.lon, ts: isoOf(fix.at), state };
     points.push(afterGap ? { ...point, afterGap } : point);
   }
 
@@ -60,13 +60,9 @@ export function buildTrack(): TrackBuilder {
       movingS: Math.round(total.movingMs / 1000),
       barkingS: Math.round(total.barkingMs / 1000),
       barks,
-      barkMinutes: Array.from(minutes, ([minute, count]) => ({ ts: iso(minute), barks: count })),
-      firstAt: firstAt === null ? null : iso(firstAt),
-      lastAt: lastAt === null ? null : iso(lastAt),
+      barkMinutes: Array.from(minutes, ([minute, count]) => ({ ts: isoOf(minute), barks: count })),
+      firstAt: firstAt === null ? null : isoOf(firstAt),
+      lastAt: lastAt === null ? null : isoOf(lastAt),
     }),
   };
-}
-
-function iso(at: number): string {
-  return new Date(at).toISOString();
 }

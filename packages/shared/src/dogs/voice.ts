@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "../time";
+
 /** What a dog's bark counts add up to. */
 export interface Voice {
   /** The last minute's counts, each over the time from `from` to `at`. */
@@ -12,7 +14,6 @@ export const SILENT: Voice = { counts: [], barkingSince: null, lastBarkAt: null 
 /** Barking begins at four barks within this time, and ends after as long without one. */
 const STRETCH_MS = 20_000;
 const BARKS_TO_BEGIN = 4;
-const MINUTE_MS = 60_000;
 /** What a count is taken to cover when no count came shortly before it. */
 const FIRST_COUNT_MS = 10_000;
 const MIN_SPACING_MS = 1_000;

@@ -2,10 +2,11 @@ import { distanceM } from "../geo/measure";
 import type { AlarmReceipt } from "../realtime/leading";
 import type { Notice } from "../schemas/notice";
 import type { Alarm, AlarmKind, AlarmPosition } from "../schemas/leading";
+import { HOUR_MS } from "../time";
 import type { Placed } from "./fix-quality";
 
 /** A call for help outlasts its hunt, and is taken after the end, but not for ever. */
-export const HELP_LASTS_MS = 48 * 3_600_000;
+export const HELP_LASTS_MS = 48 * HOUR_MS;
 
 export const ALARM_NOTICES = { ceaseFire: "cease_fire", help: "help" } as const;
 export const CLOSING_NOTICES = { ceaseFire: "cease_fire_lifted", help: "help_over" } as const;

@@ -1,10 +1,12 @@
+import { DAY_MS } from "../time";
+
 /** Days before its expiry on which a document is reminded of, the most urgent first. */
 export const REMINDER_DAYS = [7, 30] as const;
 export type ReminderDays = (typeof REMINDER_DAYS)[number];
 
 /** Whole days from one `YYYY-MM-DD` to another. Both parse as UTC, so summer time plays no part. */
 export function daysLeft(expiresAt: string, today: string): number {
-  return (Date.parse(expiresAt) - Date.parse(today)) / 86_400_000;
+  return (Date.parse(expiresAt) - Date.parse(today)) / DAY_MS;
 }
 
 /** A document is valid through its last day. */

@@ -1,6 +1,7 @@
 import type { Hunt, HuntStatus, Participant } from "../schemas/hunt";
+import { HOUR_MS } from "../time";
 
-export const AUTO_END_AFTER_MS = 12 * 3_600_000;
+export const AUTO_END_AFTER_MS = 12 * HOUR_MS;
 export const AUTO_END_WARNING_MS = 30 * 60_000;
 
 export const HUNT_STEPS = {

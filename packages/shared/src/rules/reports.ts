@@ -1,11 +1,12 @@
 import type { Report, ReportFields } from "../schemas/reports";
+import { HOUR_MS } from "../time";
 
 /** A report made without coverage is still taken this long after its hunt's end. */
-const LATE_REPORT_MS = 48 * 3_600_000;
+const LATE_REPORT_MS = 48 * HOUR_MS;
 /** A phone's clock may be this far past the hunt's end. */
 const END_SLACK_MS = 1000;
 /** Or this far before its start, after which the report is about another day. */
-const START_SLACK_MS = 12 * 3_600_000;
+const START_SLACK_MS = 12 * HOUR_MS;
 
 export type TimingFault = "notStarted" | "beforeStart" | "afterEnd" | "tooLate";
 

@@ -1,7 +1,10 @@
 /** A species' stable key, then its names in English, Swedish, Bokmål, Danish and Finnish. */
 export type SpeciesRow = readonly [string, string, string, string, string, string];
 
-/** Keys are stored in reports and camera tags, so they never change. */
+/**
+ * Keys are stored in reports and camera tags, so they never change. Being listed is no permission to
+ * shoot: seasons and protection differ by country and year.
+ */
 export const SPECIES_TABLE = {
   hoofed: [
     ["moose", "moose", "älg", "elg", "elg", "hirvi"],

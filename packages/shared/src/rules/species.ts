@@ -4,9 +4,6 @@ const NAME_COLUMN: Record<string, number> = { en: 1, sv: 2, nb: 3, da: 4, fi: 5 
 const ROWS: SpeciesRow[] = Object.values(SPECIES_TABLE).flat();
 const ROW_BY_KEY = new Map(ROWS.map((row) => [row[0], row]));
 
-/** Being listed is no permission to shoot: seasons and protection differ by country and year. */
-export const SPECIES_KEYS: readonly string[] = ROWS.map(([key]) => key);
-
 /** Offered first until a hunter has recent species of their own. */
 export const COMMON_SPECIES = ["moose", "roe_deer", "wild_boar", "red_deer", "red_fox", "unknown"];
 

@@ -1,6 +1,7 @@
 import { distanceM, normalBearing } from "../geo/measure";
 import type { LatLon } from "../schemas/common";
 import type { Conditions, Forecast, WindReport } from "../schemas/weather";
+import { HOUR_MS } from "../time";
 
 /** Beaufort 0: scent drifts no particular way. */
 const CALM_BELOW_MS = 0.3;
@@ -9,7 +10,6 @@ export const SCENT_CONE_WIDTH_DEG = 30;
 const SCENT_METRES_PER_MS = 100;
 const SCENT_MAX_M = 1000;
 
-const HOUR_MS = 3_600_000;
 /** Wind among trees differs from the forecast, so what a hunter feels wins for this long. */
 const REPORT_BEATS_FORECAST_MS = HOUR_MS;
 /** Reports this close in time to the newest one compete by distance instead. */

@@ -1,8 +1,9 @@
 import { centreOf } from "@hgm/shared/geo/outline";
 import { countByHour, type Span, visitStarts } from "@hgm/shared/rules/cameras/bursts";
-import { DAY_MS, HOUR_MS, offsetMs } from "@hgm/shared/rules/cameras/wall-clock";
+import { offsetMs } from "@hgm/shared/rules/cameras/wall-clock";
 import { sunDay } from "@hgm/shared/rules/sun";
 import type { Activity, ActivityQuery } from "@hgm/shared/schemas/camera-media";
+import { DAY_MS, HOUR_MS } from "@hgm/shared/time";
 import { and, eq, gte, sql } from "drizzle-orm";
 import { type Context, nowDate } from "../../context";
 import { cameraBursts } from "../../db/schema/cameras";

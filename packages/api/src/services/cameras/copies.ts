@@ -1,7 +1,7 @@
 import { createWriteStream } from "node:fs";
 import { pipeline } from "node:stream/promises";
-import { MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
 import type { CameraMediaKind, CopyState } from "@hgm/shared/schemas/camera-media";
+import { MINUTE_MS } from "@hgm/shared/time";
 import { and, desc, eq, isNull, lt, or, sql } from "drizzle-orm";
 import { type Context, nowDate, perServer } from "../../context";
 import { cameraMedia, cameras, type MediaRow } from "../../db/schema/cameras";

@@ -1,7 +1,8 @@
-import { DAY_MS, instantOf, MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
+import { instantOf } from "@hgm/shared/rules/cameras/wall-clock";
 import type { Correction, CorrectionInput } from "@hgm/shared/schemas/camera-media";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import type { Page } from "@hgm/shared/schemas/common";
+import { DAY_MS, MINUTE_MS } from "@hgm/shared/time";
 import { and, arrayContains, between, desc, eq, inArray, ne, or, type SQL, sql } from "drizzle-orm";
 import { type Context, inTransaction, nowDate } from "../../context";
 import {

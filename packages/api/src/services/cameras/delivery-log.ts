@@ -1,6 +1,6 @@
-import { MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
 import { CAMERA_LIMITS, type Delivery, type Door, type Receipt } from "@hgm/shared/schemas/cameras";
 import type { Page } from "@hgm/shared/schemas/common";
+import { MINUTE_MS } from "@hgm/shared/time";
 import { and, desc, eq, lte, sql } from "drizzle-orm";
 import { type Context, nowDate } from "../../context";
 import { cameraDeliveries, type CameraRow } from "../../db/schema/cameras";

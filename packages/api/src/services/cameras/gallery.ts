@@ -1,7 +1,8 @@
-import { DAY_MS, instantOf, wallTimeAt } from "@hgm/shared/rules/cameras/wall-clock";
+import { instantOf, wallTimeAt } from "@hgm/shared/rules/cameras/wall-clock";
 import { speciesKey } from "@hgm/shared/rules/species";
 import type { Burst, CameraMedia, GalleryQuery } from "@hgm/shared/schemas/camera-media";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import { DAY_MS } from "@hgm/shared/time";
 import { and, arrayContains, desc, eq, gt, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { cameraBursts, cameraMedia, type CameraRow } from "../../db/schema/cameras";

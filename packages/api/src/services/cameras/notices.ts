@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@hgm/shared/rules/cameras/wall-clock";
+import { HOUR_MS, MINUTE_MS } from "@hgm/shared/time";
 import { and, eq, sql } from "drizzle-orm";
 import { type Context, inTransaction, nowDate } from "../../context";
 import { cameraFollowers, type CameraRow, cameras } from "../../db/schema/cameras";

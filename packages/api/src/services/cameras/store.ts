@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { captureTimeOf, doubtOf, isRecent } from "@hgm/shared/rules/cameras/capture-time";
-import { DAY_MS } from "@hgm/shared/rules/cameras/wall-clock";
+import { DAY_MS } from "@hgm/shared/time";
 import { and, between, desc, eq, gt, sql, sum } from "drizzle-orm";
 import { type Context, inTransaction } from "../../context";
 import {

@@ -4,6 +4,7 @@ import { speciesKey } from "@hgm/shared/rules/species";
 import { totalsOf } from "@hgm/shared/rules/totals";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { DiaryFilter, DiaryIndex, DiaryItem, SeasonTotals } from "@hgm/shared/schemas/diary";
+import { HOUR_MS } from "@hgm/shared/time";
 import { and, desc, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { diaryEntries } from "../../db/schema/diary";
@@ -16,8 +17,6 @@ import { NOT_WITHDRAWN } from "../reports/read";
 import { diarySettings } from "./settings";
 
 type Heading = Omit<DiaryItem, "eventCount" | "totals">;
-
-const HOUR_MS = 3_600_000;
 
 /** The finished hunts that a filter finds, newest first, without their reports. */
 export async function findHeadings(

@@ -1,6 +1,7 @@
 import { tileBox, tileKey, tileMercatorBox, widenBox, type Tile } from "@hgm/shared/geo/tiles";
 import { countriesIn } from "@hgm/shared/rules/layers";
 import { COUNTRIES } from "@hgm/shared/schemas/layers";
+import { DAY_MS } from "@hgm/shared/time";
 import { AgencyFault } from "../../gateways/agencies/fault";
 import { fillUrl, lifetimeMs } from "../../gateways/agencies/request";
 import { fetchParcels } from "../parcels/fetch";
@@ -9,7 +10,6 @@ import type { Gateway } from "./gateway";
 import { decodeTile, withoutWhite } from "./images";
 import type { Layer, Service } from "./setup";
 
-const DAY_MS = 86_400_000;
 /** Where an agency names no lifetime. Borders are updated daily; maps a few times a year. */
 const usualLifetime = (layer: Layer) => (layer.kind === "borders" ? DAY_MS : 5 * DAY_MS);
 /** Parcels are fetched for tiles of this zoom, and the closer tiles are drawn from the same. */

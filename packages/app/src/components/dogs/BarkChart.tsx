@@ -1,4 +1,5 @@
 import type { DogTrack } from "@hgm/shared/schemas/dogs";
+import { MINUTE_MS } from "@hgm/shared/time";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +9,6 @@ import { Column, Inline } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 const MAX_BARS = 60;
-const MINUTE_MS = 60_000;
 
 /** Barks per minute through the day. Each bar is the loudest minute of its stretch. */
 export function BarkChart({

@@ -2,6 +2,7 @@ import { lightAt } from "@hgm/shared/rules/sun";
 import { isCalm, windOf } from "@hgm/shared/rules/wind";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Conditions } from "@hgm/shared/schemas/weather";
+import { HOUR_MS } from "@hgm/shared/time";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +17,6 @@ import { skyOf } from "./sky";
 import { precipitationText, speedText, temperatureText, windText } from "./wind-text";
 import { WindArrow } from "./WindArrow";
 
-const HOUR_MS = 3_600_000;
 const HOURS_SHOWN = 48;
 
 interface HourlyForecastProps {

@@ -12,6 +12,7 @@ import { chooseWind, scentCone } from "@hgm/shared/rules/wind";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { SubjectFix, SubjectType } from "@hgm/shared/schemas/fix";
 import type { Weather } from "@hgm/shared/schemas/weather";
+import { MINUTE_MS } from "@hgm/shared/time";
 import type { Feature } from "geojson";
 import { i18n } from "../../i18n/i18n";
 import { type LiveView, PARTY_LAYER, type Target } from "../../stores/live-view";
@@ -102,8 +103,6 @@ export function trailPainter(): Painter {
     }),
   };
 }
-
-const MINUTE_MS = 60_000;
 
 export function scentPainter(): Painter {
   return {

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, offsetMs } from "./wall-clock";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time";
+import { offsetMs } from "./wall-clock";
 
 export const BURST_GAP_MS = MINUTE_MS;
 /** A branch in the wind can trigger a camera all night; that must not become one endless card. */

@@ -1,11 +1,5 @@
-import {
-  type CameraClock,
-  DAY_MS,
-  instantOf,
-  MINUTE_MS,
-  type WallTime,
-  wallTimeOf,
-} from "./wall-clock";
+import { DAY_MS, MINUTE_MS } from "../../time";
+import { type CameraClock, instantOf, type WallTime, wallTimeOf } from "./wall-clock";
 
 export const TIME_SOURCES = ["exif", "makerNote", "video", "fileName", "mail", "receipt"] as const;
 export type TimeSource = (typeof TIME_SOURCES)[number];

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "./wall-clock";
+import { HOUR_MS } from "../../time";
 
 /** What a camera tells about itself. Each make reports a different part of it. */
 export interface CameraReport {

@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../time";
+
 /**
  * A camera writes what its clock shows, with no zone: `2026-10-03T07:15:20`. Nothing here reads the
  * zone of the machine that runs it.
@@ -12,10 +14,6 @@ export interface CameraClock {
   timeZone: string;
   clockMode: ClockMode;
 }
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 const FIXED_OFFSET = /^(?:UTC)?([+-])(0\d|1[0-4]):([0-5]\d)$/i;
 const formats = new Map<string, Intl.DateTimeFormat>();

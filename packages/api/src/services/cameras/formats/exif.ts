@@ -1,6 +1,7 @@
 import type { TimeEvidence } from "@hgm/shared/rules/cameras/capture-time";
 import { type CameraReport, readReport } from "@hgm/shared/rules/cameras/status-report";
-import { MINUTE_MS, type WallTime, wallTimeOf } from "@hgm/shared/rules/cameras/wall-clock";
+import { type WallTime, wallTimeOf } from "@hgm/shared/rules/cameras/wall-clock";
+import { MINUTE_MS } from "@hgm/shared/time";
 import { readReconyxNote } from "./reconyx";
 
 export interface ExifFacts {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@hgm/shared/time";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,8 +14,6 @@ import { IconButton } from "../../ui/IconButton";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
 import { useNewestUnread } from "./use-hunt-messages";
-
-const MINUTE_MS = 60_000;
 
 /** Over the map until it is read or put away, with its age, since old news must look old. */
 export function NewestMessage({ hunt, compact }: ChipProps): ReactElement | null {

@@ -1,0 +1,8 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Epoch milliseconds as the API writes a time. */
+export function isoOf(at: number): string {
+  return new Date(at).toISOString();
+}

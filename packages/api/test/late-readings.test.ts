@@ -4,8 +4,10 @@ import { endHunt } from "@hgm/shared/api/hunts";
 import { MINUTE_MS } from "@hgm/shared/time";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import { afterEach, expect, it } from "vitest";
+import { clearSlices, readSlices } from "../src/services/diary/loose-fixes";
+import { storeFixes } from "../src/services/positions/fix-store";
 import { newDog, readingsUntil } from "./support/dogs";
-import { newTeam } from "./support/people";
+import { CENTRE, newTeam } from "./support/people";
 import { serverForFile } from "./support/server";
 
 const server = serverForFile({ ACCESS_TOKEN_SECONDS: "86400" });
@@ -54,4 +56,27 @@ it("does not bring back a track that its owner has erased", async () => {
   await member.call(eraseTrack, { params });
   await dog.send(...readings);
   expect((await admin.call(getFilm, { params })).tracks).toEqual([]);
+});
+
+it("keeps a fix that lands among those being packed", async () => {
+  const { member, hunt } = await newTeam(server);
+  const track = [server.ctx, hunt.id, member.id] as const;
+  const fix = { ...CENTRE, accuracyM: 5, subjectType: "user", subjectId: member.id } as const;
+  const store = (...times) =>
+    storeFixes(
+      server.ctx,
+      hunt.id,
+      times.map((at) => ({ ...fix, at })),
+      true,
+    );
+  const timesLeft = async () =>
+    (await readSlices(...track)).flatMap(({ columns }) => JSON.parse(columns)[0]);
+
+  await store(1001, 3003);
+  const read = await readSlices(...track);
+  await store(2002);
+  await clearSlices(...track, read);
+  expect(await timesLeft()).toContain(2002);
+  await clearSlices(...track, await readSlices(...track));
+  expect(await timesLeft()).toEqual([]);
 });

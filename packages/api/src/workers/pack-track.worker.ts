@@ -1,24 +1,15 @@
 import { isStale } from "@hgm/shared/rules/fix-age";
-import type { DogState, SubjectType } from "@hgm/shared/schemas/fix";
+import type { SubjectType } from "@hgm/shared/schemas/fix";
 import { distanceOnFoot, FASTEST_ON_FOOT_MS } from "@hgm/shared/tracks/distance";
 import { encodeFilmPath } from "@hgm/shared/tracks/film-path";
 import { stretchesOf } from "@hgm/shared/tracks/stretches";
-import { readArchive, writeArchive } from "../services/diary/archive";
-
-type FixRow = [
-  at: number,
-  lat: number,
-  lon: number,
-  accuracyM: number,
-  batteryPct: number | null,
-  state: DogState | null,
-];
+import { fixesInColumns, readArchive, writeArchive } from "../services/diary/archive";
 
 export interface PackOrder {
   subjectType: SubjectType;
   /** What is packed already. */
   archive?: Uint8Array;
-  /** JSON arrays of fix rows, left as text so that the main thread never parses them. */
+  /** The `columns` of each new slice. */
   slices: string[];
   startedAt: number;
 }
@@ -39,16 +30,7 @@ export default function packTrack({
 }: PackOrder): PackedTrack {
   const byTime = new Map((archive ? readArchive(archive) : []).map((fix) => [fix.at, fix]));
   for (const slice of slices) {
-    for (const [at, lat, lon, accuracyM, batteryPct, state] of JSON.parse(slice) as FixRow[]) {
-      byTime.set(at, {
-        at,
-        lat,
-        lon,
-        accuracyM,
-        batteryPct: batteryPct ?? undefined,
-        state: state ?? undefined,
-      });
-    }
+    for (const fix of fixesInColumns(JSON.parse(slice) as number[][])) byTime.set(fix.at, fix);
   }
   const fixes = [...byTime.values()].sort((a, b) => a.at - b.at);
   // A receiver's last known position can be hours old, and is no part of the hunt.

@@ -6,8 +6,8 @@ import { decodeColumns, encodeColumns } from "@hgm/shared/tracks/columns";
 export type ArchivedFix = Placed & Pick<SubjectFix, "batteryPct" | "state">;
 
 /** About a centimetre, which is the resolution of a satellite receiver's own output. */
-const UNITS_PER_DEGREE = 1e7;
-const UNITS_PER_METRE = 100;
+export const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_METRE = 100;
 
 /** Every fix of a track, as deflated columns. */
 export function writeArchive(fixes: ArchivedFix[]): Buffer {
@@ -24,7 +24,10 @@ export function writeArchive(fixes: ArchivedFix[]): Buffer {
 }
 
 export function readArchive(archive: Uint8Array): ArchivedFix[] {
-  const [times = [], ...columns] = decodeColumns(inflateRawSync(archive).toString());
+  return fixesInColumns(decodeColumns(inflateRawSync(archive).toString()));
+}
+
+export function fixesInColumns([times = [], ...columns]: number[][]): ArchivedFix[] {
   return times.map((at, index) => {
     const [lat = 0, lon = 0, accuracy = 0, battery = -1, state = -1] = columns.map(
       (column) => column[index],

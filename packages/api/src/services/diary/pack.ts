@@ -1,5 +1,5 @@
-import type { SubjectType } from "@hgm/shared/schemas/fix";
 import { and, eq, type SQL } from "drizzle-orm";
+import pLimit from "p-limit";
 import { perServer, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { huntTracks } from "../../db/schema/diary";
@@ -8,12 +8,16 @@ import type { Job } from "../../jobs/job-runner";
 import { inWorker } from "../../lib/in-worker";
 import type packTrack from "../../workers/pack-track.worker";
 import { findHunt } from "../hunts/read";
-import { clearSlices, nextUnpackedSubject, readSlices, unpackedHuntIds } from "./loose-fixes";
+import {
+  clearSlices,
+  readSlices,
+  unpackedHuntIds,
+  unpackedSubjects,
+  type Subject,
+} from "./loose-fixes";
 
-interface Subject {
-  id: string;
-  type: SubjectType;
-}
+/** The database reads one subject's rows while a worker packs another's. */
+const SUBJECTS_AT_ONCE = 2;
 
 export function trackOf(huntId: string, subjectId: string): SQL | undefined {
   return and(eq(huntTracks.huntId, huntId), eq(huntTracks.subjectId, subjectId));
@@ -47,7 +51,7 @@ async function packSubject(ctx: Context, huntId: string, subject: Subject): Prom
       subjectType: subject.type,
       startedAt: Date.parse((await findHunt(ctx, huntId))?.startedAt ?? ""),
       archive: before?.archive,
-      slices: slices.map(({ rows }) => rows),
+      slices: slices.map(({ columns }) => columns),
     });
     const revision = before?.revision ?? 0;
     const track = { ...packed, archive: Buffer.from(packed.archive), revision: revision + 1 };
@@ -67,9 +71,9 @@ async function packSubject(ctx: Context, huntId: string, subject: Subject): Prom
 
 async function packSubjects(ctx: Context, huntId: string): Promise<void> {
   for (;;) {
-    const subject = await nextUnpackedSubject(ctx, huntId);
-    if (!subject) return;
-    await packSubject(ctx, huntId, subject);
+    const subjects = await unpackedSubjects(ctx, huntId);
+    if (subjects.length === 0) return;
+    await pLimit(SUBJECTS_AT_ONCE).map(subjects, (subject) => packSubject(ctx, huntId, subject));
   }
 }
 

@@ -95,6 +95,12 @@ function startApp(appState = "background") {
   return require("../src/services/live/background") as typeof import("../src/services/live/background");
 }
 
+function listenForNotices() {
+  const raised = jest.fn();
+  require("../src/services/notices/push-gateway").pushGateway.onReceive(raised);
+  return raised;
+}
+
 const deliver = (...locations: ReturnType<typeof location>[]) =>
   mockDevice.task!({ data: { locations: locations as LocationObject[] } });
 
@@ -131,8 +137,7 @@ test("after a restart by the system it renews the token, sends, and raises waiti
   const alert = { id: "n1", kind: "aimed_at", urgency: "alert" };
   reply = ({ token }) =>
     token === "Bearer renewed" ? taken([alert]) : refused(401, "unauthorized");
-  const raised = jest.fn();
-  require("../src/services/notices/push-gateway").pushGateway.onReceive(raised);
+  const raised = listenForNotices();
 
   await deliver(location(60));
   expect(uploads.at(-1)).toMatchObject({
@@ -192,8 +197,7 @@ test("a phone left in the car stops, and says so, once the hunter shares from an
   const hunt = liveHunt("hunt", HOUR_MS);
   liveOnServer = [{ ...hunt, participants: [{ ...hunt.participants[0], deviceId: "other" }] }];
   reply = ({ deviceId }) => (deviceId ? refused(409, "shared_elsewhere") : taken());
-  const raised = jest.fn();
-  require("../src/services/notices/push-gateway").pushGateway.onReceive(raised);
+  const raised = listenForNotices();
   await deliver(location(60));
   expect(raised.mock.calls).toMatchObject([[{ kind: "sharing_moved", urgency: "alert" }]]);
   expect(isRunning()).toBe(false);
@@ -212,12 +216,14 @@ test("follows the party into the hunt that continues an ended one", async () => 
   expect(isRunning()).toBe(true);
 });
 
-test("stops at the hunt's automatic end, even if the server still lists it", async () => {
+test("stops at the hunt's automatic end and says so, even if the server still lists it", async () => {
   liveOnServer = [liveHunt("hunt", 12 * HOUR_MS + 1000)];
   joinHunt(12 * HOUR_MS + 1000);
   startApp();
+  const raised = listenForNotices();
   await deliver(location(60));
   expect([uploads.length, isRunning()]).toEqual([0, false]);
+  expect(raised.mock.calls).toMatchObject([[{ kind: "hunt_auto_ended", key: "auto-ended:hunt" }]]);
 });
 
 test("honours a choice to stop sharing that has yet to reach the server", async () => {
@@ -229,6 +235,17 @@ test("honours a choice to stop sharing that has yet to reach the server", async 
   startApp();
   await deliver(location(60));
   expect([uploads.length, isRunning()]).toEqual([0, false]);
+});
+
+test("a choice that the server has refused no longer holds", async () => {
+  const item = { id: "1", kind: "sharing", order: 1, files: {}, refusal: { error: "internal" } };
+  const payload = { huntId: "hunt", sharing: false };
+  mockDevice.storage.set(
+    "device:outbox/anna@http://127.0.0.1:9/1",
+    JSON.stringify({ ...item, payload }),
+  );
+  await deliver(location(60));
+  expect([uploads.length, isRunning()]).toEqual([1, true]);
 });
 
 test("stops once signed out", async () => {

@@ -20,6 +20,11 @@ export function autoEndAt(startedAt: string | Date): number {
   return new Date(startedAt).getTime() + AUTO_END_AFTER_MS;
 }
 
+/** Names that alert, so that the server's notice and a phone's own are known as the same. */
+export function autoEndKey(huntId: string): string {
+  return `auto-ended:${huntId}`;
+}
+
 /** Someone who has not answered may well be in the forest, so only a "no" leaves the party. */
 export function isInParty(participant: Pick<Participant, "rsvp"> | null | undefined): boolean {
   return participant != null && participant.rsvp !== "no";

@@ -1,4 +1,4 @@
-import { autoEndAt, partyOf } from "@hgm/shared/rules/hunt-state";
+import { autoEndAt, autoEndKey, partyOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt, Participant } from "@hgm/shared/schemas/hunt";
 import type { Context } from "../../context";
 import { notify, retractOutdated, type NoticeDraft } from "../notices/notices";
@@ -28,7 +28,8 @@ export function tell(
   const draft: NoticeDraft = { ...about(hunt), kind, body: WORDING[kind] };
   const endsAt = hunt.startedAt ? new Date(autoEndAt(hunt.startedAt)) : undefined;
   if (kind === "hunt_started") draft.staleAt = endsAt;
-  if (kind === "hunt_auto_ended") draft.urgency = "alert";
+  if (kind === "hunt_auto_ended")
+    Object.assign(draft, { urgency: "alert", key: autoEndKey(hunt.id) });
   if (kind === "hunt_ending" && endsAt) {
     Object.assign(draft, {
       urgency: "alert",

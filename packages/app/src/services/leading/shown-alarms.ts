@@ -48,7 +48,9 @@ function grouped(alarms: Alarm[]): AlarmGroup[] {
 
 /** What the user has said holds on their own device at once, although the server hears it later. */
 function shownAlarms(known: KnownAlarms, items: readonly OutboxItem[], userId = ""): ShownAlarms {
-  const ended = queuedOf(items, helpOverKind).flatMap(({ payload }) => payload.ids);
+  const ended = queuedOf(items, helpOverKind).flatMap(({ payload, refusal }) =>
+    refusal ? [] : payload.ids,
+  );
   const answered = queuedOf(items, acknowledgeKind).flatMap(({ payload }) => payload.ids);
   const settled = [...ended, ...known.closedIds, ...known.alarms.map(({ id }) => id)];
   const alarms = known.alarms.filter(

@@ -2,6 +2,7 @@ import { listHunts, uploadFixes } from "@hgm/shared/api/hunts";
 import { listNotices } from "@hgm/shared/api/notices";
 import { BACKGROUND_INTERVAL_MS } from "@hgm/shared/rules/fix-age";
 import type { Placed } from "@hgm/shared/rules/fix-quality";
+import { autoEndKey } from "@hgm/shared/rules/hunt-state";
 import type { FixInput } from "@hgm/shared/schemas/fix";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { LocationObject } from "expo-location";
@@ -13,7 +14,7 @@ import { flushOutbox, loadOutbox } from "../outbox/outbox";
 import { currentSession } from "../session/held-session";
 import { batteryPct, fixInput, takeLocations } from "./own-fix";
 import { POCKET_LISTENERS } from "./pocket-hook";
-import { hasRunOut, huntsSharedWith } from "./sharing";
+import { hasRunOut, huntsSharedWith, isAgreedOn } from "./sharing";
 
 /** Refusals which say that things are not as this phone last heard. */
 const OUTDATED = ["hunt_not_live", "not_sharing", "shared_elsewhere"];
@@ -26,7 +27,7 @@ export async function sendFromPocket(locations: readonly LocationObject[]): Prom
   if (!(await currentSession())) return false;
   if (!useLiveHunts.persist.hasHydrated()) await useLiveHunts.persist.rehydrate();
   await loadOutbox();
-  if (useLiveHunts.getState().hunts.some(hasRunOut)) await catchUp().catch(() => {});
+  if (useLiveHunts.getState().hunts.some(hasRunOut)) await tellOfRunningOut();
 
   const fixes = thin(takeLocations(locations));
   const newest = fixes.at(-1);
@@ -40,6 +41,13 @@ export async function sendFromPocket(locations: readonly LocationObject[]): Prom
     ]),
   ]);
   return huntsSharedWith().length > 0;
+}
+
+/** This task now stops, perhaps without coverage or before the server has ended the hunt. */
+async function tellOfRunningOut(): Promise<void> {
+  await catchUp().catch(() => {});
+  for (const { id: huntId, title } of useLiveHunts.getState().hunts.filter(hasRunOut))
+    await deliverOwnAlert("hunt_auto_ended", { huntId, title }, autoEndKey(huntId));
 }
 
 /** iOS hands over a fix for each second. The newest always stays. */
@@ -59,8 +67,11 @@ async function upload(hunt: Hunt, fixes: FixInput[]): Promise<void> {
   } catch (error) {
     const code = errorCode(error);
     if (code === "not_found") dropHunt(hunt.id);
+    // A fix can overtake the choice to share. A list asked for now might undo that choice's reply.
+    const isAhead = code !== "hunt_not_live" && !isAgreedOn(hunt);
+    if (!code || !OUTDATED.includes(code) || isAhead) return;
     // If this fails too, the hunt is kept, and the next fix's refusal asks again.
-    if (code && OUTDATED.includes(code)) await catchUp();
+    await catchUp();
     // With its fixes this phone loses its alerts too, which its owner must know.
     if (code === "shared_elsewhere" && !huntsSharedWith().some(({ id }) => id === hunt.id))
       await deliverOwnAlert("sharing_moved", { huntId: hunt.id, title: hunt.title });

@@ -4,7 +4,7 @@ import { useOwnPosition } from "../../stores/own-position";
 import { link } from "../link/link";
 import { batteryPct, fixInput } from "./own-fix";
 import { settleSendingDevice } from "./sending-device";
-import { huntsAgreedOn } from "./sharing";
+import { huntsSharedWith, isAgreedOn } from "./sharing";
 
 /** A receiver's 5 s are never exact, and a fix just short of them must not wait for the next. */
 const LEAST_GAP_MS = FOREGROUND_INTERVAL_MS - 500;
@@ -22,7 +22,9 @@ export function publishOwnFixes(): () => void {
     sentAt = fix.at;
     settleSendingDevice(fix);
     const input = fixInput(fix, await batteryPct());
-    for (const hunt of huntsAgreedOn()) link.emit(fixEvent, { huntId: hunt.id, ...input });
+    // These name no device, so the server could not tell them from those of the one that counts.
+    for (const hunt of huntsSharedWith().filter(isAgreedOn))
+      link.emit(fixEvent, { huntId: hunt.id, ...input });
   }
 
   void publish();

@@ -18,7 +18,7 @@ export function sharingIn(
   queued: readonly OutboxItem[],
 ): Sharing {
   const choice = queued
-    .filter((item) => item.kind === sharingKind.name)
+    .filter((item) => item.kind === sharingKind.name && !item.refusal)
     .map((item) => item.payload as SharingChoice)
     .filter(({ huntId }) => huntId === hunt.id)
     .pop();
@@ -48,20 +48,18 @@ export function hasRunOut(hunt: Hunt): boolean {
   return hunt.startedAt !== null && serverNow() > autoEndAt(hunt.startedAt);
 }
 
-/** The hunts to which this device sends its position now. */
-export function huntsSharedWith(): Hunt[] {
+function sendsHere(hunt: Hunt, queued: readonly OutboxItem[]): boolean {
   const userId = useSession.getState().session?.user.id;
-  const { items } = useOutbox.getState();
-  const live = useLiveHunts.getState();
-  if (!userId) return [];
-  return live.hunts.filter(
-    (hunt) => !hasRunOut(hunt) && sharingIn(hunt, userId, live, items) === "here",
-  );
+  return !!userId && sharingIn(hunt, userId, useLiveHunts.getState(), queued) === "here";
 }
 
-/** A socket's fixes name no device, so they wait until the server has agreed to a queued choice. */
-export function huntsAgreedOn(): Hunt[] {
-  const userId = useSession.getState().session?.user.id ?? "";
-  const live = useLiveHunts.getState();
-  return huntsSharedWith().filter((hunt) => sharingIn(hunt, userId, live, []) === "here");
+/** The hunts to which this device sends its position now. */
+export function huntsSharedWith(): Hunt[] {
+  const { items } = useOutbox.getState();
+  return useLiveHunts.getState().hunts.filter((hunt) => !hasRunOut(hunt) && sendsHere(hunt, items));
+}
+
+/** Whether the server, as last heard, takes this device's fixes. A choice may still be queued. */
+export function isAgreedOn(hunt: Hunt): boolean {
+  return sendsHere(hunt, []);
 }

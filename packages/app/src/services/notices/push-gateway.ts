@@ -30,9 +30,13 @@ export async function deliverNotices(notices: readonly Notice[]): Promise<void> 
 }
 
 /** An alert that the device raises by itself. The server has none to keep waiting, so it counts as seen. */
-export function deliverOwnAlert(kind: string, params: Notice["params"]): Promise<void> {
+export function deliverOwnAlert(
+  kind: string,
+  params: Notice["params"],
+  key: string | null = null,
+): Promise<void> {
   const now = new Date(serverNow()).toISOString();
-  const unworded = { title: "", body: "", key: null };
+  const unworded = { title: "", body: "", key };
   return deliverNotices([
     { ...unworded, id: newId(), kind, params, urgency: "alert", createdAt: now, seenAt: now },
   ]);

@@ -221,6 +221,13 @@ describe("history", () => {
     await expect(list(bo, { cursor: "x" })).rejects.toMatchObject({ status: 400 });
   });
 
+  test("the unread count looks behind any number of the reader's own messages, and stops at 100", async () => {
+    const unread = async (person) => (await person.call(chat.listThreads)).items[0].unread;
+    await sayMany(anna, numbers(3));
+    await sayMany(bo, numbers(210));
+    expect([await unread(bo), await unread(cia)]).toEqual([3, 100]);
+  });
+
   test("marks count the unread, tell the sender, and move neither back nor ahead", async () => {
     const [sender, bystander] = [await anna.connect(), await cia.connect()];
     await sayMany(anna, numbers(3));

@@ -1,3 +1,4 @@
+import { updateMe } from "@hgm/shared/api/auth";
 import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
 import { getMediaLink, uploadMedia } from "@hgm/shared/api/media";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
@@ -30,6 +31,15 @@ test("a report reaches the party at once, and the same id twice is one event", a
   expect(await admin.call(listReports, call)).toEqual({ items: [first], total: 1 });
   expect((await member.join(hunt.id)).state.events).toEqual([first]);
   await expect(admin.call(addReport, call)).rejects.toMatchObject({ code: "id_taken" });
+});
+
+test("a report carries its hunter's present name", async () => {
+  const { admin, member, hunt } = await newTeam(server);
+  await newReport(member, hunt.id);
+  const name = async () => (await admin.call(listReports, { params: hunt })).items[0].userName;
+  expect(await name()).toBe("Bertil");
+  await member.call(updateMe, { body: { displayName: "Bertil Ek" } });
+  expect(await name()).toBe("Bertil Ek");
 });
 
 test("a correction keeps other fields, and a withdrawn report never comes back", async () => {

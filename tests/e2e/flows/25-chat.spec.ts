@@ -1,4 +1,5 @@
-import { setParticipation } from "@hgm/shared/api/hunts";
+import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
+import { removeMember } from "@hgm/shared/api/members";
 import { say, shownTexts, stored, teamChat, write } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { checkScreen } from "../support/looks";
@@ -262,4 +263,22 @@ test("the chat and the queue open for the first time without coverage", async ({
   wire.mend();
   await expect(anna.getByTestId("queue-empty")).toBeVisible();
   expect(await stored(people[1], hunt)).toMatchObject([{ text: "At my stand" }]);
+});
+
+test("a removed member reads their finished hunt's chat, and cannot write in it", async ({
+  world,
+  open,
+}) => {
+  const { people, hunt, ground } = await world.liveHunt("Anna Berg", "Bo Lind");
+  const [anna, bo] = people;
+  const page = await open(bo, teamChat(hunt));
+  await write(page, "Thanks for today");
+  await expect(page.getByTestId("message-status")).toContainText("Sent");
+  await anna.call(endHunt, { params: hunt });
+  await anna.call(removeMember, { params: { id: ground.id, userId: bo.id } });
+
+  await expect(page.getByTestId("chat-read-only")).toContainText("you can only read");
+  await expect(page.getByTestId("chat-input")).toHaveCount(0);
+  await expect(page.getByTestId("message")).toContainText("Thanks for today");
+  await checkScreen(page, "chat-read-only");
 });

@@ -10,7 +10,7 @@ import { huntRoutes } from "../routes/hunts";
 import { memberRoutes } from "../routes/members";
 import { noticeRoutes } from "../routes/notices";
 import { exportMemberships, forgetHunter } from "../services/accounts/traces";
-import { followHuntChanges } from "../services/hunts/announce";
+import { announceHuntsWith, followHuntChanges } from "../services/hunts/announce";
 import { shareFixes } from "../services/positions/positions";
 import type { Feature } from "./feature";
 
@@ -29,6 +29,7 @@ export const coreFeature: Feature = {
   jobs: [autoEndJob, dropExpiredJob, embeddedUpkeepJob],
   commands: backupCommands,
   exportUser: exportMemberships,
+  userRenamed: announceHuntsWith,
   eraseUser: forgetHunter,
   start: followHuntChanges,
 };

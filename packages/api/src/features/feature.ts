@@ -7,7 +7,7 @@ import type { Route } from "../http/route";
 import type { Job } from "../jobs/job-runner";
 import type { HuntStatePart, SocketHandler } from "../realtime/handler";
 
-/** What one domain adds to the server. The core calls these and knows no domain by name. One that can be large is given as `JsonPieces`. */
+/** What one domain adds to the server. The core calls these and knows no domain by name. */
 export interface Feature {
   routes?: Route[];
   sockets?: SocketHandler[];
@@ -35,7 +35,7 @@ export interface Feature {
   huntContinued?(ctx: Context, from: Hunt, to: Hunt): Promise<unknown>;
   /** A participant switched sharing off, on a phone that had not heard of the hunt's end. */
   sharingStoppedLate?(ctx: Context, hunt: Hunt, userId: string): Promise<unknown>;
-  /** A participant was given another stand. `hunt` is as it was before. */
+  /** A participant was given another stand, or has lost theirs. */
   standChanged?(ctx: Context, hunt: Hunt, userId: string, standId: string | null): Promise<unknown>;
   /** `hunt` is as it was before. */
   leadHandedOver?(ctx: Context, hunt: Hunt, heirId: string): Promise<unknown>;
@@ -43,6 +43,8 @@ export interface Feature {
   dogsChosen?(ctx: Context, hunt: Hunt, userId: string, dogIds: string[]): Promise<unknown>;
   /** A device of the user has raised these notices. */
   noticesSeen?(ctx: Context, userId: string, notices: Notice[]): Promise<unknown>;
+  /** A user has another name, which caches may hold. */
+  userRenamed?(ctx: Context, userId: string): Promise<unknown>;
   /** Before a ground's rows go, for what a cascade does not reach. */
   groundDeleted?(ctx: Context, groundId: string): Promise<unknown>;
   /** Before a user's row goes, for what a cascade does not reach. */
@@ -50,6 +52,6 @@ export interface Feature {
 
   /** The ids of the dogs on a live hunt's map. Call `announceHunt` when they change. */
   huntDogs?(ctx: Context, huntId: string): Promise<string[]>;
-  /** Sections of "export my data", by name. */
+  /** Sections of "export my data", by name. One that can be large is given as `JsonPieces`. */
   exportUser?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
 }

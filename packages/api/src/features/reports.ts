@@ -11,5 +11,6 @@ export const reportsFeature: Feature = {
   huntState: [statePart(reportsPart, reportsOnMap)],
   mediaOwners: [{ column: reports.photoKey, mayView: maySeeReportPhoto }],
   exportUser: async (ctx, userId) => ({ reports: await reportsBy(ctx, userId) }),
+  userRenamed: forgetReporter,
   eraseUser: forgetReporter,
 };

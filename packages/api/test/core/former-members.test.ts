@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { endHunt } from "@hgm/shared/api/hunts";
+import { endHunt, getHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite, removeMember } from "@hgm/shared/api/members";
+import { listNotices } from "@hgm/shared/api/notices";
 import { expect, it } from "vitest";
-import { newLiveHunt, newTeam } from "../support/people";
+import { newGround, newLiveHunt, newPerson, newPlannedHunt, newTeam } from "../support/people";
 import { newReport, reportOf } from "../support/records";
 import { serverForFile } from "../support/server";
 
@@ -48,3 +49,23 @@ it("lets a removed member read the hunt that they led, and add nothing until the
   await join(member);
   expect(await errorsOf(member, writes())).toEqual([undefined]);
 });
+
+it.each([true, false])(
+  "tells the heir of a live hunt whose leader leaves (party: %s)",
+  async (hasParty) => {
+    const [admin, leader, there] = await Promise.all(
+      ["Anna", "Bo", "Cia"].map((name) => newPerson(server, name)),
+    );
+    const ground = await newGround(admin, [leader, there]);
+    const params = await newPlannedHunt(leader, ground.id, hasParty ? [admin, there] : []);
+    if (hasParty) await there.call(setParticipation, { params, body: { sharing: true } });
+    await leader.call(startHunt, { params });
+    await leader.call(removeMember, { params: { id: ground.id, userId: leader.id } });
+
+    // The admin has not answered, and may well be at home.
+    const heir = hasParty ? there : admin;
+    expect(await heir.call(getHunt, { params })).toMatchObject({ leaderId: heir.id });
+    const { items } = await heir.call(listNotices, { query: { waiting: "true" } });
+    expect(items.map(({ kind }) => kind)).toContain("lead_taken");
+  },
+);

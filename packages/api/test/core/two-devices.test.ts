@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { logIn } from "@hgm/shared/api/auth";
-import { createPin } from "@hgm/shared/api/grounds";
+import { createPin, deletePin } from "@hgm/shared/api/grounds";
 import * as hunts from "@hgm/shared/api/hunts";
 import { continueHunt } from "@hgm/shared/api/leading";
 import { listNotices, markNoticesSeen } from "@hgm/shared/api/notices";
@@ -43,6 +43,7 @@ async function twoDevices() {
     const { id: standId } = await team.admin.call(createPin, { params: team.ground, body });
     const params = { id: team.hunt.id, userId: team.member.id };
     await team.admin.call(hunts.placeParticipant, { params, body: { standId } });
+    return standId;
   }
   return { ...team, car, pocket, moveTo };
 }
@@ -132,4 +133,12 @@ it("a phone that was away is told only what still holds", async () => {
   ]);
   await admin.call(hunts.endHunt, { params: next });
   expect(await pocket.waiting()).toEqual([]);
+});
+
+it("tells a hunter whose stand is deleted during the hunt", async () => {
+  const { admin, ground, pocket, moveTo } = await twoDevices();
+  const pinId = await moveTo("Stand 4");
+  await admin.call(deletePin, { params: { id: ground.id, pinId } });
+  const alerts = (await pocket.waiting()).filter(({ urgency }) => urgency === "alert");
+  expect(alerts).toMatchObject([{ body: "You no longer have a stand." }]);
 });

@@ -57,7 +57,7 @@ async function leaveGround(
       : dismissMember(ctx, userId, ground.id, userId));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    // A guest who has declined no longer sees the ground, and has nothing to leave.
+    // They were taken off it before it was locked.
     if (error.status === 404) return;
     const details = [{ field: "ground", message: ground.name }];
     throw new Refusal(error.status, error.code, `${ground.name}: ${error.message}`, details);

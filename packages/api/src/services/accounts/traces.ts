@@ -5,7 +5,7 @@ import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, participants, positionFixes } from "../../db/schema/hunts";
 import { notices } from "../../db/schema/notices";
 import { jsonArray } from "../../lib/json-pieces";
-import { announceHunt } from "../hunts/announce";
+import { announceHuntsWith } from "../hunts/announce";
 import { huntIdsOf } from "../hunts/read";
 import { toNotice } from "../notices/inbox";
 import { dropNoticesNaming } from "../notices/notices";
@@ -56,5 +56,5 @@ export async function forgetHunter(ctx: Context, userId: string): Promise<void> 
   // By subject alone, since they may have left a hunt that still holds their fixes.
   await ctx.db.delete(positionFixes).where(eq(positionFixes.subjectId, userId));
   await dropNoticesNaming(ctx, userId);
-  for (const huntId of await huntIdsOf(ctx, userId)) await announceHunt(ctx, huntId);
+  await announceHuntsWith(ctx, userId);
 }

@@ -1,11 +1,9 @@
 import type { profileSchema, User } from "@hgm/shared/schemas/account";
 import { eq } from "drizzle-orm";
 import type { z } from "zod";
-import type { Context } from "../../context";
+import { inTransaction, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { notFound } from "../../lib/refusal";
-import { announceHunt } from "../hunts/announce";
-import { huntIdsOf } from "../hunts/read";
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -24,11 +22,13 @@ export async function changeProfile(
   userId: string,
   change: z.output<typeof profileSchema>,
 ): Promise<User> {
-  await ctx.db
-    .update(users)
-    .set({ ...change, id: userId })
-    .where(eq(users.id, userId));
-  if (change.displayName)
-    for (const huntId of await huntIdsOf(ctx, userId)) await announceHunt(ctx, huntId);
+  await inTransaction(ctx, async (ctx) => {
+    await ctx.db
+      .update(users)
+      .set({ ...change, id: userId })
+      .where(eq(users.id, userId));
+    if (change.displayName)
+      for (const feature of ctx.features) await feature.userRenamed?.(ctx, userId);
+  });
   return readUser(ctx, userId);
 }

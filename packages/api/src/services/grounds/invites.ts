@@ -14,9 +14,9 @@ import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { groundRoles, requireGround, roleIn } from "../access/ground";
 import { participantIn, requireHunt, requireOpen } from "../access/hunt";
-import { announceHunt } from "../hunts/announce";
+import { announceHuntsWith } from "../hunts/announce";
 import { admitToHunt } from "../hunts/participants";
-import { huntIdsOf, lockHunt } from "../hunts/read";
+import { lockHunt } from "../hunts/read";
 import { lockGround } from "./ground-map";
 import { requireRoomForGround } from "./grounds";
 import { announceMembers } from "./members";
@@ -165,8 +165,7 @@ export function redeemInvite(ctx: Context, userId: string, code: string): Promis
       role = "member";
       await ctx.db.insert(memberships).values({ groundId, userId, role, joinedAt: nowDate(ctx) });
       await announceMembers(ctx, groundId, userId);
-      for (const id of await huntIdsOf(ctx, userId, eq(hunts.groundId, groundId)))
-        await announceHunt(ctx, id);
+      await announceHuntsWith(ctx, userId, eq(hunts.groundId, groundId));
     }
     return { groundId, groundName, huntId, role: role ?? "guest" };
   });

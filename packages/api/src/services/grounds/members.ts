@@ -1,8 +1,9 @@
 import { isOpen, partyOf } from "@hgm/shared/rules/hunt-state";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { Role } from "@hgm/shared/schemas/ground";
+import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Member } from "@hgm/shared/schemas/member";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { inTransaction, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { memberships } from "../../db/schema/grounds";
@@ -12,8 +13,8 @@ import { notFound, Refusal } from "../../lib/refusal";
 import { cutSockets, emitChanged, userRoom } from "../../realtime/audience";
 import { groundRoles, memberIdsOf, requireGround, roleIn } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
-import { dropParticipant, participantAt } from "../hunts/participants";
-import { huntIdsOf, readHunts } from "../hunts/read";
+import { dropParticipant, passLead } from "../hunts/participants";
+import { huntIdsOf, lockHunt } from "../hunts/read";
 import { byName, lockGround } from "./ground-map";
 import { revokeUsedInvites } from "./known-invites";
 
@@ -99,39 +100,34 @@ export function changeRole(
 }
 
 /** A hunt that loses its leader goes to a member in its party, or else to an admin. */
+function heirOf(hunt: Hunt, adminId: string): string {
+  const members = partyOf(hunt).filter(({ userId, guest }) => userId !== hunt.leaderId && !guest);
+  // Only the leader can lift a cease-fire, so someone who is known to be there goes first.
+  const coming = members.filter(({ rsvp }) => rsvp === "yes");
+  const heirs = (coming.length > 0 ? coming : members).map(({ userId }) => userId);
+  return heirs.includes(adminId) ? adminId : (heirs[0] ?? adminId);
+}
+
 async function leaveHunts(
   ctx: Context,
   groundId: string,
   userId: string,
   adminId: string,
 ): Promise<void> {
-  for (const hunt of await readHunts(
-    ctx,
-    await huntIdsOf(ctx, userId, eq(hunts.groundId, groundId)),
-  )) {
-    if (isOpen(hunt.status)) {
-      if (hunt.leaderId === userId) {
-        const heirs = partyOf(hunt).filter((other) => other.userId !== userId && !other.guest);
-        const leaderId =
-          (heirs.find((heir) => heir.userId === adminId) ?? heirs[0])?.userId ?? adminId;
-        await ctx.db.update(hunts).set({ leaderId }).where(eq(hunts.id, hunt.id));
-        await ctx.db
-          .insert(participants)
-          .values({ huntId: hunt.id, userId: leaderId, rsvp: "yes" })
-          .onConflictDoUpdate({
-            target: [participants.huntId, participants.userId],
-            set: { rsvp: "yes" },
-          });
-      }
-      await dropParticipant(ctx, hunt, userId);
-    } else {
-      await ctx.db
-        .update(participants)
-        .set({ dismissed: true })
-        .where(participantAt(hunt.id, userId));
-    }
-    await announceHunt(ctx, hunt.id);
+  const onGround = eq(hunts.groundId, groundId);
+  const open = and(onGround, inArray(hunts.status, ["planned", "live"]));
+  const huntIds = await huntIdsOf(ctx, userId, onGround);
+  for (const huntId of await huntIdsOf(ctx, userId, open)) {
+    const hunt = await lockHunt(ctx, huntId);
+    if (!isOpen(hunt.status)) continue;
+    if (hunt.leaderId === userId) await passLead(ctx, hunt, heirOf(hunt, adminId));
+    await dropParticipant(ctx, hunt, userId);
   }
+  await ctx.db
+    .update(participants)
+    .set({ dismissed: true })
+    .where(and(eq(participants.userId, userId), inArray(participants.huntId, huntIds)));
+  for (const huntId of huntIds) await announceHunt(ctx, huntId);
 }
 
 /** Removes a member or a guest, or lets one leave. Their finished hunts stay theirs to read. */

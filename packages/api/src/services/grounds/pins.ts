@@ -8,6 +8,7 @@ import { participants } from "../../db/schema/hunts";
 import { notFound, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { announceHunt } from "../hunts/announce";
+import { readHunts } from "../hunts/read";
 import { editGround } from "./edit";
 
 type PinInput = z.output<typeof pinInputSchema>;
@@ -31,7 +32,14 @@ async function vacateStand(ctx: Context, standId: string): Promise<void> {
     .set({ standId: null })
     .where(eq(participants.standId, standId))
     .returning();
-  for (const huntId of new Set(vacated.map((row) => row.huntId))) await announceHunt(ctx, huntId);
+  for (const hunt of await readHunts(
+    ctx,
+    vacated.map(({ huntId }) => huntId),
+  )) {
+    for (const { userId } of vacated.filter(({ huntId }) => huntId === hunt.id))
+      for (const feature of ctx.features) await feature.standChanged?.(ctx, hunt, userId, null);
+    await announceHunt(ctx, hunt.id);
+  }
 }
 
 export function addPin(

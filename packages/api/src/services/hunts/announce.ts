@@ -1,14 +1,15 @@
 import { changedEvent } from "@hgm/shared/realtime/contract";
 import { huntStateEvent } from "@hgm/shared/realtime/hunt";
 import { isInParty, partyOf } from "@hgm/shared/rules/hunt-state";
+import type { SQL } from "drizzle-orm";
 import { afterCommit, inBackground, type Context } from "../../context";
 import type { Topic } from "../../gateways/bus";
 import { emission, huntRoom } from "../../realtime/audience";
 import { cutSocket, sendHere, socketsIn, userOf } from "../../realtime/local-sockets";
-import { memberIdsOf } from "../access/ground";
 import { participantIn } from "../access/hunt";
+import { viewerIdsOf } from "../access/records";
 import { refreshFeed } from "../positions/feeds";
-import { findHunt, huntCache } from "./read";
+import { findHunt, huntCache, huntIdsOf } from "./read";
 
 const huntChangedTopic: Topic<string> = { name: "hunt changed" };
 
@@ -22,6 +23,11 @@ export async function announceHunt(ctx: Context, huntId: string): Promise<void> 
     ctx.bus.forward?.(huntChangedTopic.name, huntId);
     return refreshHunt(ctx, huntId);
   });
+}
+
+/** Call after changing what hunts show of a user. */
+export async function announceHuntsWith(ctx: Context, userId: string, only?: SQL): Promise<void> {
+  for (const huntId of await huntIdsOf(ctx, userId, only)) await announceHunt(ctx, huntId);
 }
 
 export function followHuntChanges(ctx: Context): void {
@@ -53,10 +59,7 @@ export async function refreshHunt(ctx: Context, huntId: string): Promise<void> {
         hunt,
       }),
     );
-    const viewers = [
-      ...hunt.participants.map(({ userId }) => userId),
-      ...(await memberIdsOf(ctx, hunt.groundId)),
-    ];
+    const viewers = await viewerIdsOf(ctx, hunt);
     sendHere(
       ctx,
       emission({ userIds: viewers }, changedEvent, { paths: ["/hunts?", `/hunts/${huntId}?`] }),

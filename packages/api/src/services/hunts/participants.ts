@@ -19,6 +19,7 @@ import { revokeUsedInvites } from "../grounds/known-invites";
 import { announceHunt } from "./announce";
 import { editHunt } from "./edit";
 import { retractHuntNews, tell, tellLeaderOfAnswer } from "./hunt-notices";
+import { lockHunt } from "./read";
 
 type Participation = z.output<typeof participationSchema>;
 
@@ -28,7 +29,7 @@ const LEADER_STAYS = new Refusal(
   "The leader is part of the hunt. Hand over the lead first.",
 );
 
-export const participantAt = (huntId: string, userId: string): SQL | undefined =>
+const participantAt = (huntId: string, userId: string): SQL | undefined =>
   and(eq(participants.huntId, huntId), eq(participants.userId, userId));
 
 async function chooseDogs(
@@ -128,6 +129,20 @@ export function takeOffHunt(
   });
 }
 
+/** Puts the heir in the party, if they are not there. Checks no rights. */
+export async function passLead(ctx: Context, hunt: Hunt, heirId: string): Promise<void> {
+  await ctx.db
+    .insert(participants)
+    .values({ huntId: hunt.id, userId: heirId, rsvp: "yes" })
+    .onConflictDoUpdate({
+      target: [participants.huntId, participants.userId],
+      set: { rsvp: "yes" },
+    });
+  const withHeir = await lockHunt(ctx, hunt.id);
+  await ctx.db.update(hunts).set({ leaderId: heirId }).where(eq(hunts.id, hunt.id));
+  for (const feature of ctx.features) await feature.leadHandedOver?.(ctx, withHeir, heirId);
+}
+
 /** An admin may do it too, for when the leader's phone is dead. */
 export function giveLead(
   ctx: Context,
@@ -139,9 +154,7 @@ export function giveLead(
     const heir = participantIn(requireOpen(hunt), userId);
     if (!isInParty(heir) || heir?.guest)
       throw badField("userId", "The leader must be in the party, and a member of the ground");
-    await ctx.db.update(hunts).set({ leaderId: userId }).where(eq(hunts.id, huntId));
-    await ctx.db.update(participants).set({ rsvp: "yes" }).where(participantAt(huntId, userId));
-    for (const feature of ctx.features) await feature.leadHandedOver?.(ctx, hunt, userId);
+    await passLead(ctx, hunt, userId);
   });
 }
 

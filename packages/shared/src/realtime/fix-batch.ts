@@ -23,10 +23,12 @@ export interface Roster {
   /** Tells the batches of hunts on one socket apart. A reader learns it from the opening batch. */
   channel?: number;
   slots: Slot[];
+  /** A writer's way from a subject's id to its slot. */
+  indexes: Map<string, number>;
 }
 
 export function newRoster(channel?: number): Roster {
-  return { channel, slots: [] };
+  return { channel, slots: [], indexes: new Map() };
 }
 
 const units = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
@@ -43,11 +45,12 @@ export function writeFixBatch(
 ): string {
   let body = "";
   for (const fix of fixes) {
-    let index = roster.slots.findIndex((slot) => slot.subjectId === fix.subjectId);
-    if (index < 0) {
+    let index = roster.indexes.get(fix.subjectId);
+    if (index === undefined) {
       const { subjectType, subjectId } = fix;
       index =
         roster.slots.push({ subjectType, subjectId, lat: units(fix.lat), lon: units(fix.lon) }) - 1;
+      roster.indexes.set(subjectId, index);
     }
     const slot = roster.slots[index]!;
     const battery = fix.batteryPct === undefined ? 0 : Math.round(fix.batteryPct) + 1;

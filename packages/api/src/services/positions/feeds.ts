@@ -5,7 +5,8 @@ import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import { inBackground, perServer, type Context } from "../../context";
 import { gapTopic, type Topic } from "../../gateways/bus";
 import { emission, huntRoom } from "../../realtime/audience";
-import { ioOf, sendHere, socketsIn } from "../../realtime/local-sockets";
+import { sendDirect } from "../../realtime/direct-send";
+import { sendHere, socketsIn } from "../../realtime/local-sockets";
 import { findHunt } from "../hunts/read";
 import { readRecentFixes } from "./fix-store";
 import { HuntFeed } from "./hunt-feed";
@@ -77,9 +78,9 @@ export function feedOf({ server: ctx }: Context, huntId: string): Promise<HuntFe
   const feeds = feedsOf(ctx);
   let entry = feeds.entries.get(huntId);
   if (!entry) {
-    const room = ioOf(ctx).to(huntRoom(huntId));
+    const room = huntRoom(huntId);
     const feed = new HuntFeed(feeds.nextChannel++, ctx.clock, (batch) =>
-      room.emit(fixBatchEvent.name, batch),
+      sendDirect(ctx, room, fixBatchEvent.name, batch),
     );
     entry = { feed, ready: align(ctx, huntId, feed, "all"), used: true };
     feeds.entries.set(huntId, entry);

@@ -4,20 +4,22 @@ import { TRAIL_MS, type SubjectFix } from "@hgm/shared/schemas/fix";
 import type { Clock } from "../../context";
 import { lastBeat, msUntilBeat } from "../../lib/beat";
 
-const BATCH_EVERY_MS = 1000;
+const GATHER_MS = 1000;
 /** A fix a second for the length of a trail. */
 const MAX_TRAIL_FIXES = TRAIL_MS / 1000;
 
 interface Subject extends FixGate<SubjectFix> {
   /** A dog's recent fixes, in time order. */
   trail: SubjectFix[];
+  /** Its fixes for the next batch: a dog's new stretch of trail, or else only the newest. */
+  unsent: SubjectFix[];
 }
 
 /** Where one hunt's subjects are, and the batches that tell this server's sockets so. */
 export class HuntFeed {
   private readonly subjects = new Map<string, Subject>();
   private readonly roster: Roster;
-  private unsent: SubjectFix[] = [];
+  private waiting: Subject[] = [];
   private timer?: NodeJS.Timeout;
   private sentAt = -Infinity;
 
@@ -35,12 +37,19 @@ export class HuntFeed {
 
   /** Only a subject that has been added gets onto the map. */
   add(subjectId: string): void {
-    if (!this.subjects.has(subjectId)) this.subjects.set(subjectId, { trail: [] });
+    if (!this.subjects.has(subjectId))
+      this.subjects.set(subjectId, {
+        newest: undefined,
+        doubted: undefined,
+        trail: [],
+        unsent: [],
+      });
   }
 
   remove(subjectId: string): void {
+    const gone = this.subjects.get(subjectId);
     this.subjects.delete(subjectId);
-    this.unsent = this.unsent.filter((fix) => fix.subjectId !== subjectId);
+    this.waiting = this.waiting.filter((subject) => subject !== gone);
   }
 
   /** Judges a fix from a device, and shows it if it is good. Returns it as it is to be stored. */
@@ -64,16 +73,18 @@ export class HuntFeed {
     if (!subject) return;
     const isNewest = !subject.newest || fix.at > subject.newest.at;
     if (isNewest) subject.newest = fix;
-    if (fix.subjectType === "dog" && this.extendTrail(subject, fix)) {
-      this.unsent.push(fix);
-    } else if (isNewest) {
-      const index = this.unsent.findIndex((other) => other.subjectId === fix.subjectId);
-      this.unsent[index < 0 ? this.unsent.length : index] = fix;
-    } else return;
-    this.timer ??= setTimeout(
-      () => this.flush(),
-      msUntilBeat(this.sentAt + BATCH_EVERY_MS),
-    ).unref();
+    const onTrail = fix.subjectType === "dog" && this.extendTrail(subject, fix);
+    if (!onTrail && !isNewest) return;
+    if (subject.unsent.length === 0) this.waiting.push(subject);
+    if (onTrail) subject.unsent.push(fix);
+    else subject.unsent = [fix];
+    this.timer ??= setTimeout(() => this.flush(), msUntilBeat(this.nextBatchAt())).unref();
+  }
+
+  /** A quiet hunt's fix goes at once. A busy one's waits for others, since the cost is in the writes. */
+  private nextBatchAt(): number {
+    const now = lastBeat();
+    return now - this.sentAt < GATHER_MS ? now + GATHER_MS : now;
   }
 
   private extendTrail({ trail }: Subject, fix: SubjectFix): boolean {
@@ -89,10 +100,11 @@ export class HuntFeed {
   private flush(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    if (this.unsent.length === 0) return;
+    const fixes: SubjectFix[] = [];
+    for (const subject of this.waiting.splice(0)) fixes.push(...subject.unsent.splice(0));
+    if (fixes.length === 0) return;
     this.sentAt = lastBeat();
-    this.send(writeFixBatch(this.roster, this.unsent, this.clock.now()));
-    this.unsent = [];
+    this.send(writeFixBatch(this.roster, fixes, this.clock.now()));
   }
 
   positions(): SubjectFix[] {
@@ -102,9 +114,8 @@ export class HuntFeed {
   /** The batch for a socket that is about to join: the whole roster, and all that is on the map. */
   opening(): string {
     // Those who have joined must get each new slot first, or their rosters would differ from this.
-    const isNew = (fix: SubjectFix): boolean =>
-      !this.roster.slots.some((slot) => slot.subjectId === fix.subjectId);
-    if (this.unsent.some(isNew)) this.flush();
+    const isNew = ({ newest }: Subject): boolean => !this.roster.indexes.has(newest!.subjectId);
+    if (this.waiting.some(isNew)) this.flush();
     const now = this.clock.now();
     const fixes = [...this.subjects.values()].flatMap(({ newest, trail }) =>
       newest ? [...trail.filter((fix) => fix !== newest && fix.at >= now - TRAIL_MS), newest] : [],

@@ -29,9 +29,11 @@ export async function publishFixes(
 ): Promise<{ accepted: number; stored: Promise<void> }> {
   const feed = await feedOf(ctx, huntId);
   const oldest = ctx.clock.now() - OLDEST_FIX_MS;
-  const good = fixes
-    .toSorted((a, b) => a.at - b.at)
-    .flatMap((fix) => (fix.at > oldest && feed.admit(fix)) || []);
+  const good: SubjectFix[] = [];
+  for (const fix of fixes.length > 1 ? fixes.toSorted((a, b) => a.at - b.at) : fixes) {
+    const taken = fix.at > oldest && feed.admit(fix);
+    if (taken) good.push(taken);
+  }
   if (ctx.bus.forward)
     void forwarderOf(ctx).add(
       good.map((fix) => [huntId, fix]),
@@ -58,6 +60,7 @@ export async function shareFixes(
     accuracyM,
     at: Date.parse(ts),
     batteryPct: batteryPct ?? undefined,
+    state: undefined,
   }));
   const { accepted, stored } = await publishFixes(ctx, huntId, fixes, awaited);
   if (awaited) await stored;

@@ -1,10 +1,8 @@
 import { raiseAlerts } from "@hgm/shared/dogs/alerts";
 import { reportIntervalS, silenceLimitS } from "@hgm/shared/dogs/interval";
 import { inOrder, type Reading } from "@hgm/shared/dogs/reading";
-import { judgeReadings, type JudgedReading } from "@hgm/shared/dogs/state";
 import { statusOf } from "@hgm/shared/dogs/status";
 import { dogStatusEvent } from "@hgm/shared/realtime/dogs";
-import { isStale } from "@hgm/shared/rules/fix-age";
 import { isFuture, isNowhere } from "@hgm/shared/rules/fix-quality";
 import type { ReadingReceipt } from "@hgm/shared/schemas/trackers";
 import type { Context } from "../../context";
@@ -14,12 +12,11 @@ import { Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
 import { alertHandler, landOf } from "../dogs/alerts";
 import { dogFacts, isFollowed, liveOutingsOf, type DogFacts, type LiveOuting } from "../dogs/facts";
-import { fixesOfDog } from "../dogs/fixes";
 import { fileLateReadings } from "../dogs/late-readings";
-import { publishFixes } from "../positions/positions";
 import { readBatch } from "./batch";
 import { extendLog, inTurn, loadLog, MAX_RECENT, type DogLog } from "./dog-log";
 import { storeBacklog, storeReport } from "./reading-store";
+import { showBacklog, showParty } from "./show-party";
 
 const NOT_PAIRED = new Refusal(409, "not_paired", "The collar is on no dog. Keep the readings.");
 const CONTENDED = new Refusal(503, "busy", "The dog's readings are coming by two ways. Try again.");
@@ -76,9 +73,8 @@ export async function takeReadings(
   );
   const backlog = readings.slice(0, -MAX_RECENT);
   await storeBacklog(ctx, { dogId: dog.id, serial: tracker.serial, readings: backlog });
-  if (outings.length > 0 && shown < readings.length) {
-    await showParty(ctx, source, judgeReadings(readings).judged.slice(0, readings.length - shown));
-  }
+  if (outings.length > 0 && shown < readings.length)
+    await showBacklog(ctx, dog.id, outings, readings.slice(0, readings.length - shown));
   await fileLateReadings(ctx, dog.id, readings);
   return reportIntervalS(source.wanted, log.memory?.batteryPct ?? null);
 }
@@ -110,15 +106,11 @@ async function takePresent(
       revision: log.revision,
       status,
       told,
+      lostAt: now + silenceLimitS(intervalS) * 1000,
     };
     // First, so that the party sees the dog at once, and even while nothing can be stored.
-    await showParty(ctx, source, judged);
-    const lostAt = now + silenceLimitS(intervalS) * 1000;
-    const stored = await storeReport(
-      ctx,
-      { ...write, lostAt },
-      alerts.length > 0 || isFollowed(ctx, dog),
-    );
+    await showParty(ctx, dog.id, outings, judged);
+    const stored = await storeReport(ctx, write, alerts.length > 0 || isFollowed(ctx, dog));
     slot.log = stored ? { revision: log.revision + 1, recent, memory, status, told } : undefined;
     if (!slot.log) continue;
 
@@ -134,22 +126,4 @@ async function takePresent(
 function usualGapS(recent: Reading[]): number {
   const gapsS = recent.slice(1).map(({ at }, index) => (at - (recent[index]?.at ?? at)) / 1000);
   return gapsS.length > 0 ? Math.max(...gapsS.slice(-5)) : SLOWEST_INTERVAL_S;
-}
-
-/** The party gets the track from when the dog joined them, and where it is now in any case. */
-async function showParty(
-  ctx: Context,
-  { dog, outings }: Source,
-  judged: JudgedReading[],
-): Promise<void> {
-  if (outings.length === 0) return;
-  const fixes = fixesOfDog(dog.id, judged);
-  const current = fixes.filter(({ at }) => !isStale(at, ctx.clock.now())).at(-1);
-  for (const { hunt, since } of outings) {
-    await publishFixes(
-      ctx,
-      hunt.id,
-      fixes.filter((fix) => fix.at >= since || fix === current),
-    );
-  }
 }

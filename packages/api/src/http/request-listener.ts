@@ -2,6 +2,7 @@ import type { RequestListener } from "node:http";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import type { Context } from "../context";
+import { nextBeat } from "../lib/beat";
 import { explainFailure } from "../lib/explain-failure";
 import { notFound } from "../lib/refusal";
 import { jsonReply } from "./replies";
@@ -41,7 +42,10 @@ export function createRequestListener(ctx: Context): RequestListener {
   });
 
   const listener = getRequestListener(app.fetch);
-  return (request, response) => {
+  const unhurried = new Set(
+    routes.flatMap((route) => (route.unhurried ? route.endpoint.path : [])),
+  );
+  const answer: RequestListener = (request, response) => {
     response.setHeader("X-Content-Type-Options", "nosniff");
     if (request.headers.origin) {
       response.setHeader("Access-Control-Allow-Origin", "*");
@@ -49,5 +53,9 @@ export function createRequestListener(ctx: Context): RequestListener {
     }
     if (request.method === "OPTIONS") response.writeHead(204, PREFLIGHT).end();
     else void listener(request, response);
+  };
+  return (request, response) => {
+    if (unhurried.has(request.url ?? "")) void nextBeat().then(() => answer(request, response));
+    else answer(request, response);
   };
 }

@@ -28,6 +28,8 @@ export interface RouteOptions {
   rate?: RateLimit;
   /** The call guesses a secret or makes an account, so it also counts against its address. */
   attempt?: true;
+  /** Devices call it all day, so it is answered on the next beat, with others of its kind. */
+  unhurried?: true;
 }
 
 export interface Route extends RouteOptions {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 
 export function newDeviceSecret(): string {
   return randomBytes(24).toString("hex");
@@ -6,5 +6,5 @@ export function newDeviceSecret(): string {
 
 /** A device's secret is random, not chosen, so a quick hash is enough. */
 export function hashOfSecret(secret: string): string {
-  return createHash("sha256").update(secret).digest("hex");
+  return hash("sha256", secret);
 }

@@ -1,7 +1,7 @@
 import type { ClientEvent, StatePart } from "@hgm/shared/realtime/contract";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Socket } from "socket.io";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Context } from "../context";
 
 export interface SocketCall<Payload = unknown> {
@@ -27,7 +27,8 @@ export function onSocket<Schema extends z.ZodType, Ack>(
   event: ClientEvent<Schema, Ack>,
   handle: (call: SocketCall<z.output<Schema>>) => Promise<Ack | void> | Ack | void,
 ): SocketHandler {
-  return { event: event as ClientEvent, handle: handle as SocketHandler["handle"] };
+  const compiled = { name: event.name, payload: z.compile(event.payload) };
+  return { event: compiled as ClientEvent, handle: handle as SocketHandler["handle"] };
 }
 
 export interface HuntStatePart {

@@ -16,7 +16,7 @@ export const trackerRoutes = [
     api.sendReadings,
     async ({ ctx, bearer, body }) =>
       takeBatch(ctx, await collarWithSecret(ctx, bearer), body.readings),
-    { maxBodyBytes: MAX_BATCH_BYTES },
+    { maxBodyBytes: MAX_BATCH_BYTES, unhurried: true },
   ),
   route(api.renewIngestUrl, ({ ctx, userId }) => replaceIngestUrl(ctx, userId)),
   ...[api.ingestByQuery, api.ingestByBody].map((endpoint) =>

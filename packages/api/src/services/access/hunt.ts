@@ -21,8 +21,14 @@ const READ_ONLY = new Refusal(
   "You are no longer on this ground, so you can only read its hunts.",
 );
 
-export function participantIn(hunt: Hunt, userId: string): Participant | undefined {
-  return hunt.participants.find((participant) => participant.userId === userId);
+const indexes = new WeakMap<Participant[], Map<string, Participant>>();
+
+/** By an index, since every fix asks. */
+export function participantIn({ participants }: Hunt, userId: string): Participant | undefined {
+  let index = indexes.get(participants);
+  if (!index)
+    indexes.set(participants, (index = new Map(participants.map((one) => [one.userId, one]))));
+  return index.get(userId);
 }
 
 /** The hunt, if the caller is to it what is needed. It costs no query once it has been read. */

@@ -31,7 +31,7 @@ const openOutings = readTogether(
 /** What each of a collar's reports needs to know of its dog. */
 export const dogFacts = sharedCache("dog", async (ctx, dogId): Promise<DogFacts | undefined> => {
   const [dog] = await dogRows(ctx, dogId);
-  return dog && { ...dog, outings: await openOutings(ctx, dogId) };
+  return dog && { outings: await openOutings(ctx, dogId), ...dog };
 });
 
 export interface LiveOuting {

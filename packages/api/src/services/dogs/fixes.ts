@@ -3,8 +3,21 @@ import type { SubjectFix } from "@hgm/shared/schemas/fix";
 
 /** Those of the readings that have a believable position, as a hunt takes them. */
 export function fixesOfDog(dogId: string, judged: JudgedReading[]): SubjectFix[] {
-  return judged.flatMap(({ fix, state, reading }): SubjectFix[] => {
+  const fixes: SubjectFix[] = [];
+  for (const { fix, state, reading } of judged) {
+    if (!fix) continue;
+    const { lat, lon, accuracyM, at } = fix;
     const batteryPct = reading.batteryPct ?? undefined;
-    return fix ? [{ ...fix, subjectType: "dog", subjectId: dogId, state, batteryPct }] : [];
-  });
+    fixes.push({
+      subjectType: "dog",
+      subjectId: dogId,
+      lat,
+      lon,
+      accuracyM,
+      at,
+      batteryPct,
+      state,
+    });
+  }
+  return fixes;
 }

@@ -35,14 +35,15 @@ export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
     .where(inArray(participants.huntId, ids))
     .orderBy(users.displayName, users.id);
 
+  // No literal here begins with a spread: V8 would give each object a shape of its own, which slows every fix.
   const found = new Map<string, Hunt>();
   for (const {
     hunt: { warnedOfEnd, ...hunt },
     groundName,
   } of rows) {
     found.set(hunt.id, {
-      ...hunt,
       groundName,
+      ...hunt,
       startAt: hunt.startAt.toISOString(),
       endAt: hunt.endAt.toISOString(),
       startedAt: hunt.startedAt?.toISOString() ?? null,
@@ -53,11 +54,11 @@ export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
   for (const { participant, ...person } of people) {
     const { chosenAt, deviceId, dismissed, ...fields } = participant;
     found.get(fields.huntId)?.participants.push({
-      ...fields,
-      ...person,
       // The whole hunt goes to every phone at each change, so what says nothing is left out.
       deviceId: deviceId ?? undefined,
       dismissed: (dismissed && person.guest) || undefined,
+      ...fields,
+      ...person,
     });
   }
   return [...found.values()];

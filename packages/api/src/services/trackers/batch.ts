@@ -1,9 +1,11 @@
 import type { Reading } from "@hgm/shared/dogs/reading";
 import { isFuture } from "@hgm/shared/rules/fix-quality";
 import { readingSchema, type ReadingFault } from "@hgm/shared/schemas/trackers";
+import { z } from "zod";
 
 export const MAX_BATCH_BYTES = 3 * 1024 * 1024;
 const MAX_FAULTS_LISTED = 20;
+const reading = z.compile(readingSchema);
 
 /**
  * Reads the own collar's batch. A reading without a usable time is dropped; any other bad field
@@ -20,7 +22,7 @@ export function readBatch(
   };
 
   sent.forEach((item, index) => {
-    let result = readingSchema.safeParse(item);
+    let result = reading.safeParse(item);
     if (!result.success) {
       const repaired: Record<string, unknown> = { ...(typeof item === "object" ? item : {}) };
       for (const { path, message } of result.error.issues) {
@@ -29,7 +31,7 @@ export function readBatch(
         delete repaired[field];
       }
       if (repaired.ts === undefined) return;
-      result = readingSchema.safeParse(repaired);
+      result = reading.safeParse(repaired);
       if (!result.success) return;
     }
 

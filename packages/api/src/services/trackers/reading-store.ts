@@ -7,7 +7,7 @@ import { trackerReadings } from "../../db/schema/dogs";
 import { groupCommit } from "../../lib/group-commit";
 
 /** How long a report waits for others to share its statement: the longer, the more have lately. */
-const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 1000 };
+const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 400 };
 /** A backlog is written in pieces, between which live reports get their turn. */
 const BACKLOG_PIECE = 1000;
 
@@ -33,7 +33,9 @@ function rowsOf(batches: Readings[]): string {
         dogId,
         serial,
         at,
-        ...spot,
+        lat: spot?.lat,
+        lon: spot?.lon,
+        accuracyM: spot?.accuracyM,
         batteryPct,
         barks,
       })),
@@ -63,7 +65,15 @@ const writerOf = perServer((ctx) =>
     const { least, perSharer, most } = SHARE_WITHIN_MS;
     paceOf(ctx).waitMs = Math.min(most, least + perSharer * (entries.length - 1));
     const writes = entries.map(({ write }) => write);
-    const statuses = JSON.stringify(writes.map(({ readings, serial, ...status }) => status));
+    const statuses = JSON.stringify(
+      writes.map(({ dogId, revision, status, told, lostAt }) => ({
+        dogId,
+        revision,
+        status,
+        told,
+        lostAt,
+      })),
+    );
     const { rows } = await ctx.db.execute<{ dog_id: string }>(sql`
       with updated as (
         update dog_statuses as old set revision = old.revision + 1, status = next.status,

@@ -163,6 +163,19 @@ describe("mail", () => {
     expect(await reasonsOf(camera)).toEqual([null, "not_media", null]);
   });
 
+  it("brings a picture whose part has no type, and is refused when its parts cannot be found", async () => {
+    const camera = await aCamera();
+    const mail = cameraMail({ "1.jpeg": await picture() });
+    const untyped = mail
+      .replace(/Content-Type: application.*\r\n/, "")
+      .replace("attachment", "inline");
+    expect((await mailAs(camera, untyped)).ok).toBe(true);
+    expect(await camera.media()).toMatchObject([{ fileName: "1.jpeg" }]);
+    const { dialogue } = await mailAs(camera, mail.replace('"part"', '"other"'));
+    expect(dialogue).toMatch(/554 .*damaged/);
+    expect(await reasonsOf(camera)).toEqual(["damaged", null]);
+  });
+
   it("shows that the camera is alive when it holds only a link, which is not followed", async () => {
     const camera = await aCamera();
     const link = Object.values(server.agencies.env)[0];

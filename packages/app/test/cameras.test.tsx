@@ -64,6 +64,11 @@ test("no settings are offered for a way in that the server does not listen on", 
     ftp: { port: 21, tlsPort: null },
   };
   expect(setupLines("smtp", setup)).toEqual([]);
+  const withMail = { ...setup, host: "example.org", login: "cam1", smtp: setup.ftp };
+  expect(setupLines("smtp", withMail)).toContainEqual({
+    name: "sender",
+    value: "cam1@example.org",
+  });
   expect(setupLines("ftp", setup)).toContainEqual({ name: "portPlain", value: "21" });
 });
 

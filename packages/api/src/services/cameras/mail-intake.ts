@@ -1,81 +1,18 @@
-import { createReadStream } from "node:fs";
-import { pipeline, type Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import { readReport, REPORT_CHARS } from "@hgm/shared/rules/cameras/status-report";
 import { CAMERA_LIMITS, type Receipt } from "@hgm/shared/schemas/cameras";
-import { Joiner, Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
-import { type AttachmentStream, MailParser, type MessageText } from "mailparser";
 import { type Context, nowDate } from "../../context";
 import { spool } from "../../lib/spool";
 import { type Channel, record, refuse, refusedAs, requireSomeTaken, takeFile } from "./intake";
+import { dateOf, nameOf, openMail } from "./mail-parts";
 import { cutOff, DeliveryRefusal } from "./refusals";
 import { noteReport } from "./status";
 
-const TEXT_BYTES = 64 * 1024;
-
-/** Links and HTML are never followed or rendered, so the parser is spared that work. */
-const PARSING = {
-  skipHtmlToText: true,
-  skipTextToHtml: true,
-  skipTextLinks: true,
-  skipImageLinks: true,
-  checksumAlgo: false,
-  maxHeadSize: 128 * 1024,
-} as const;
-
-/** Suntek names its picture in a `file_name` parameter of its own invention. */
-function nameOf({ filename, headers }: AttachmentStream): string | undefined {
-  const disposition = headers.get("content-disposition");
-  const hasParams = typeof disposition === "object" && "params" in disposition;
-  return (
-    filename ?? (hasParams ? (disposition.params as Record<string, string>).file_name : undefined)
-  );
-}
-
-/** A date without a zone would be read in the server's, so it is not used. */
-function dateOf({ headerLines }: MailParser): number | undefined {
-  const line = headerLines ? headerLines.find(({ key }) => key === "date")?.line : undefined;
-  const [, zoned] = /^date:(.{0,60}?:\d\d +(?:[+-]\d{4}|GMT|UTC?))/i.exec(line ?? "") ?? [];
-  return Date.parse(zoned ?? "") || undefined;
-}
-
-/** The parser handles a mail's text in one piece, and megabytes of it would stall the server. */
-async function* withShortText(chunks: AsyncIterable<SplitterChunk>): AsyncGenerator<SplitterChunk> {
-  let left = TEXT_BYTES;
-  for await (const chunk of chunks) {
-    const isText =
-      chunk.type === "body" &&
-      chunk.node.disposition !== "attachment" &&
-      /^(text\/|message\/delivery|$)/.test(chunk.node.contentType || "");
-    if (isText) {
-      const value = chunk.value.subarray(0, left);
-      left -= value.length;
-      if (value.length > 0) yield { ...chunk, value };
-    } else yield chunk;
-  }
-}
-
-async function* partsOf(parser: MailParser): AsyncGenerator<AttachmentStream | MessageText> {
-  try {
-    yield* parser;
-  } catch {
-    throw new DeliveryRefusal("damaged");
-  }
-}
-
 async function takeParts(ctx: Context, channel: Channel, path: string): Promise<Receipt[]> {
-  const parser = new MailParser(PARSING);
-  // A failure anywhere ends the parser, where it is met.
-  pipeline(
-    createReadStream(path),
-    new Splitter(PARSING),
-    withShortText,
-    new Joiner(),
-    parser,
-    () => {},
-  );
+  const { parser, parts } = openMail(path);
   const receipts: Receipt[] = [];
   let text = "";
-  for await (const part of partsOf(parser)) {
+  for await (const part of parts) {
     if (part.type === "text") {
       text =
         part.text ||

@@ -28,14 +28,17 @@ export function setupLines(way: Way, setup: CameraSetup, secrets?: CameraSecrets
     ] as const
   ).flatMap(({ name, value }) => (value === null ? [] : { name, value: String(value) }));
   if (ports.length === 0) return [];
+  const addresses: SetupLine[] = [
+    // The mail listener refuses a sender without a domain, such as the bare login.
+    { name: "sender", value: `${setup.login}@${setup.host}` },
+    { name: "recipient", value: secrets?.mailAddress },
+  ];
   return [
     { name: "server", value: setup.host },
     ...ports,
     { name: "login", value: setup.login },
     { name: "password", value: secrets?.password },
-    way === "smtp"
-      ? { name: "recipient", value: secrets?.mailAddress }
-      : { name: "folder", value: "/" },
+    ...(way === "smtp" ? addresses : [{ name: "folder", value: "/" } as const]),
   ];
 }
 

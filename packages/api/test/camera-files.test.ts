@@ -1,11 +1,13 @@
-import { readFile } from "node:fs/promises";
+import { AsyncLocalStorage } from "node:async_hooks";
+import { readFile, symlink } from "node:fs/promises";
 import { connect } from "node:net";
 import { join } from "node:path";
+import { crc32 } from "node:zlib";
 import * as api from "@hgm/shared/api/cameras";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import fc from "fast-check";
 import sharp from "sharp";
-import { beforeAll, describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { readExif } from "../src/services/cameras/formats/exif";
 import {
   download,
@@ -119,6 +121,31 @@ describe("a picture", () => {
         temperatureC: -5,
       },
     ]);
+  });
+
+  it("is shared as a copy when its position lies where a decoder does not look", async () => {
+    const tagged = await picture(secondsAgo(5), GPS_TAGS);
+    const png = await sharp(await picture())
+      .png()
+      .toBuffer();
+    const tags = Buffer.concat([
+      Buffer.from("eXIf"),
+      (await sharp(tagged).metadata()).exif!.subarray(6),
+    ]);
+    const word = (value: number) => Buffer.from(value.toString(16).padStart(8, "0"), "hex");
+    const chunk = [word(tags.length - 4), tags, word(crc32(tags))];
+    const camera = await aCamera();
+    for (const file of [
+      Buffer.concat([png.subarray(0, -12), ...chunk, png.subarray(-12)]),
+      Buffer.concat([await picture(secondsAgo(5)), tagged]),
+      await picture(secondsAgo(5), { IFD0: { ImageDescription: "GPS:60.5,15.0" } }),
+    ]) {
+      const [{ mediaId }] = await camera.send(file);
+      const media = (await camera.media()).find(({ id }) => id === mediaId)!;
+      expect(await download(server, media.originalUrl)).toEqual(file);
+      const shared = await download(server, media.downloadUrl);
+      expect(shared.toString("latin1")).not.toMatch(/Exif|eXIf|GPS:/);
+    }
   });
 
   it("arrives with a zeroed date, and tells the battery in its comment", async () => {
@@ -275,6 +302,27 @@ describe.skipIf(!hasFfmpeg)("a video", () => {
     });
     expect(Buffer.from(await part.arrayBuffer())).toEqual(mp4.subarray(10, 20));
     expect((await sharp(await download(server, media!.thumbUrl)).metadata()).width).toBe(320);
+  });
+
+  it("waits for room when the disk fills up during its conversion", async () => {
+    const { files, log } = server.ctx;
+    const lend = files.withScratchFile;
+    // The MP4 is the one scratch file that is asked for while another is in use.
+    const inUse = new AsyncLocalStorage();
+    const disk = vi.spyOn(files, "withScratchFile").mockImplementation((work) =>
+      lend(async (path) => {
+        if (inUse.getStore()) await symlink("/dev/full", path);
+        return inUse.run(true, work, path);
+      }),
+    );
+    const complaint = vi.spyOn(log, "error").mockImplementation(() => {});
+    onTestFinished(() => [disk, complaint].forEach((spy) => spy.mockRestore()));
+    const camera = await aCamera();
+    await camera.send(await video("avi"));
+    await expect.poll(() => complaint.mock.calls.length, { timeout: 30_000 }).toBeGreaterThan(0);
+    disk.mockRestore();
+    const retried = () => server.runJob("camera-videos").then(camera.media);
+    await expect.poll(retried, { timeout: 30_000 }).toMatchObject([{ state: "ready" }]);
   });
 
   it.each(["avi", "mp4"] as const)("is refused when the %s is cut off", async (format) => {

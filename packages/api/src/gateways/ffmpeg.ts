@@ -18,6 +18,8 @@ export interface VideoConverter {
 
 export const CONVERSION_TIMEOUT_MS = 10 * 60_000;
 
+const DISK_FULL = "No space left on device";
+
 const words = (text: string) => text.split(" ");
 const FIT_FULL_HD =
   "scale='min(1920,iw)':'min(1080,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2:out_range=tv";
@@ -33,10 +35,16 @@ function inputOf({ path, contentType }: VideoFile): string[] {
   return [...words(`${limits} -protocol_whitelist file -f ${format} -i`), `file:${path}`];
 }
 
+/** Only the end of what it said: a damaged video draws a complaint for each frame. */
+function failureOf(said: Buffer | string): Error {
+  const error = new Error(`ffmpeg failed: ${said.toString().slice(-300)}`);
+  return said.includes(DISK_FULL) ? Object.assign(error, { code: "ENOSPC" }) : error;
+}
+
 /** Uses the ffmpeg that `PATH` leads to. `signal` ends whatever is running. */
 export function ffmpegConverter(PATH: string, signal: AbortSignal): VideoConverter {
   async function run(args: string[]): Promise<Buffer> {
-    const running = promisify(execFile)("ffmpeg", [...words("-nostdin -v fatal -y"), ...args], {
+    const running = promisify(execFile)("ffmpeg", [...words("-nostdin -v error -y"), ...args], {
       env: { PATH },
       encoding: "buffer",
       maxBuffer: 32 * 1024 * 1024,
@@ -46,7 +54,12 @@ export function ffmpegConverter(PATH: string, signal: AbortSignal): VideoConvert
     });
     // Live positions share the machine, and come first.
     if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
-    return (await running).stdout;
+    const { stdout, stderr } = await running.catch((error: Error & { stderr?: Buffer }) => {
+      throw failureOf(error.stderr?.length ? error.stderr : error.message);
+    });
+    // Some versions end as if all were well when only the file's end could not be written.
+    if (stderr.includes(DISK_FULL)) throw failureOf(stderr);
+    return stdout;
   }
 
   return {

@@ -6,6 +6,7 @@ import { and, desc, eq, isNull, lt, or, sql } from "drizzle-orm";
 import { type Context, nowDate, perServer } from "../../context";
 import { cameraMedia, cameras, type MediaRow } from "../../db/schema/cameras";
 import { CONVERSION_TIMEOUT_MS, ffmpegConverter } from "../../gateways/ffmpeg";
+import { errorCodeOf } from "../../gateways/file-store/file-store";
 import { announceCamera } from "./announce";
 import { filesOf } from "./files";
 import { thumbnailOf, viewingCopyOf } from "./formats/picture";
@@ -47,7 +48,7 @@ async function claim(ctx: Context, kind: CameraMediaKind): Promise<MediaRow | un
 /** Null where the file is at fault. Trouble with the store is thrown, to be tried again. */
 function decoded<Result>(ctx: Context, work: Promise<Result>): Promise<Result | null> {
   return work.catch((err: unknown) => {
-    if (workshopOf(ctx).stopping.aborted) throw err;
+    if (workshopOf(ctx).stopping.aborted || errorCodeOf(err) === "ENOSPC") throw err;
     ctx.log.warn({ err }, "a camera's file could not be converted");
     return null;
   });

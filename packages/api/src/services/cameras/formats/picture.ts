@@ -1,9 +1,11 @@
+import { readFile } from "node:fs/promises";
 import { CAMERA_LIMITS } from "@hgm/shared/schemas/cameras";
 import sharp, { type Sharp } from "sharp";
 import { decodeInTurn, isDecodedWhole } from "../../../lib/decoding";
 import { DeliveryRefusal } from "../refusals";
 import { readExif } from "./exif";
 import type { MediaFacts } from "./facts";
+import { hidesPosition } from "./position";
 
 /** Turning a picture upright takes all of it in memory. */
 const FULL_SIZE_PX = 6000;
@@ -22,9 +24,12 @@ export async function inspectPicture(path: string, contentType: string): Promise
   const limit = isDecodedWhole(meta) ? CAMERA_LIMITS.wholeImagePixels : CAMERA_LIMITS.imagePixels;
   if (meta.width * meta.height > limit) throw new DeliveryRefusal("too_many_pixels");
 
-  // FTP cannot tell a dropped link from a finished file. Only decoding to the last row can.
-  const glimpse = open(path).resize(64, 64, { fit: "fill" }).raw();
-  await decodeInTurn(() => glimpse.toBuffer()).catch(refuseUnreadable);
+  const hasHiddenPosition = await decodeInTurn(async () => {
+    const file = await readFile(path);
+    // FTP cannot tell a dropped link from a finished file. Only decoding to the last row can.
+    await open(file).resize(64, 64, { fit: "fill" }).raw().toBuffer().catch(refuseUnreadable);
+    return hidesPosition(file);
+  });
 
   const exif = readExif(meta.exif);
   return {
@@ -34,7 +39,8 @@ export async function inspectPicture(path: string, contentType: string): Promise
     width: meta.autoOrient.width,
     height: meta.autoOrient.height,
     durationS: null,
-    mayHoldPosition: exif.mayHoldPosition || /GPS|Latitude/i.test(meta.xmp?.toString() ?? ""),
+    mayHoldPosition:
+      exif.mayHoldPosition || hasHiddenPosition || /GPS|Latitude/i.test(meta.xmp?.toString() ?? ""),
   };
 }
 

@@ -5,6 +5,7 @@ import { explainFailure } from "../lib/explain-failure";
 import { attemptsByAddress, rateLimit } from "../lib/rate-limit";
 import { notFound, parseInput } from "../lib/refusal";
 import { identify } from "../services/accounts/sessions";
+import { holdingFor, type Holding } from "./body-share";
 import { readJson } from "./read-body";
 import { jsonReply } from "./replies";
 import type { Call, Http, Route } from "./route";
@@ -43,11 +44,13 @@ function timedReply(ctx: Context, http: Http, value: unknown, status?: number): 
 export async function runRoute(ctx: Context, route: Route, http: Http): Promise<Response> {
   const { endpoint } = route;
   const request = http.env.incoming;
+  let hold: Holding | undefined;
   try {
     if (route.attempt) attemptsByAddress.take(ctx, callerAddress(ctx, request));
     const bearer = /^bearer +(\S+)/i.exec(request.headers.authorization ?? "")?.[1];
     const caller = (endpoint.auth ?? "user") === "user" ? await identify(ctx, bearer) : undefined;
     if (caller) (route.rate ?? callsByUser).take(ctx, caller.userId);
+    hold = endpoint.body && holdingFor(ctx, () => caller?.userId ?? callerAddress(ctx, request));
     const call = {
       ctx,
       http,
@@ -61,7 +64,7 @@ export async function runRoute(ctx: Context, route: Route, http: Http): Promise<
         endpoint.body &&
         parseInput(
           endpoint.body,
-          await readJson(request, route.maxBodyBytes ?? DEFAULT_BODY_BYTES),
+          await readJson(request, route.maxBodyBytes ?? DEFAULT_BODY_BYTES, hold),
         ),
     };
     const reply = await route.handle(call as Call);
@@ -72,5 +75,7 @@ export async function runRoute(ctx: Context, route: Route, http: Http): Promise<
     if (refusal.status === 429 || refusal.status === 503)
       http.env.outgoing.setHeader("Retry-After", "5");
     return timedReply(ctx, http, refusal.problem, refusal.status);
+  } finally {
+    hold?.(0);
   }
 }

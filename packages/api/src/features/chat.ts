@@ -1,5 +1,6 @@
 import { sendMessageEvent } from "@hgm/shared/realtime/chat";
 import { messages } from "../db/schema/chat";
+import { jsonBatches } from "../lib/json-pieces";
 import { onSocket } from "../realtime/handler";
 import { chatRoutes } from "../routes/chat";
 import { sendMessage } from "../services/chat/send";
@@ -14,6 +15,6 @@ export const chatFeature: Feature = {
     }),
   ],
   mediaOwners: [{ column: messages.audioKey, mayView: mayHear }],
-  exportUser: async (ctx, userId) => ({ messages: await messagesBy(ctx, userId) }),
+  exportUser: async (ctx, userId) => ({ messages: jsonBatches(messagesBy(ctx, userId)) }),
   eraseUser: uncountMessagesBy,
 };

@@ -1,5 +1,6 @@
 import { reportsPart } from "@hgm/shared/realtime/reports";
 import { reports } from "../db/schema/reports";
+import { jsonBatches } from "../lib/json-pieces";
 import { statePart } from "../realtime/handler";
 import { reportRoutes } from "../routes/reports";
 import { maySeeReportPhoto } from "../services/access/records";
@@ -10,7 +11,7 @@ export const reportsFeature: Feature = {
   routes: reportRoutes,
   huntState: [statePart(reportsPart, reportsOnMap)],
   mediaOwners: [{ column: reports.photoKey, mayView: maySeeReportPhoto }],
-  exportUser: async (ctx, userId) => ({ reports: await reportsBy(ctx, userId) }),
   userRenamed: forgetReporter,
+  exportUser: async (ctx, userId) => ({ reports: jsonBatches(reportsBy(ctx, userId)) }),
   eraseUser: forgetReporter,
 };

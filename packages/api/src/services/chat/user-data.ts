@@ -1,13 +1,20 @@
 import type { Message } from "@hgm/shared/schemas/chat";
-import { asc, count, eq, sql } from "drizzle-orm";
+import { and, asc, count, eq, gt, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { messages, threads } from "../../db/schema/chat";
 import { readersOf } from "../access/chat";
 import { readMessages, toMessage } from "./read-messages";
 
-export async function messagesBy(ctx: Context, userId: string): Promise<Message[]> {
-  const where = eq(messages.senderId, userId);
-  return (await readMessages(ctx, { where, orderBy: asc(messages.position) })).map(toMessage);
+const BATCH = 2000;
+
+export async function* messagesBy(ctx: Context, userId: string): AsyncGenerator<Message[]> {
+  for (let after = 0; ;) {
+    const where = and(eq(messages.senderId, userId), gt(messages.position, after));
+    const rows = await readMessages(ctx, { where, orderBy: asc(messages.position), limit: BATCH });
+    if (rows.length === 0) return;
+    yield rows.map(toMessage);
+    after = rows.at(-1)!.message.position;
+  }
 }
 
 /** A deleted account's messages go with its row. This keeps the threads' counts true. */

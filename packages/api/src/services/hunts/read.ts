@@ -64,11 +64,15 @@ export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
   return [...found.values()];
 }
 
+/** About 40 MB: 5,000 usual hunts, or 400 of the largest. A hunt itself weighs as five. */
+const CACHED_PARTICIPANTS = 125_000;
+
 /** `announceHunt` keeps it fresh. */
 export const huntCache = sharedCache(
   "hunt",
   async (ctx, id) => (await readHunts(ctx, [id]))[0],
-  5000,
+  CACHED_PARTICIPANTS,
+  (hunt) => 5 + (hunt?.participants.length ?? 0),
 );
 
 /** A hunt, shared between callers: do not change it. Checks no rights. */

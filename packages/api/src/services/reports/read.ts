@@ -1,6 +1,6 @@
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Report } from "@hgm/shared/schemas/reports";
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, min, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { reports } from "../../db/schema/reports";
@@ -37,16 +37,27 @@ export const huntReports = sharedCache(
   weigh,
 );
 
+/** Searches stay open until someone closes them, and every join carries them. */
+const MOST_SEARCHES_SHOWN = 1000;
+
 export const soughtAnimals = sharedCache(
   "wounded",
-  (ctx, groundId) =>
-    readReports(
-      ctx,
-      eq(reports.groundId, groundId),
-      eq(reports.outcome, "wounded"),
-      isNull(reports.searchResult),
-      NOT_WITHDRAWN,
-    ),
+  (ctx, groundId) => {
+    const newest = ctx.db
+      .select({ id: reports.id })
+      .from(reports)
+      .where(
+        and(
+          eq(reports.groundId, groundId),
+          eq(reports.outcome, "wounded"),
+          isNull(reports.searchResult),
+          NOT_WITHDRAWN,
+        ),
+      )
+      .orderBy(desc(reports.ts))
+      .limit(MOST_SEARCHES_SHOWN);
+    return readReports(ctx, inArray(reports.id, newest));
+  },
   CACHED_CHARACTERS,
   weigh,
 );
@@ -71,8 +82,18 @@ export async function reportsOnMap(ctx: Context, hunt: Hunt, userId: string): Pr
   ];
 }
 
-export function reportsBy(ctx: Context, userId: string): Promise<Report[]> {
-  return readReports(ctx, eq(reports.userId, userId), NOT_WITHDRAWN);
+/** A hunt's at a time, oldest first. */
+export async function* reportsBy(ctx: Context, userId: string): AsyncGenerator<Report[]> {
+  const own = [eq(reports.userId, userId), NOT_WITHDRAWN];
+  for (const { huntId } of await ctx.db
+    .select({ huntId: reports.huntId })
+    .from(reports)
+    .where(and(...own))
+    .groupBy(reports.huntId)
+    .orderBy(min(reports.ts))) {
+    const batch = await readReports(ctx, eq(reports.huntId, huntId), ...own);
+    if (batch.length > 0) yield batch;
+  }
 }
 
 /** Drops the cached copies that carry a hunter's name. */

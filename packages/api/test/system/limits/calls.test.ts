@@ -48,6 +48,31 @@ tryLimits("Calls", {
   "A list that fills a body with faulty items": tryFaultyLists,
   "A body that never ends": tryEndlessBodies,
 
+  async "Bodies over 64 KB that one user or address has under way"({ server, admin, member }, mb) {
+    const [headers, body] = [
+      { authorization: `Bearer ${admin.accessToken}` },
+      padded({ name: "Tass" }, MB),
+    ];
+    let finish;
+    const finishing = new Promise((resolve) => (finish = resolve));
+    async function* slowly() {
+      yield body;
+      await finishing;
+    }
+    const send = () =>
+      outcomeOf(
+        fetch(`${server.url}/dogs`, { method: "POST", headers, body: slowly(), duplex: "half" }),
+      );
+    const outcomes = times(mb + 1, send);
+    const refusal = await Promise.race(outcomes);
+    expect(await outcomeOf(admin.fetch("POST", "/dogs", { name: "Small" }))).toBe("ok");
+    expect(await outcomeOf(member.fetch("POST", "/dogs", body))).toBe("ok");
+    finish();
+    expect((await Promise.all(outcomes)).filter((outcome) => outcome === "ok")).toHaveLength(mb);
+    expect(await send(), "once the others are answered").toBe("ok");
+    return refusal;
+  },
+
   async "Signed-in devices of one user"({ server, admin }, most) {
     const body = { email: admin.user.email, password: PASSWORD };
     const signIn = async () => personOf(server, await admin.call(logIn, { body }));

@@ -4,7 +4,7 @@ import { getDiaryEntry } from "@hgm/shared/api/diary";
 import * as api from "@hgm/shared/api/hunts";
 import { raiseAlarm } from "@hgm/shared/api/leading";
 import { acceptInvite, createInvite, listMembers } from "@hgm/shared/api/members";
-import { listReports } from "@hgm/shared/api/reports";
+import { listReports, listWounded } from "@hgm/shared/api/reports";
 import { getHuntWeather, reportWind } from "@hgm/shared/api/weather";
 import { expect } from "vitest";
 import { outcomeOf, pastCount, pastSize, times, tryLimits } from "../../support/limit-trials";
@@ -54,7 +54,18 @@ tryLimits("Hunts", {
     expect((await member.join(hunt.id)).state.events).toHaveLength(most);
     await admin.call(api.endHunt, { params: hunt });
     expect((await member.call(getDiaryEntry, { params: hunt })).events).toHaveLength(most);
+    expect((await (await admin.fetch("GET", "/me/export")).json()).reports).toHaveLength(most - 1);
     return refusal;
+  },
+
+  async "Open searches shown for a ground"({ admin, ground, hunt, seed }, most) {
+    const { id } = await newReport(admin, hunt.id, { outcome: "wounded" });
+    await seed(({ copy }) =>
+      copy("reports", `id = '${id}'`, most, { ts: "ts + n * interval '1 ms'" }),
+    );
+    const { items, total } = await admin.call(listWounded, { params: ground });
+    expect(total).toBe(most);
+    expect(items.map((report) => report.id)).not.toContain(id);
   },
 
   async "Alarms of each kind by one hunter in a hunt"({ admin, member, hunt, seed }, most) {
@@ -84,8 +95,19 @@ tryLimits("Hunts", {
   "A message": ({ admin, hunt }, most) =>
     pastSize(most, (length) => say(admin, hunt, ` ${"🦌".repeat(length)} `)),
 
-  async "Unread messages in a thread"({ admin, member, hunt }, most) {
-    for (let count = 0; count <= most; count++) await say(admin, hunt, "Moose");
+  async "Unread messages in a thread"({ admin, member, hunt, seed }, most) {
+    const { id, threadId } = await say(admin, hunt, "Moose");
+    const total = 50 * most;
+    await seed(async ({ copy, run }) => {
+      await copy("messages", `id = '${id}'`, total - 1, {
+        seq: "seq + n",
+        position: "nextval('messages_position_seq')",
+      });
+      await run(
+        `update chat_threads set last_seq = ${total}, message_count = ${total} where id = '${threadId}'`,
+      );
+    });
+    expect((await (await admin.fetch("GET", "/me/export")).json()).messages).toHaveLength(total);
     expect((await member.call(listThreads)).items).toMatchObject([{ unread: most }]);
   },
 

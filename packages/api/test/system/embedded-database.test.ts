@@ -66,3 +66,13 @@ it("leaves the main thread free during a slow query, and goes on after a failed 
   expect(await ctx.db.$count(users)).toBe(0);
   await stop();
 });
+
+it("lets the connection after a failed query prepare its statements afresh", async () => {
+  const { ctx, stop } = await openContext(await emptyStorage());
+  const divide = (by: number) =>
+    ctx.pool.query({ name: "divide", text: "select 6 / $1::int as n", values: [by] });
+  await divide(1);
+  await expect(divide(0)).rejects.toThrow(/division by zero/);
+  expect((await divide(2)).rows).toEqual([{ n: 3 }]);
+  await stop();
+});

@@ -36,7 +36,11 @@ const literal = (value: string | number | undefined): string | number =>
 async function insert(ctx: Context, rows: HuntFix[]): Promise<void> {
   const huntIds = rows.map(([huntId]) => huntId);
   const values = [huntIds, ...COLUMNS.map((column) => rows.map(([, fix]) => literal(fix[column])))];
-  await ctx.pool.query({ text: INSERT, values: values.map((column) => `{${column.join(",")}}`) });
+  await ctx.pool.query({
+    name: "store-fixes",
+    text: INSERT,
+    values: values.map((column) => `{${column.join(",")}}`),
+  });
 }
 
 const writerOf = perServer((ctx) => {

@@ -1,7 +1,7 @@
 import type { Told } from "@hgm/shared/dogs/alerts";
 import type { Reading } from "@hgm/shared/dogs/reading";
 import type { DogStatus } from "@hgm/shared/schemas/dogs";
-import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, type SQL } from "drizzle-orm";
 import { perServer, type Context } from "../../context";
 import { trackerReadings } from "../../db/schema/dogs";
 import { groupCommit } from "../../lib/group-commit";
@@ -44,10 +44,10 @@ function rowsOf(batches: Readings[]): string {
 }
 
 /** A repeat fills in what the stored reading lacks, as `inOrder` does. */
-const insertReadings = (rows: string, dogIds: SQL): SQL => sql`
+const insertReadings = (dogIds: string): string => `
   insert into tracker_readings as old (dog_id, ts, serial, lat, lon, accuracy_m, battery_pct, barks)
   select "dogId", to_timestamp(at / 1000), serial, lat, lon, "accuracyM", "batteryPct", barks
-  from json_to_recordset(${rows}::text::json) as sent("dogId" uuid, at float8, serial text,
+  from json_to_recordset($1::json) as sent("dogId" uuid, at float8, serial text,
     lat float8, lon float8, "accuracyM" real, "batteryPct" smallint, barks smallint)
   where "dogId" in (${dogIds})
   on conflict (dog_id, ts) do update set
@@ -57,6 +57,18 @@ const insertReadings = (rows: string, dogIds: SQL): SQL => sql`
     battery_pct = coalesce(old.battery_pct, excluded.battery_pct),
     barks = coalesce(old.barks, excluded.barks)
   where old.lat is null or old.battery_pct is null or old.barks is null`;
+
+const STORE_REPORTS = `
+  with updated as (
+    update dog_statuses as old set revision = old.revision + 1, status = next.status,
+      told = next.told, lost_at = to_timestamp(next."lostAt" / 1000)
+    from json_to_recordset($2::json)
+      as next("dogId" uuid, revision int, status jsonb, told jsonb, "lostAt" float8)
+    where old.dog_id = next."dogId" and old.revision = next.revision
+    returning old.dog_id
+  ), inserted as (${insertReadings("select dog_id from updated")})
+  select dog_id from updated`;
+const STORE_BACKLOG = insertReadings("select id from dogs where id = $2 for key share");
 
 const paceOf = perServer(() => ({ waitMs: SHARE_WITHIN_MS.least }));
 
@@ -74,16 +86,12 @@ const writerOf = perServer((ctx) =>
         lostAt,
       })),
     );
-    const { rows } = await ctx.db.execute<{ dog_id: string }>(sql`
-      with updated as (
-        update dog_statuses as old set revision = old.revision + 1, status = next.status,
-          told = next.told, lost_at = to_timestamp(next."lostAt" / 1000)
-        from json_to_recordset(${statuses}::text::json)
-          as next("dogId" uuid, revision int, status jsonb, told jsonb, "lostAt" float8)
-        where old.dog_id = next."dogId" and old.revision = next.revision
-        returning old.dog_id
-      ), inserted as (${insertReadings(rowsOf(writes), sql`select dog_id from updated`)})
-      select dog_id from updated`);
+    // A statement with a name is parsed and planned once for each connection.
+    const { rows } = await ctx.pool.query<{ dog_id: string }>({
+      name: "store-reports",
+      text: STORE_REPORTS,
+      values: [rowsOf(writes), statuses],
+    });
     const updated = new Set(rows.map((row) => row.dog_id));
     for (const entry of entries) entry.stored = updated.has(entry.write.dogId);
   }),
@@ -101,10 +109,9 @@ export async function storeReport(
 }
 
 export async function storeBacklog(ctx: Context, backlog: Readings): Promise<void> {
-  const dog = sql`select id from dogs where id = ${backlog.dogId} for key share`;
   for (let start = 0; start < backlog.readings.length; start += BACKLOG_PIECE) {
     const readings = backlog.readings.slice(start, start + BACKLOG_PIECE);
-    await ctx.db.execute(insertReadings(rowsOf([{ ...backlog, readings }]), dog));
+    await ctx.pool.query(STORE_BACKLOG, [rowsOf([{ ...backlog, readings }]), backlog.dogId]);
   }
 }
 

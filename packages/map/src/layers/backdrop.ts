@@ -5,6 +5,7 @@ import type { MapLayer, Scheme, Viewport } from "../contract";
 import type { Feed } from "../feed";
 import { PALETTES } from "../palette";
 import { boundsWithMargin } from "../viewport";
+import { kindIs, shape } from "./kinds";
 
 /** The coasts are kilometres out, so they fade before they could put a ground in the sea. */
 const COASTS_UNTIL_ZOOM = 8;
@@ -17,10 +18,6 @@ const FADING = [
   COASTS_UNTIL_ZOOM,
   0,
 ];
-
-function shape(kind: string, geometry: Feature["geometry"]): Feature {
-  return { type: "Feature", properties: { kind }, geometry };
-}
 
 /** Keeps a ring that crosses the 180th meridian in one piece on a flat map. */
 function unwrapped(ring: Position[]): Position[] {
@@ -62,7 +59,6 @@ function gridShape(viewport: Viewport): Feature {
 /** What lies under everything where there is no base map: the world's outline, then a grid. */
 export function backdropLayer(scheme: Scheme, rested: Feed<Viewport>): MapLayer {
   const colours = PALETTES[scheme];
-  const is = (kind: string): unknown[] => ["==", ["get", "kind"], kind];
   let outline: Feature[] | undefined;
   let last: { viewport: Viewport; content: { shapes: Feature[] } } | undefined;
 
@@ -85,16 +81,16 @@ export function backdropLayer(scheme: Scheme, rested: Feed<Viewport>): MapLayer 
     styles: [
       {
         type: "fill",
-        filter: is("sea"),
+        filter: kindIs("sea"),
         paint: { "fill-color": colours.water, "fill-opacity": FADING },
       },
-      { type: "fill", filter: is("land"), paint: { "fill-color": colours.land } },
+      { type: "fill", filter: kindIs("land"), paint: { "fill-color": colours.land } },
       {
         type: "line",
-        filter: is("land"),
+        filter: kindIs("land"),
         paint: { "line-color": colours.border, "line-opacity": FADING },
       },
-      { type: "line", filter: is("grid"), paint: { "line-color": colours.grid } },
+      { type: "line", filter: kindIs("grid"), paint: { "line-color": colours.grid } },
     ],
   };
 }

@@ -5,6 +5,7 @@ import type { Area } from "@hgm/shared/schemas/ground";
 import type { Feature } from "geojson";
 import type { MapLayer, Marker, Scheme, ShapeStyle } from "../contract";
 import { PALETTES } from "../palette";
+import { kindIs } from "./kinds";
 
 export const AREAS_LAYER = "areas";
 
@@ -12,7 +13,6 @@ export type AreaOnMap = Pick<Area, "id" | "kind" | "name" | "geometry"> &
   Partial<Pick<Area, "drawnGeometry" | "clipped">>;
 
 const ROUND = { "line-join": "round" };
-const kindIs = (kind: string): unknown[] => ["==", ["get", "kind"], kind];
 
 export function boundaryLayer(boundary: Outline, scheme: Scheme): MapLayer {
   const colours = PALETTES[scheme];

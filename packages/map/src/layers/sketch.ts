@@ -3,11 +3,12 @@ import { type CornerRef, openLoopOf, ringOf, type Sketch } from "@hgm/shared/dra
 import { toLatLon } from "@hgm/shared/geo/measure";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Outline } from "@hgm/shared/schemas/geometry";
-import type { Feature, Geometry, Position } from "geojson";
+import type { Feature, Position } from "geojson";
 import type { Badge, MapLayer, Marker, Scheme, Viewport } from "../contract";
 import { ICONS } from "../icons";
 import { PALETTES } from "../palette";
 import { boundsWithMargin, isWithin, projectorOf } from "../viewport";
+import { kindIs, shape } from "./kinds";
 
 const CORNERS_LAYER = "corners";
 
@@ -16,14 +17,8 @@ const ALWAYS_SHOWN = 60;
 const HANDLE_SPACING_PX = 28;
 const MAX_HANDLES = 400;
 
-const shape = (kind: string, geometry: Geometry): Feature => ({
-  type: "Feature",
-  properties: { kind },
-  geometry,
-});
 const line = (kind: string, corners: readonly Position[]): Feature =>
   shape(kind, { type: "LineString", coordinates: [...corners] });
-const kindIs = (kind: string): unknown[] => ["==", ["get", "kind"], kind];
 
 export function cornerOfHandle(id: string): CornerRef {
   const [loop = 0, index = 0] = id.split(":").map(Number);

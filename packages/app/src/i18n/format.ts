@@ -1,3 +1,4 @@
+import { formatDecimal } from "@hgm/shared/geo/measure";
 import dayjs from "dayjs";
 import { getLocales } from "expo-localization";
 import { i18n } from "./i18n";
@@ -62,10 +63,7 @@ export function formatSpan(from: Moment, to: Moment): string {
 }
 
 export function formatNumber(value: number, decimals = 0): string {
-  return value.toLocaleString(currentLocale(), {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
+  return formatDecimal(value, decimals, currentLocale());
 }
 
 /** "45 s", "12 min", "2 h 5 min" or "3 d" */

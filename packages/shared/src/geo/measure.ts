@@ -42,7 +42,7 @@ export function travel(from: LatLon, degrees: number, metres: number): LatLon {
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Making a format costs fifty times as much as using one, and live labels need many. */
-function formatNumber(value: number, decimals: number, locale: string): string {
+export function formatDecimal(value: number, decimals: number, locale: string): string {
   const key = `${locale} ${decimals}`;
   const format =
     numberFormats.get(key) ??
@@ -57,11 +57,11 @@ function formatNumber(value: number, decimals: number, locale: string): string {
 /** Metres below 1 km, and km with one decimal from there: "850 m", "1.2 km". */
 export function formatDistance(metres: number, locale = "en"): string {
   const rounded = Math.round(metres);
-  return rounded < 1000 ? `${rounded} m` : `${formatNumber(metres / 1000, 1, locale)} km`;
+  return rounded < 1000 ? `${rounded} m` : `${formatDecimal(metres / 1000, 1, locale)} km`;
 }
 
 /** "0.25 ha", "12.5 ha", "1,240 ha". */
 export function formatHectares(hectares: number, locale = "en"): string {
   const decimals = hectares < 1 ? 2 : hectares < 100 ? 1 : 0;
-  return `${formatNumber(hectares, decimals, locale)} ha`;
+  return `${formatDecimal(hectares, decimals, locale)} ha`;
 }

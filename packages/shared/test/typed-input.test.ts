@@ -4,6 +4,7 @@ import { CODE_ALPHABET, normaliseCode } from "../src/rules/typed-code";
 import { nordicCsv } from "../src/rules/csv";
 import { typedNumber } from "../src/rules/typed-number";
 import { loginSchema } from "../src/schemas/account";
+import { zoneName } from "../src/schemas/common";
 
 fc.configureGlobal({ seed: 7, numRuns: 300 });
 
@@ -54,4 +55,13 @@ test("any text is one cell of a spreadsheet, whole, and no formula", () => {
       expect(cells.filter((cell) => /^\s*[=+@-]/.test(cell))).toEqual([]);
     }),
   );
+});
+
+test("a time zone is taken in any case, and an unknown one is refused by name", () => {
+  expect([" europe/OSLO ", undefined].map((typed) => zoneName.parse(typed))).toEqual([
+    "Europe/Oslo",
+    "UTC",
+  ]);
+  for (const typed of ["Mars/Olympus", ""])
+    expect(() => zoneName.parse(typed)).toThrow("Must be a time zone");
 });

@@ -23,6 +23,20 @@ export function userText(max: number): z.ZodString {
 export const nameText = userText(100).min(1);
 export const noteText = userText(2000);
 
+function zoneNamed(timeZone: string): string | undefined {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Where a caller's days turn: an IANA zone, in the spelling that the database knows too. */
+export const zoneName = userText(64)
+  .overwrite((typed) => zoneNamed(typed) ?? "")
+  .min(1, "Must be a time zone such as Europe/Stockholm")
+  .default("UTC");
+
 export const pageQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(500).default(100),
   cursor: userText(200).optional(),

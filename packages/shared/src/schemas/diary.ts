@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pageQuery, userText, uuid } from "./common";
+import { pageQuery, userText, uuid, zoneName } from "./common";
 import { DOG_COLOURS } from "./dogs";
 import { SUBJECT_TYPES } from "./fix";
 import { groundSchema } from "./ground";
@@ -8,21 +8,13 @@ import { huntWindSchema } from "./weather";
 
 const MAX_NOTES_LENGTH = 10_000;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat("en", { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
 export const diaryFilterSchema = z.object({
   /** `own` is the hunts that the caller was in; `team` adds the other hunts on their grounds. */
   scope: z.enum(["own", "team"]).default("own"),
   /** The year in which the season opens. */
   season: z.coerce.number<number>().int().min(1970).max(2999).optional(),
   /** Where the season's first midnight is counted. */
-  timeZone: userText(60).refine(isTimeZone, "Not an IANA time zone").default("UTC"),
+  timeZone: zoneName,
   groundId: uuid.optional(),
   species: speciesText.optional(),
 });

@@ -8,6 +8,7 @@ import {
   requestKeySchema,
   userText,
   uuid,
+  zoneName,
 } from "./common";
 import { DOG_STATES } from "./fix";
 
@@ -117,7 +118,7 @@ export const dogTrackSchema = z.object({
 });
 export type DogTrack = z.infer<typeof dogTrackSchema>;
 
-export const daysQuery = pageQuery.extend({ timeZone: userText(64).default("UTC") });
+export const daysQuery = pageQuery.extend({ timeZone: zoneName });
 export type DaysQuery = z.output<typeof daysQuery>;
 
 /** A local day on which the dog's collar took readings. `from` and `to` are its midnights. */

@@ -3,16 +3,7 @@ import type { DaysQuery, DogDay } from "@hgm/shared/schemas/dogs";
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { pageOfAll } from "../../lib/paging";
-import { badField } from "../../lib/refusal";
 import { requireOwnDog } from "../access/dog";
-
-function knownZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    throw badField("timeZone", "Must be a time zone such as Europe/Stockholm");
-  }
-}
 
 /** Hops from each day to the one before through the index, so years of readings are never scanned. */
 export async function listDays(
@@ -22,7 +13,7 @@ export async function listDays(
   query: DaysQuery,
 ): Promise<Page<DogDay>> {
   await requireOwnDog(ctx, userId, dogId);
-  const zone = sql`${knownZone(query.timeZone)}::text`;
+  const zone = sql`${query.timeZone}::text`;
   const own = sql`from tracker_readings where dog_id = ${dogId}`;
   const localDay = sql`date_trunc('day', last at time zone ${zone})`;
   const midnight = sql`(${localDay} at time zone ${zone})`;

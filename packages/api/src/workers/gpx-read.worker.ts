@@ -11,6 +11,7 @@ import { type GpxFault, readGpx } from "@hgm/shared/gpx/read";
 import type { Outline } from "@hgm/shared/schemas/geometry";
 import { decodeBuffer } from "encoding-sniffer";
 import { pack, type Packed } from "../lib/long-json";
+import { excessIn, type Excess } from "../services/gpx/excess";
 
 interface PackedMap extends Omit<HuntingMap, "pins" | "areas" | "boundary"> {
   counts: { pins: number; areas: number };
@@ -19,9 +20,13 @@ interface PackedMap extends Omit<HuntingMap, "pins" | "areas" | "boundary"> {
   boundary: Packed<Outline | null>;
 }
 
-export default async function readUpload(path: string): Promise<PackedMap | { fault: GpxFault }> {
+export default async function readUpload(
+  path: string,
+): Promise<PackedMap | { fault: GpxFault } | { excess: Excess }> {
   const bytes = await readFile(path);
   const text = decodeBuffer(bytes, { defaultEncoding: "utf-8" });
+  const excess = excessIn(text);
+  if (excess) return { excess };
   const file = readGpx(text);
   if ("fault" in file) return file;
   const map = huntingMapOf(file);

@@ -20,6 +20,7 @@ const tooLarge = (maxBytes: number) =>
 
 async function readMap(ctx: Context, path: string): Promise<HuntingMap> {
   const file = await inWorker<typeof readUpload>(ctx, "gpx-read", path);
+  if ("excess" in file) throw overLimit(file.excess.limit, file.excess.what);
   if ("fault" in file) throw badField("file", file.fault.message, file.fault.code);
   const { counts, pins, areas, boundary, ...facts } = file;
   if (counts.pins > GROUND_LIMITS.pins) throw overLimit(GROUND_LIMITS.pins, "waypoints in a file");

@@ -53,7 +53,7 @@ async function topBoxesOf(file: FileHandle): Promise<Box[]> {
     const { type, headerBytes, size } = headerOf(buffer, fileSize - at);
     // Some cameras pad the file to a whole sector of the card.
     if (!/^[\w ©]{4}$/.test(type)) break;
-    if (size < headerBytes || seen > MAX_BOXES) throw new DeliveryRefusal("damaged");
+    if (size < headerBytes || seen >= MAX_BOXES) throw new DeliveryRefusal("damaged");
     if (at + size > fileSize) throw new DeliveryRefusal("cut_off");
     if (type === "moov" || TAG_BOXES.includes(type)) {
       if ((budget -= size) < 0) throw new DeliveryRefusal("damaged");

@@ -10,6 +10,7 @@ import {
   times,
   tryLimits,
 } from "../../support/limit-trials";
+import { aviOf, boxOf, FILE_TYPE, MOVIE } from "./videos";
 import { pastPixels, STREAMED, WHOLE } from "./pictures";
 
 /** A trial that gets a camera of its own first. */
@@ -20,15 +21,6 @@ const withCamera =
       { ...bench, camera: await newCamera(bench.server, bench.admin, bench.ground.id) },
       ...figures,
     );
-
-/** The head of an AVI, which is all that a video is judged by on arrival. */
-function aviOf({ seconds = 2, width = 320, height = 240 }) {
-  const head = Buffer.alloc(128);
-  head.write("RIFF____AVI LIST____hdrlavih");
-  const fields = { 4: head.length - 8, 28: 56, 32: 1e6, 48: seconds, 64: width, 68: height };
-  for (const [at, value] of Object.entries(fields)) head.writeUInt32LE(value, Number(at));
-  return head;
-}
 
 /** Streamed, with no length stated, so that the server must count. */
 function sendPadded({ id, ingestToken }, url, start, bytes) {
@@ -102,7 +94,21 @@ tryLimits("Cameras", {
     pastSize(tallest, (height) => camera.send(aviOf({ width, height }))),
   ),
 
-  "Files in a form or a mail": withCamera(async ({ camera }, most) => {
+  "An MP4's index and tags": withCamera(({ camera }, mb) =>
+    pastSize(mb * MB, (bytes) =>
+      camera.send(
+        Buffer.concat([FILE_TYPE, MOVIE, boxOf("udta", Buffer.alloc(bytes - MOVIE.length - 8))]),
+      ),
+    ),
+  ),
+
+  "Boxes at the top of an MP4": withCamera(({ camera }, most) =>
+    pastSize(most, (count) =>
+      camera.send(Buffer.concat([FILE_TYPE, MOVIE, ...times(count - 2, () => boxOf("free"))])),
+    ),
+  ),
+
+  "Files in a form": withCamera(async ({ camera }, most) => {
     const receipts = await camera.send(await formOf(most + 1));
     expect(receipts.map(({ reason, outcome }) => reason ?? outcome)).toEqual([
       ...times(most, () => "stored"),
@@ -114,6 +120,12 @@ tryLimits("Cameras", {
     const time = secondsAgo(600);
     for (const count of [most, 1]) await camera.send(await formOf(count, time));
     expect((await camera.bursts()).map(({ count }) => count).sort()).toEqual([1, most]);
+  }),
+
+  "A camera's unseen cards": withCamera(async ({ camera, member }, most) => {
+    for (let card = 0; card <= most; card++)
+      await camera.send(await picture(secondsAgo(120 * card)));
+    expect((await camera.status(member)).unseenCount).toBe(most);
   }),
 
   "Pictures in a correction": withCamera(async ({ admin, camera, seed }, most) => {

@@ -21,9 +21,10 @@ const WHOLE_PAGE = { limit: 500 };
 const AREA = { kind: "subarea", name: "North", geometry: box(15, 60.5, 15.01, 60.51) };
 const STAND = { kind: "stand", name: "One more", ...CENTRE };
 
-function circle(corners: number, radiusM: number) {
+/** With an inner radius, every other corner lies on that. */
+function circle(corners: number, radiusM: number, innerM = radiusM) {
   const ring = times(corners, (index) =>
-    toPosition(travel(CENTRE, (360 * index) / corners, radiusM)),
+    toPosition(travel(CENTRE, (360 * index) / corners, index % 2 ? innerM : radiusM)),
   );
   return { type: "Polygon", coordinates: [[...ring, ring[0]]] };
 }
@@ -169,12 +170,34 @@ tryLimits("Grounds", {
       return newGround(admin, [], { type: "MultiPolygon", coordinates });
     }),
 
+  async "Corners of one that is mostly long spikes"({ admin }, most) {
+    const save = (corners) => outcomeOf(newGround(admin, [], circle(corners, 4000, 10)));
+    expect([await save(most), await save(6 * most)]).toEqual(["ok", "400 too_intricate"]);
+  },
+
   "A GPX file"(bench, mb) {
     const point = '<trkpt lat="60.5" lon="15"><ele>200</ele></trkpt>';
     const track = point.repeat((mb * MB - 200) / point.length);
     const file = `<gpx>${waypoint(1)}<trk><trkseg>${track}</trkseg></trk></gpx>`;
     return pastSize(mb * MB, (bytes) => importGpx(bench, padded(file, bytes)));
   },
+
+  "Points, tracks and names in it": (bench, most) =>
+    pastSize(most, (count) => {
+      const points = '<trkpt lat="60.5" lon="15"/>'.repeat(count - 3);
+      return importGpx(bench, `<gpx><trk><trkseg>${points}</trkseg></trk></gpx>`);
+    }),
+
+  "Characters from one of its tags to the next": (bench, most) =>
+    pastSize(most, (length) => {
+      const long = (index) => waypoint(index, "Mire", "x".repeat(length - "<desc>".length));
+      return importGpx(bench, `<gpx>${times(6, long).join("")}</gpx>`);
+    }),
+
+  "Elements inside each other, below `gpx`": (bench, most) =>
+    pastSize(most, (depth) =>
+      importGpx(bench, `<gpx>${"<a>".repeat(depth)}${"</a>".repeat(depth)}</gpx>`),
+    ),
 
   async "A name and a note in a GPX file"(bench, nameLength, noteLength) {
     const [name, note] = ["n".repeat(nameLength), "o".repeat(noteLength)];

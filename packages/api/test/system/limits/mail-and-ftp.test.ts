@@ -2,7 +2,7 @@ import { connect } from "node:net";
 import { createInterface } from "node:readline";
 import { expect, onTestFinished } from "vitest";
 import { cameraMail, curlUpload, LISTENERS, newCamera, picture } from "../../support/cameras";
-import { MB, times, tryLimits } from "../../support/limit-trials";
+import { KB, MB, padded, times, tryLimits } from "../../support/limit-trials";
 
 const cameraOf = ({ server, admin, ground }) =>
   newCamera(server, admin, ground.id, { allowUnencrypted: true });
@@ -42,6 +42,20 @@ async function dialogue(port, lines) {
 const ftpPortOf = async (bench) => (await cameraOf(bench)).setup.ftp.port;
 const opening = ["HELO camera", "MAIL FROM:<camera@example.org>"];
 
+async function post({ mailAddress, setup }, mail) {
+  const lines = [...opening, `RCPT TO:<${mailAddress}>`, "DATA", `${mail}.`];
+  return (await dialogue(setup.smtp.port, lines)).at(-1);
+}
+
+async function pastMail(bench, limit, mailOf) {
+  const camera = await cameraOf(bench);
+  expect(await post(camera, mailOf(limit))).toBe("250");
+  return post(camera, mailOf(limit + 1));
+}
+
+/** So many bytes, in lines that may also continue a header. */
+const linesOf = (bytes) => `${" x".repeat(400)}\r\n`.repeat(bytes / 802).padStart(bytes);
+
 tryLimits(
   "Mail and FTP",
   {
@@ -52,17 +66,40 @@ tryLimits(
     "Of those, from one address": (bench, most) => tryConnections(bench, most, () => "127.0.0.2"),
 
     async "A mail"(bench, mb) {
-      const camera = await cameraOf(bench);
       const mail = cameraMail({ "a.jpg": await picture() });
-      const send = async (bytes) => {
-        const filler = `${" ".repeat(998)}\r\n`.repeat(bytes / 1000).slice(mail.length - bytes);
-        const lines = [...opening, `RCPT TO:<${camera.mailAddress}>`, "DATA"];
-        const whole = mail + filler.padStart(bytes - mail.length);
-        return (await dialogue(camera.setup.smtp.port, [...lines, `${whole}.`])).at(-1);
-      };
-      expect(await send(mb * MB)).toBe("250");
-      expect(await camera.media()).toHaveLength(1);
-      return send(mb * MB + 1);
+      return pastMail(bench, mb * MB, (bytes) => mail + linesOf(bytes - mail.length));
+    },
+
+    async "Files in a mail"(bench, most) {
+      const camera = await cameraOf(bench);
+      const files = await Promise.all(
+        times(most + 1, async (index) => [`${index}.jpg`, await picture()]),
+      );
+      expect(await post(camera, cameraMail(Object.fromEntries(files)))).toBe("250");
+      expect((await camera.status()).mediaCount).toBe(most);
+      expect((await camera.log())[0].reason).toBe("too_many_files");
+    },
+
+    "Parts of a mail": (bench, most) =>
+      pastMail(bench, most, (count) => {
+        // The mail itself is one, and its text another.
+        const more = "--part\r\n\r\nBattery:80%\r\n".repeat(count - 2);
+        return cameraMail({}).replace("--part--", `${more}--part--`);
+      }),
+
+    "A mail's headers": (bench, kb) =>
+      pastMail(
+        bench,
+        kb * KB,
+        (bytes) => `Comments:${linesOf(bytes - "Comments:\r\n".length)}\r\nHello\r\n`,
+      ),
+
+    async "A picture sent by FTP"(bench, mb) {
+      const [camera, file] = [await cameraOf(bench), await picture()];
+      const address = `ftp://127.0.0.1:${camera.setup.ftp.port}/`;
+      const send = (bytes) => curlUpload(padded(file, bytes), address, "-u", camera.user);
+      expect((await send(mb * MB)).ok).toBe(true);
+      return /^< (5\d\d)/m.exec((await send(mb * MB + 1)).dialogue)?.[1];
     },
 
     async "Recipients of a mail"(bench, most) {

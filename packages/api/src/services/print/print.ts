@@ -63,7 +63,7 @@ async function makePrint(
   options: PrintOptions,
 ): Promise<Print> {
   const gateway = gatewayOf(ctx);
-  const sheet = layOutSheet(ground, options.paper);
+  const sheet = await layOutSheet(ground, options.paper);
   const background = chooseBackground(sheet, gateway.layers, gateway.coverage, options.borders);
   const layers = await fetchLayers(ctx, userId, background.layers);
 

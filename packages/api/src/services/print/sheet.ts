@@ -1,11 +1,12 @@
-import { toLatLon, toPosition } from "@hgm/shared/geo/measure";
+import { toLatLon } from "@hgm/shared/geo/measure";
 import { boundsOf } from "@hgm/shared/geo/outline";
 import { boundsAround, type Bounds } from "@hgm/shared/geo/rings";
-import { fromGrid, HALF_WORLD_M, toGrid, widenBox } from "@hgm/shared/geo/tiles";
+import { boxesMeet, fromGrid, HALF_WORLD_M, toGrid, widenBox } from "@hgm/shared/geo/tiles";
 import type { Tile } from "@hgm/shared/geo/tiles";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Ground, Pin } from "@hgm/shared/schemas/ground";
 import type { Paper } from "@hgm/shared/schemas/layers";
+import { paced } from "../../lib/paced";
 
 const DPI = 300;
 export const PIXELS_PER_POINT = DPI / 72;
@@ -49,13 +50,14 @@ export interface PrintedGround extends Pick<Ground, "name" | "boundary" | "hecta
   pins: Pick<Pin, "kind" | "name" | "lat" | "lon">[];
 }
 
-function boundsToShow({ boundary, pins }: PrintedGround): Bounds {
+async function boundsToShow({ boundary, pins }: PrintedGround): Promise<Bounds> {
   const bounds = boundsOf(boundary);
   const reach = widenBox(bounds, PIN_REACH_M);
-  const near = pins.filter(
-    ({ lat, lon }) => lon >= reach[0] && lat >= reach[1] && lon <= reach[2] && lat <= reach[3],
-  );
-  return boundsAround([bounds.slice(0, 2), bounds.slice(2), ...near.map(toPosition)]);
+  const shown = [bounds.slice(0, 2), bounds.slice(2)];
+  for await (const { lat, lon } of paced(pins)) {
+    if (boxesMeet(reach, [lon, lat, lon, lat])) shown.push([lon, lat]);
+  }
+  return boundsAround(shown);
 }
 
 function roundScale(needed: number): number {
@@ -65,8 +67,8 @@ function roundScale(needed: number): number {
 }
 
 /** Turns the paper to suit the ground, and takes the closest round scale that holds it. */
-export function layOutSheet(ground: PrintedGround, paper: Paper): Sheet {
-  const [west, south, east, north] = boundsToShow(ground);
+export async function layOutSheet(ground: PrintedGround, paper: Paper): Promise<Sheet> {
+  const [west, south, east, north] = await boundsToShow(ground);
   const [from, to] = [toGrid(toLatLon([west, north]), 0), toGrid(toLatLon([east, south]), 0)];
   const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
   // Web Mercator stretches by 1 / cos(latitude): 1.8 times in Denmark and 2.8 in Lapland.

@@ -1,3 +1,4 @@
+import { mapPaced, paced } from "../../../lib/paced";
 import { readExif } from "./exif";
 
 /** What precedes a block of EXIF tags in a JPEG, and in a PNG. */
@@ -12,8 +13,8 @@ const COMMENT_BYTES = 128 * 1024;
  * Looks where a decoder does not: after a PNG's pixels, in a second picture stored behind the
  * first, and in a comment.
  */
-export function hidesPosition(file: Buffer): boolean {
-  for (const mark of BEFORE_EXIF) {
+export async function hidesPosition(file: Buffer): Promise<boolean> {
+  for await (const mark of paced(BEFORE_EXIF)) {
     let blocks = 0;
     for (let at = file.indexOf(mark); at >= 0; at = file.indexOf(mark, at + 1)) {
       const block = file.subarray(at + mark.length);
@@ -22,7 +23,7 @@ export function hidesPosition(file: Buffer): boolean {
     }
   }
   return (
-    MARKS.some((mark) => file.includes(mark)) ||
+    (await mapPaced(MARKS, (mark) => file.includes(mark))).includes(true) ||
     IN_A_COMMENT.test(file.toString("latin1", 0, COMMENT_BYTES))
   );
 }

@@ -74,6 +74,10 @@ function boxAt({ x, y }: Pixel, { width, height }: Size, [right, down]: Side, ga
   return { minX, minY, maxX: minX + width, maxY: minY + height };
 }
 
+function isInView({ minX, minY, maxX, maxY }: BBox, { width, height }: Size): boolean {
+  return minX >= 0 && minY >= 0 && maxX <= width && maxY <= height;
+}
+
 function badgeBoxes(markers: PlacedMarker[]): BBox[] {
   return markers.flatMap((placed) => {
     // A little smaller than the badge, whose corners are round.
@@ -103,14 +107,19 @@ export function arrange(
     };
     const sides = marker.badge ? SIDES : ON_POINT;
     const last = lastSides.get(placed.key);
+    let best: Pick<PlacedLabel, "side" | "gap" | "box"> | undefined;
     for (const side of last && marker.badge ? [last, ...sides] : sides) {
       const gap = ((marker.badge?.size ?? 24) / 2 + 2) * (side[0] && side[1] ? 0.75 : 1);
       const box = boxAt(placed, size, side, gap);
       if (occupied.collides(box)) continue;
-      occupied.insert(box);
-      labels.push({ ...placed, ...size, lines, side, gap, box });
-      return;
+      // A label that the screen's edge cuts is the last resort: the lost word may be "stale".
+      const isWhole = isInView(box, viewport);
+      if (isWhole || !best) best = { side, gap, box };
+      if (isWhole) break;
     }
+    if (!best) return;
+    occupied.insert(best.box);
+    labels.push({ ...placed, ...size, lines, ...best });
   }
 
   function placeAll(group: PlacedMarker[]): void {

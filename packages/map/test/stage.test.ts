@@ -105,3 +105,12 @@ test("labels never overlap, and crowding drops no hunter's badge", () => {
     }
   }
 });
+
+test("a label at the screen's edge moves to a side where it is whole", () => {
+  const view = stageWith([]).stage.viewport();
+  const marker = { id: "dog", ...pointAt(view, { x: 380, y: 400 }), badge, label: "Tass · stale" };
+  const options = { marginPx: 0, fontScale: 1, widthOf: () => 120 };
+  const { labels } = arrange([{ id: "party", content: { markers: [marker] } }], view, options);
+  expect(labels[0]!.side).toEqual([-1, 0]);
+  expect(labels[0]!.box.maxX).toBeLessThan(400);
+});

@@ -45,6 +45,11 @@ for (const [viewport, scale, leastFree] of [
     await checkScreen(page, `room-${viewport.width}-${scale}`);
     expect(await freeShareOfMap(page)).toBeGreaterThan(leastFree);
 
+    await page.getByTestId("report").click();
+    await expectInSight(page.getByTestId("report-send"));
+    await checkScreen(page, `room-report-${viewport.width}-${scale}`);
+    await page.getByTestId("sheet-close").click();
+
     await anna.call(raiseAlarm, { params: { id: hunt.id }, body: ceaseFire() });
     await page.getByTestId("acknowledge").click();
     await page.context().setOffline(true);

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { makeStyles } from "../../theme/theme";
 import { radius, target, typeScale } from "../../theme/tokens";
+import { FieldError } from "../ui/FieldFrame";
 import { IconButton } from "../ui/IconButton";
 import { Input } from "../ui/Input";
 import { Column, Inline } from "../ui/Layout";
@@ -45,11 +46,7 @@ export function CountField({ value, error, onChangeText }: CountFieldProps): Rea
           onPress={step(1)}
         />
       </Inline>
-      {error && (
-        <Text variant="small" color="red" role="alert">
-          {error}
-        </Text>
-      )}
+      {error && <FieldError message={error} />}
     </Column>
   );
 }

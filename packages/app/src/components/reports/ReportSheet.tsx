@@ -60,6 +60,18 @@ export function ReportSheet({ task }: { task: ReportTask }): ReactElement {
       dirty={form.dirty && Boolean(task.report || note || photoUri || weightKg)}
       onClose={closeReportSheet}
       testID="report-sheet"
+      footer={
+        <>
+          <ErrorBanner error={form.failure} />
+          <Button
+            large
+            label={task.report ? t("common:save") : summary}
+            busy={form.busy}
+            testID="report-send"
+            onPress={form.submit}
+          />
+        </>
+      }
     >
       <Segments
         label={t("form.type")}
@@ -88,14 +100,6 @@ export function ReportSheet({ task }: { task: ReportTask }): ReactElement {
           onPress={() => setShowsDetails(true)}
         />
       )}
-      <ErrorBanner error={form.failure} />
-      <Button
-        large
-        label={task.report ? t("common:save") : summary}
-        busy={form.busy}
-        testID="report-send"
-        onPress={form.submit}
-      />
     </Sheet>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { speciesText } from "../../services/reports/wording";
 import { Chip } from "../ui/Chip";
 import { Field } from "../ui/Field";
+import { FieldError } from "../ui/FieldFrame";
 import { Column, Inline } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 interface SpeciesPickerProps {
   /** The likeliest species first. The rest are found by searching. */
@@ -90,11 +90,7 @@ export function SpeciesPicker({
           />
         )}
       </Inline>
-      {error && (
-        <Text variant="small" color="red" role="alert">
-          {error}
-        </Text>
-      )}
+      {error && <FieldError message={error} />}
     </Column>
   );
 }

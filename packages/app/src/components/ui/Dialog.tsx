@@ -40,12 +40,19 @@ export function ModalWindow({ label, onClose, children }: ModalProps): ReactElem
 }
 
 /** A box in the middle of a `ModalWindow`. */
-export function DialogBox({ children }: { children: ReactNode }): ReactElement {
+export function DialogBox({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.middle}>
       <View style={styles.box}>
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {footer}
       </View>
     </View>
   );

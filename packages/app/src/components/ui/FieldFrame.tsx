@@ -12,6 +12,17 @@ export interface FieldFrameProps {
   testID?: string;
 }
 
+export function FieldError(props: { message: string; testID?: string }): ReactElement {
+  return (
+    <Inline gap="xs" align="flex-start" role="alert" testID={props.testID}>
+      <Icon name="alert-circle" size={18} color="red" />
+      <Text variant="small" color="red" style={useFieldStyles().error}>
+        {props.message}
+      </Text>
+    </Inline>
+  );
+}
+
 /** A label above any kind of input, and its error or hint below. */
 export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactElement {
   const { label, hint, error, testID, children } = props;
@@ -23,12 +34,7 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): Re
       </Text>
       {children}
       {error ? (
-        <Inline gap="xs" align="flex-start" role="alert" testID={testID && `${testID}-error`}>
-          <Icon name="alert-circle" size={18} color="red" />
-          <Text variant="small" color="red" style={styles.error}>
-            {error}
-          </Text>
-        </Inline>
+        <FieldError message={error} testID={testID && `${testID}-error`} />
       ) : hint ? (
         <Text variant="small" color="faint">
           {hint}

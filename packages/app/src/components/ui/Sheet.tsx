@@ -20,6 +20,8 @@ export interface SheetProps {
   /** It holds typed text, so closing asks first. */
   dirty?: boolean;
   children: ReactNode;
+  /** The main action of a long sheet, which stays in reach while the rest scrolls. */
+  footer?: ReactNode;
   testID?: string;
 }
 
@@ -28,7 +30,7 @@ export function Sheet({ open = true, ...props }: SheetProps): ReactElement | nul
   return open ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, dirty, children, testID }: SheetProps): ReactElement {
+function OpenSheet({ title, onClose, dirty, children, footer, testID }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -52,11 +54,17 @@ function OpenSheet({ title, onClose, dirty, children, testID }: SheetProps): Rea
     </View>
   );
 
+  const foot = footer ? (
+    <View style={[styles.footer, !wide && { paddingBottom: insets.bottom + space.md }]}>
+      {footer}
+    </View>
+  ) : null;
+
   return (
     <ModalWindow label={title} onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
         {wide ? (
-          <DialogBox>{content}</DialogBox>
+          <DialogBox footer={foot}>{content}</DialogBox>
         ) : (
           <GestureHandlerRootView style={styles.window}>
             <BottomSheet
@@ -75,13 +83,14 @@ function OpenSheet({ title, onClose, dirty, children, testID }: SheetProps): Rea
             >
               <BottomSheetScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ paddingBottom: insets.bottom }}
+                contentContainerStyle={{ paddingBottom: foot ? 0 : insets.bottom }}
               >
                 {content}
               </BottomSheetScrollView>
             </BottomSheet>
           </GestureHandlerRootView>
         )}
+        {!wide && foot}
       </KeyboardAvoidingView>
     </ModalWindow>
   );
@@ -108,6 +117,14 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   dialogContent: { paddingTop: space.md },
   heading: { marginRight: -space.md, marginBottom: -space.sm },
   title: { flex: 1 },

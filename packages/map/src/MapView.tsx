@@ -43,11 +43,6 @@ export function MapView({ ref, ...props }: MapViewProps): ReactElement {
     return stage.rested.subscribe(report);
   }, [stage]);
 
-  const { lat, lon } = props.follow ?? {};
-  useEffect(() => {
-    if (lat !== undefined && lon !== undefined) stage?.show({ centre: { lat, lon } });
-  }, [stage, lat, lon]);
-
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another covers is laid out with no size on the web.
     if (layout.width === 0 || layout.height === 0) return;

@@ -174,8 +174,6 @@ export interface MapViewProps {
   initial: CameraTarget;
   /** The edges that controls cover. */
   padding?: Partial<Insets>;
-  /** A point to keep in the middle. */
-  follow?: LatLon | null;
   /** Taps come in quick succession, so two of them do not zoom. */
   drawing?: boolean;
   accessibilityLabel: string;

@@ -2,6 +2,7 @@ import { endHunt } from "@hgm/shared/api/hunts";
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/fixtures";
 import { checkScreen } from "../support/looks";
+import { mapOf } from "../support/map";
 
 test("a link that dies silently in a hunt shows as offline, and the hunt's end is learned on return", async ({
   open,
@@ -87,4 +88,21 @@ test("a sheet that is lost with the link leaves the hunt running, and opens when
   await page.unrouteAll();
   await page.context().setOffline(false);
   await expect(page.getByTestId("report-sheet")).toBeVisible();
+});
+
+test("a map that is lost with the link says so, and leaves the alarm in reach", async ({
+  open,
+  world,
+}) => {
+  const { people } = await world.liveHunt("Anna Berg");
+  const page = await open(people[0], "/hunt", {
+    serviceWorkers: "block",
+    before: (blank) => withoutPart(blank, "OpenLayersMap"),
+  });
+  await expect(page.getByTestId("map-failed")).toBeVisible();
+  await page.getByTestId("alarm").click({ trial: true });
+  await checkScreen(page, "map-failed");
+  await page.unrouteAll();
+  await page.getByTestId("map-failed").getByRole("button").click();
+  await mapOf(page);
 });

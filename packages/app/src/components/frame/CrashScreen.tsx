@@ -4,8 +4,8 @@ import { Platform, View } from "react-native";
 import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { Guard } from "../ui/Guard";
 import { goBack } from "../ui/Header";
-import { Guard } from "./Guard";
 
 export function CrashScreen({
   retry,

@@ -3,9 +3,9 @@ import { Fragment, type ReactElement, type ReactNode } from "react";
 import { FEATURES } from "../../features/all";
 import type { AppFeature, FeatureLink } from "../../features/feature";
 import { RowGroup } from "../ui/Card";
+import { Guard } from "../ui/Guard";
 import { FailedPart } from "../ui/lazy-part";
 import { Row } from "../ui/Row";
-import { Guard } from "./Guard";
 
 interface FeaturePartsProps {
   draw: (feature: AppFeature) => ReactNode;

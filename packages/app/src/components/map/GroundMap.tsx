@@ -1,17 +1,8 @@
-import type { CameraTarget, MapHandle, MapLayer, MapViewProps, Viewport } from "@hgm/map/contract";
+import type { CameraTarget, MapHandle, MapViewProps, Viewport } from "@hgm/map/contract";
 import { createFeed } from "@hgm/map/feed";
-import { type AreaOnMap, areasLayer, boundaryLayer } from "@hgm/map/layers/ground";
-import {
-  OWN_POSITION_LAYER,
-  type OwnPosition,
-  ownPositionContent,
-  ownPositionStyles,
-} from "@hgm/map/layers/own-position";
-import { type PinOnMap, pinsLayer } from "@hgm/map/layers/pins";
 import { MapView } from "@hgm/map/MapView";
 import { getConfig } from "@hgm/shared/api/auth";
 import { boundsOf } from "@hgm/shared/geo/outline";
-import type { Outline } from "@hgm/shared/schemas/geometry";
 import {
   type ReactElement,
   type ReactNode,
@@ -26,33 +17,20 @@ import { useApi } from "../../services/queries";
 import { useOnline } from "../../stores/connection";
 import { space, textLimit } from "../../theme/tokens";
 import { EmptyState } from "../ui/EmptyState";
+import { Guard } from "../ui/Guard";
 import { TextLimit } from "../ui/text-size";
 import { MapControls } from "./MapControls";
 import { ScaleBar } from "./ScaleBar";
 import { useBaseMap } from "./use-base-map";
+import { type GroundContent, useGroundLayers } from "./use-ground-layers";
 import { useScheme } from "./use-scheme";
 
-export interface GroundOnMap {
-  id?: string;
-  boundary: Outline;
-  areas?: readonly AreaOnMap[];
-  pins?: readonly PinOnMap[];
-}
-
 type PassedOn =
-  "ref" | "onPress" | "onDrag" | "onViewChange" | "onUserMove" | "follow" | "padding" | "drawing";
+  "ref" | "onPress" | "onDrag" | "onViewChange" | "onUserMove" | "padding" | "drawing";
 
-export interface GroundMapProps extends Pick<MapViewProps, PassedOn> {
-  ground: GroundOnMap | null;
-  /** Above the ground. Keep the same array while nothing in it changes. */
-  layers?: readonly MapLayer[];
+export interface GroundMapProps extends GroundContent, Pick<MapViewProps, PassedOn> {
   /** The whole ground, unless given. */
   initial?: CameraTarget;
-  /** A pin or an area to highlight. */
-  selectedId?: string | null;
-  /** A pin, an area or `boundary` to leave out, while it is being edited. */
-  hiddenId?: string | null;
-  ownPosition?: OwnPosition | null;
   /** Adds a button for the user's position. */
   onLocate?: () => void;
   /** False leaves out the round buttons. */
@@ -67,37 +45,17 @@ export interface GroundMapProps extends Pick<MapViewProps, PassedOn> {
 
 const NORDIC_COUNTRIES: CameraTarget = { bounds: [4, 54, 32, 71] };
 
-function useGroundLayers({
-  ground,
-  selectedId,
-  hiddenId,
-  ownPosition,
-  layers,
-}: GroundMapProps): MapLayer[] {
-  const scheme = useScheme();
-  const { boundary, areas, pins } = ground ?? {};
-  const edge = useMemo(() => boundary && boundaryLayer(boundary, scheme), [boundary, scheme]);
-  const objects = useMemo(() => {
-    const isShown = ({ id }: { id: string }): boolean => id !== hiddenId;
-    return [
-      areasLayer(areas?.filter(isShown) ?? [], scheme, selectedId),
-      pinsLayer(pins?.filter(isShown) ?? [], scheme, { selectedId }),
-    ];
-  }, [areas, pins, scheme, selectedId, hiddenId]);
-  return useMemo(() => {
-    const own = ownPosition && {
-      id: OWN_POSITION_LAYER,
-      passive: true,
-      styles: ownPositionStyles(scheme),
-      content: ownPositionContent(ownPosition, scheme),
-    };
-    return [
-      ...(edge && hiddenId !== "boundary" ? [edge] : []),
-      ...objects,
-      ...(own ? [own] : []),
-      ...(layers ?? []),
-    ];
-  }, [edge, hiddenId, objects, ownPosition, scheme, layers]);
+/** The buttons over the map stay, since they include the alarm. */
+function MapFailed({ retry }: { retry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      testID="map-failed"
+      icon="map-outline"
+      title={t("failed")}
+      action={{ label: t("retry"), variant: "secondary", onPress: retry }}
+    />
+  );
 }
 
 /** The map of every screen: the chosen base, the ground, and the controls that they all share. */
@@ -127,26 +85,27 @@ export function GroundMap(props: GroundMapProps): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <MapView
-        {...base.map}
-        ref={map}
-        scheme={useScheme()}
-        online={useOnline()}
-        mapboxToken={mapboxToken}
-        layers={layers}
-        initial={props.initial ?? whole ?? NORDIC_COUNTRIES}
-        padding={padding}
-        follow={props.follow}
-        drawing={props.drawing}
-        accessibilityLabel={t("label")}
-        onPress={props.onPress}
-        onDrag={props.onDrag}
-        onUserMove={props.onUserMove}
-        onViewChange={(viewport) => {
-          view.set(viewport);
-          props.onViewChange?.(viewport);
-        }}
-      />
+      <Guard instead={(retry) => <MapFailed retry={retry} />}>
+        <MapView
+          {...base.map}
+          ref={map}
+          scheme={useScheme()}
+          online={useOnline()}
+          mapboxToken={mapboxToken}
+          layers={layers}
+          initial={props.initial ?? whole ?? NORDIC_COUNTRIES}
+          padding={padding}
+          drawing={props.drawing}
+          accessibilityLabel={t("label")}
+          onPress={props.onPress}
+          onDrag={props.onDrag}
+          onUserMove={props.onUserMove}
+          onViewChange={(viewport) => {
+            view.set(viewport);
+            props.onViewChange?.(viewport);
+          }}
+        />
+      </Guard>
       {!isDrawable && !config.isPending && (
         <View style={[styles.over, { top, right, bottom, left }]}>
           <EmptyState

@@ -2,7 +2,8 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import type { ShownReport } from "../../services/reports/use-shown-reports";
 import { radius } from "../../theme/tokens";
-import { GroundMap, type GroundOnMap } from "../map/GroundMap";
+import { GroundMap } from "../map/GroundMap";
+import type { GroundOnMap } from "../map/use-ground-layers";
 import { useReportsLayer } from "./use-reports-layer";
 
 /** A small map of where one report was made. */

@@ -145,3 +145,18 @@ test("notices that come together take turns, clear of the header", async ({ worl
   }
   await expect(toast).toHaveCount(0);
 });
+
+test("on a small phone, the editor's buttons leave the layer chip free", async ({
+  world,
+  open,
+}) => {
+  const anna = await world.person();
+  const ground = await world.ground(anna);
+  const page = await open(anna, `/grounds/${ground.id}/map`, { viewport: SMALL_PHONE });
+  await setTextScale(page, 2);
+  await page.getByTestId("map-tools").click();
+  await page.getByTestId("tool-stand").click();
+  for (const id of ["layer-chip", "locate", "task-cancel"])
+    await expectInSight(page.getByTestId(id));
+  await checkScreen(page, "room-editor");
+});

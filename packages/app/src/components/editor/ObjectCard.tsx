@@ -8,6 +8,7 @@ import type { Ground } from "@hgm/shared/schemas/ground";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { useTight } from "../../hooks/use-tight";
 import { currentLocale } from "../../i18n/format";
 import { useGroundEdit } from "../../services/map/use-ground-edit";
 import { Badge } from "../ui/Badge";
@@ -46,6 +47,7 @@ function factsOf(object: MapObject, ownPosition: LatLon | null): string[] {
 
 function AdminActions({ ground: { id }, object, onRework }: ObjectCardProps): ReactElement {
   const { t } = useTranslation(["map", "common"]);
+  const isTight = useTight();
   const [isEditing, setEditing] = useState(false);
   const [changePin, removePin] = [useGroundEdit(updatePin), useGroundEdit(deletePin)];
   const [changeArea, removeArea] = [useGroundEdit(updateArea), useGroundEdit(deleteArea)];
@@ -72,7 +74,7 @@ function AdminActions({ ground: { id }, object, onRework }: ObjectCardProps): Re
           <Button
             grow
             variant="secondary"
-            icon="create-outline"
+            icon={isTight ? undefined : "create-outline"}
             label={t("common:edit")}
             testID="object-edit"
             onPress={() => setEditing(true)}
@@ -80,7 +82,7 @@ function AdminActions({ ground: { id }, object, onRework }: ObjectCardProps): Re
           <Button
             grow
             variant="secondary"
-            icon="move-outline"
+            icon={isTight ? undefined : "move-outline"}
             label={t(isPin(object) ? "details.move" : "details.reshape")}
             testID="object-rework"
             onPress={onRework}

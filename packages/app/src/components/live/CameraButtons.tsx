@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native";
 import { showPoints, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
-import { space, target } from "../../theme/tokens";
+import { space } from "../../theme/tokens";
+import { buttonsFitting, ZoomButtons } from "../map/MapControls";
 import { Column } from "../ui/Layout";
 import { RoundButton } from "../ui/RoundButton";
 
@@ -22,31 +23,16 @@ function showEveryone(): void {
 }
 
 export function CameraButtons({ map, bottom, room }: CameraButtonsProps): ReactElement | null {
-  const { t } = useTranslation(["live", "map"]);
+  const { t } = useTranslation("live");
   const following = useLiveView((view) => view.following);
   // A card lifts them to the middle of the map, where they would hide what it tells of.
   const aside = useLiveView((view) => view.aim !== null || view.selected !== null);
   const located = useOwnPosition((own) => own.fix !== null);
-  const fitting = Math.floor((room - space.md) / (target.normal + space.sm));
+  const fitting = buttonsFitting(room);
   if (aside || fitting < 2) return null;
   return (
     <Column gap="sm" style={[styles.buttons, { bottom: bottom + space.md }]}>
-      {fitting >= 4 && (
-        <>
-          <RoundButton
-            icon="add"
-            label={t("map:controls.zoomIn")}
-            testID="zoom-in"
-            onPress={() => map.current?.zoomBy(1)}
-          />
-          <RoundButton
-            icon="remove"
-            label={t("map:controls.zoomOut")}
-            testID="zoom-out"
-            onPress={() => map.current?.zoomBy(-1)}
-          />
-        </>
-      )}
+      {fitting >= 4 && <ZoomButtons onZoom={(levels) => map.current?.zoomBy(levels)} />}
       <RoundButton
         icon="scan-outline"
         label={t("map.everyone")}

@@ -40,8 +40,7 @@ export function LiveMap(props: PartyProps): ReactElement {
   // On a small phone a card and the chips together would leave no map.
   const cramped = mapHeight - dockHeight < ROOMY_PX;
   const busy = aiming || (selectedId !== undefined && cramped);
-  const freePx = mapHeight - BUTTON_ROW_PX;
-  const compact = useTight() || freePx < ROOMY_PX;
+  const compact = useTight() || mapHeight - BUTTON_ROW_PX < ROOMY_PX;
   const mode = aiming ? "aiming" : busy ? "none" : compact ? "compact" : "full";
   const padding = useMemo(
     () => ({ top: busy ? 0 : target.normal + space.md, bottom: dockHeight }),
@@ -78,7 +77,7 @@ export function LiveMap(props: PartyProps): ReactElement {
         <MapChips
           {...props}
           mode={mode}
-          news={freePx >= ROOM_FOR_NEWS_PX}
+          news={mapHeight - dockHeight >= ROOM_FOR_NEWS_PX}
           onHeight={setChipsHeight}
         />
         <LiveDock {...props} onHeight={setDockHeight} />

@@ -12,10 +12,10 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useApi } from "../../services/queries";
 import { useOnline } from "../../stores/connection";
-import { space, textLimit } from "../../theme/tokens";
+import { space, target, textLimit } from "../../theme/tokens";
 import { EmptyState } from "../ui/EmptyState";
 import { Guard } from "../ui/Guard";
 import { TextLimit } from "../ui/text-size";
@@ -42,6 +42,9 @@ export interface GroundMapProps extends GroundContent, Pick<MapViewProps, Passed
   /** Drawn over the map. */
   children?: ReactNode;
 }
+
+/** What a card needs at normal text size. On a small phone, larger text would leave no map. */
+const CARD_WIDTH_PX = 260;
 
 const NORDIC_COUNTRIES: CameraTarget = { bounds: [4, 54, 32, 71] };
 
@@ -74,6 +77,8 @@ export function GroundMap(props: GroundMapProps): ReactElement {
     [],
   );
   const [view] = useState(() => createFeed<Viewport | null>(null));
+  const [height, setHeight] = useState(0);
+  const roomyScale = useWindowDimensions().width / CARD_WIDTH_PX;
   const config = useApi(getConfig);
   const mapboxToken = config.data?.mapboxToken ?? null;
   const base = useBaseMap({ mapboxToken, view, roundChip: chip === "round" });
@@ -84,7 +89,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
   const { top = 0, right = 0, bottom = 0, left = 0 } = padding ?? {};
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <Guard instead={(retry) => <MapFailed retry={retry} />}>
         <MapView
           {...base.map}
@@ -125,6 +130,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
         {controls && (
           <View style={styles.controls}>
             <MapControls
+              room={height - bottom - (chip ? space.md + target.normal : 0)}
               onZoom={(levels) => map.current?.zoomBy(levels)}
               onShowGround={whole && (() => map.current?.show(whole))}
               onLocate={props.onLocate}
@@ -134,7 +140,9 @@ export function GroundMap(props: GroundMapProps): ReactElement {
           </View>
         )}
       </View>
-      <TextLimit value={textLimit.overMap}>{props.children}</TextLimit>
+      <TextLimit value={Math.max(1, Math.min(textLimit.overMap, roomyScale))}>
+        {props.children}
+      </TextLimit>
     </View>
   );
 }

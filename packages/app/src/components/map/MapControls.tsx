@@ -1,25 +1,28 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { space, target } from "../../theme/tokens";
 import { Column } from "../ui/Layout";
 import { RoundButton } from "../ui/RoundButton";
 
 interface MapControlsProps {
+  /** The height that is free for them. */
+  room: number;
   onZoom: (levels: number) => void;
   onShowGround?: () => void;
   onLocate?: () => void;
   children?: ReactNode;
 }
 
+/** How many round buttons fit one above the other. */
+export function buttonsFitting(room: number): number {
+  return Math.floor((room - space.md) / (target.normal + space.sm));
+}
+
 /** Zoom has buttons, since a pinch needs two hands and bare fingers. */
-export function MapControls({
-  onZoom,
-  onShowGround,
-  onLocate,
-  children,
-}: MapControlsProps): ReactElement {
+export function ZoomButtons({ onZoom }: Pick<MapControlsProps, "onZoom">): ReactElement {
   const { t } = useTranslation("map");
   return (
-    <Column gap="sm" align="center" style={{ pointerEvents: "box-none" }}>
+    <>
       <RoundButton
         icon="add"
         label={t("controls.zoomIn")}
@@ -32,7 +35,19 @@ export function MapControls({
         testID="zoom-out"
         onPress={() => onZoom(-1)}
       />
-      {onShowGround && (
+    </>
+  );
+}
+
+/** On a small map the zoom buttons give way first, and then the one for the whole ground. */
+export function MapControls(props: MapControlsProps): ReactElement {
+  const { room, onZoom, onShowGround, onLocate, children } = props;
+  const { t } = useTranslation("map");
+  const spare = buttonsFitting(room) - [onShowGround, onLocate, children].filter(Boolean).length;
+  return (
+    <Column gap="sm" align="center" style={{ pointerEvents: "box-none" }}>
+      {spare >= 2 && <ZoomButtons onZoom={onZoom} />}
+      {onShowGround && spare >= 0 && (
         <RoundButton
           icon="scan-outline"
           label={t("controls.ground")}

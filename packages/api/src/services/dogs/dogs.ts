@@ -14,7 +14,7 @@ import { notFound, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { requireOwnDog } from "../access/dog";
-import { attachMedia } from "../media/attach";
+import { attachPhoto } from "../media/attach";
 import { ingestUrlOf } from "../trackers/ingest-keys";
 import { releaseTracker } from "../trackers/registry";
 import { dogFacts } from "./facts";
@@ -67,10 +67,6 @@ export async function readDog(ctx: Context, userId: string, dogId: string): Prom
 export function changedDog(ctx: Context, userId: string, dogId: string): Promise<Dog> {
   emitChanged(ctx, { userIds: [userId] }, ["/dogs?", `/dogs/${dogId}?`]);
   return readDog(ctx, userId, dogId);
-}
-
-async function attachPhoto(ctx: Context, userId: string, key?: string | null): Promise<void> {
-  if (key) await attachMedia(ctx, { key, userId, kinds: ["image"], field: "photoKey" });
 }
 
 export function addDog(

@@ -39,3 +39,12 @@ export async function attachMedia(ctx: Context, attachment: Attachment): Promise
     .where(own);
   return describeMedia(row);
 }
+
+/** For an optional `photoKey`. */
+export async function attachPhoto(
+  ctx: Context,
+  userId: string,
+  key?: string | null,
+): Promise<void> {
+  if (key) await attachMedia(ctx, { key, userId, kinds: ["image"], field: "photoKey" });
+}

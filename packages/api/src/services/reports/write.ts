@@ -16,7 +16,7 @@ import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
 import { emit, emitChanged, type Audience } from "../../realtime/audience";
 import { requireHunt, requireVoice } from "../access/hunt";
 import { requireReportEditor, viewerIdsOf } from "../access/records";
-import { attachMedia } from "../media/attach";
+import { attachPhoto } from "../media/attach";
 import { huntReports, readReports, soughtAnimals } from "./read";
 
 type ReportRow = typeof reports.$inferSelect;
@@ -40,10 +40,6 @@ function acceptedTime(ctx: Context, hunt: Hunt, ts: string): Date {
   );
   if (fault) throw new Refusal(409, "hunt_not_live", TIMING_MESSAGES[fault]);
   return happened;
-}
-
-async function attachPhoto(ctx: Context, userId: string, key?: string | null): Promise<void> {
-  if (key) await attachMedia(ctx, { key, userId, kinds: ["image"], field: "photoKey" });
 }
 
 async function announce(ctx: Context, hunt: Hunt, id: string): Promise<Report> {

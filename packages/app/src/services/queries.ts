@@ -83,6 +83,19 @@ export function useApi<E extends Endpoint>(
   });
 }
 
+/** Starts the call that a `useApi` will make. Resolves to its reply, or to nothing if it failed. */
+export function prefetchApi<E extends Endpoint>(
+  endpoint: E,
+  args: ArgsOf<E>,
+): Promise<ReplyOf<E> | undefined> {
+  return queryClient
+    .fetchQuery({
+      queryKey: queryKeyOf(endpoint, args),
+      queryFn: () => call<ReplyOf<E>>(endpoint, args),
+    })
+    .catch(() => undefined);
+}
+
 /** Every item of a list that is short by nature, such as a ground's members. */
 export function useApiList<E extends Endpoint>(
   endpoint: E,

@@ -29,8 +29,6 @@ export function EntryScreen(): ReactElement {
   const { t } = useTranslation("common");
   const { id } = useLocalSearchParams<{ id: string }>();
   const entry = useDiaryEntry(id);
-  // Asked for beside the entry, and not after it.
-  useFilm(id);
   return (
     <Screen
       title={entry.data?.title ?? t("tabs.diary")}

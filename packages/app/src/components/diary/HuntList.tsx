@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { formatDuration, formatMoment } from "../../i18n/format";
+import { prefetchEntry } from "../../services/diary/queries";
 import { useApiPages } from "../../services/queries";
 import { animalsText } from "../../services/reports/wording";
 import { makeStyles } from "../../theme/theme";
@@ -44,8 +45,13 @@ function HuntCard({ hunt }: { hunt: DiaryItem }): ReactElement {
   const { t } = useTranslation("diary");
   const styles = useStyles();
   const duration = formatDuration(Date.parse(hunt.endedAt) - Date.parse(hunt.startedAt));
+
+  function open(): void {
+    prefetchEntry(hunt.id);
+    router.push(`/diary/${hunt.id}`);
+  }
   return (
-    <Card testID="diary-hunt" onPress={() => router.push(`/diary/${hunt.id}`)}>
+    <Card testID="diary-hunt" onPress={open}>
       <Inline gap="md">
         <View style={styles.date}>
           <Text variant="title">{new Date(hunt.startedAt).getDate()}</Text>

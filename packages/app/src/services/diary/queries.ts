@@ -5,7 +5,7 @@ import { DOG_COLOUR_HEX } from "@hgm/shared/dogs/colours";
 import type { DiaryEntry, Film } from "@hgm/shared/schemas/diary";
 import { decodeFilmPath } from "@hgm/shared/tracks/film-path";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useApi } from "../queries";
+import { prefetchApi, useApi } from "../queries";
 
 export function useDiaryEntry(id: string): UseQueryResult<DiaryEntry> {
   return useApi(getDiaryEntry, { params: { id } });
@@ -13,6 +13,12 @@ export function useDiaryEntry(id: string): UseQueryResult<DiaryEntry> {
 
 export function useFilm(id: string): UseQueryResult<Film> {
   return useApi(getFilm, { params: { id } });
+}
+
+/** The browser has yet to load the entry's screen, which is time enough to fetch and decode. */
+export function prefetchEntry(id: string): void {
+  void prefetchApi(getDiaryEntry, { params: { id } });
+  void prefetchApi(getFilm, { params: { id } }).then(actorsOf);
 }
 
 const NOBODY: Actor[] = [];

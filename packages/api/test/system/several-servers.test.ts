@@ -192,4 +192,12 @@ describe.skipIf(!TEST_DATABASE_URL || !TEST_S3_URL || !TEST_REDIS)("two servers"
       (await member.call(listNotices)).items.filter(({ kind }) => kind === "hunt_auto_ended"),
     ).toHaveLength(1);
   });
+
+  it("notice a Redis that hangs, and pass positions without it", async () => {
+    await west.start();
+    const { admin, atEast, atWest, sendFix } = await splitHunt();
+    process.kill(redis.pid, "SIGSTOP");
+    await sendFix(atEast);
+    await expect.poll(() => subjectsOf(atWest), { timeout: 40_000 }).toEqual([admin.id]);
+  });
 });

@@ -1,5 +1,6 @@
 import { updateMe } from "@hgm/shared/api/auth";
 import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
+import { continueHunt } from "@hgm/shared/api/leading";
 import { getMediaLink, uploadMedia } from "@hgm/shared/api/media";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
 import {
@@ -40,6 +41,25 @@ test("a report carries its hunter's present name", async () => {
   expect(await name()).toBe("Bertil");
   await member.call(updateMe, { body: { displayName: "Bertil Ek" } });
   expect(await name()).toBe("Bertil Ek");
+});
+
+test("a phone that has not heard of a continued hunt gets each report into the right one", async () => {
+  const { admin, member, hunt } = await newTeam(server);
+  const before = reportOf();
+  const next = await admin.call(continueHunt, { params: hunt });
+  const after = reportOf({ ts: new Date(Date.now() + 5000).toISOString() });
+  for (const body of [before, after, before, after]) {
+    await member.call(addReport, { params: hunt, body });
+    await member.call(changeReport, {
+      params: { id: hunt.id, eventId: body.id },
+      body: { count: 2 },
+    });
+  }
+  for (const [params, { id }] of [
+    [hunt, before],
+    [next, after],
+  ])
+    expect((await admin.call(listReports, { params })).items).toMatchObject([{ id, count: 2 }]);
 });
 
 test("a correction keeps other fields, and a withdrawn report never comes back", async () => {

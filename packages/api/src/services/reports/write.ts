@@ -9,17 +9,21 @@ import {
   type ReportChange,
   type ReportInput,
 } from "@hgm/shared/schemas/reports";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
 import { reports } from "../../db/schema/reports";
 import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
 import { emit, emitChanged, type Audience } from "../../realtime/audience";
-import { requireHunt, requireVoice } from "../access/hunt";
+import { requireHunt, requireVoice, type HuntNeed } from "../access/hunt";
 import { requireReportEditor, viewerIdsOf } from "../access/records";
+import { nextHuntId } from "../leading/latest-hunt";
 import { attachPhoto } from "../media/attach";
 import { huntReports, readReports, soughtAnimals } from "./read";
 
 type ReportRow = typeof reports.$inferSelect;
+
+const reportAt = (huntId: string, id: string): SQL | undefined =>
+  and(eq(reports.id, id), eq(reports.huntId, huntId));
 
 const TIMING_MESSAGES: Record<TimingFault, string> = {
   notStarted: "The hunt is not live.",
@@ -40,6 +44,23 @@ function acceptedTime(ctx: Context, hunt: Hunt, ts: string): Date {
   );
   if (fault) throw new Refusal(409, "hunt_not_live", TIMING_MESSAGES[fault]);
   return happened;
+}
+
+/**
+ * The named hunt or, for a phone that has not heard, the one that it was continued in: whichever
+ * holds the report, or was live at the time of a new one.
+ */
+async function huntOfReport(
+  ctx: Context,
+  userId: string,
+  need: HuntNeed,
+  report: { huntId: string; id: string; ts?: string },
+): Promise<Hunt> {
+  const hunt = await requireHunt(ctx, userId, report.huntId, need);
+  const nextId = await nextHuntId(ctx, hunt);
+  if (!nextId || (report.ts && Date.parse(report.ts) <= Date.parse(hunt.endedAt!))) return hunt;
+  const isHere = await ctx.db.$count(reports, reportAt(hunt.id, report.id));
+  return isHere ? hunt : huntOfReport(ctx, userId, need, { ...report, huntId: nextId });
 }
 
 async function announce(ctx: Context, hunt: Hunt, id: string): Promise<Report> {
@@ -74,10 +95,11 @@ async function repeatOf(
 export async function saveReport(
   ctx: Context,
   userId: string,
-  huntId: string,
+  namedHuntId: string,
   input: ReportInput,
 ): Promise<Report> {
-  const hunt = await requireHunt(ctx, userId, huntId, "party");
+  const hunt = await huntOfReport(ctx, userId, "party", { ...input, huntId: namedHuntId });
+  const huntId = hunt.id;
   return inTransaction(ctx, async (ctx) => {
     const repeat = await repeatOf(ctx, userId, huntId, input.id);
     if (repeat) return repeat;
@@ -111,9 +133,10 @@ async function revise(
   { id: huntId, eventId }: { id: string; eventId: string },
   changesOf: (ctx: Context, hunt: Hunt, before: ReportRow) => Promise<Partial<ReportRow>>,
 ): Promise<Report> {
-  const hunt = requireVoice(await requireHunt(ctx, userId, huntId, "viewer"), userId);
+  const hunt = await huntOfReport(ctx, userId, "viewer", { huntId, id: eventId });
+  requireVoice(hunt, userId);
   return inTransaction(ctx, async (ctx) => {
-    const wanted = and(eq(reports.id, eventId), eq(reports.huntId, huntId));
+    const wanted = reportAt(hunt.id, eventId);
     const [before] = await ctx.db.select().from(reports).where(wanted).for("update");
     if (!before) throw notFound("report");
     const changes = await changesOf(ctx, hunt, before);

@@ -26,11 +26,15 @@ module.exports = async function cutIconFont() {
   const characters = String.fromCodePoint(...glyphs.map(([, codePoint]) => codePoint));
 
   const folder = join(APP, "generated");
-  const files = {
-    "Ionicons.ttf": await subsetFont(whole, characters, { targetFormat: "truetype" }),
-    "Ionicons.json": JSON.stringify(Object.fromEntries(glyphs)),
+  const font = await subsetFont(whole, characters, { targetFormat: "truetype" });
+  const modules = {
+    // Inside the bundle: a browser never asks again for a font that was lost with the link.
+    "Ionicons.ttf": `data:font/ttf;base64,${font.toString("base64")}`,
+    "Ionicons.json": Object.fromEntries(glyphs),
   };
   mkdirSync(folder, { recursive: true });
-  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
-  return new Map(Object.keys(files).map((name) => [name, join(folder, name)]));
+  const pathOf = (name) => join(folder, `${name.replace(".", "-")}.json`);
+  for (const [name, value] of Object.entries(modules))
+    writeFileSync(pathOf(name), JSON.stringify(value));
+  return new Map(Object.keys(modules).map((name) => [name, pathOf(name)]));
 };

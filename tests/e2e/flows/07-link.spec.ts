@@ -106,3 +106,13 @@ test("a map that is lost with the link says so, and leaves the alarm in reach", 
   await page.getByTestId("map-failed").getByRole("button").click();
   await mapOf(page);
 });
+
+test("the icons need no request of their own, which the link could lose", async ({ open }) => {
+  const page = await open(null, "/", {
+    serviceWorkers: "block",
+    before: (blank) => blank.route(/^http.*\.ttf/, (request) => request.abort()),
+  });
+  await expect
+    .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+    .toEqual(["loaded"]);
+});

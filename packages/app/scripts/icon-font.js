@@ -26,10 +26,10 @@ module.exports = async function cutIconFont() {
   const characters = String.fromCodePoint(...glyphs.map(([, codePoint]) => codePoint));
 
   const folder = join(APP, "generated");
-  const font = await subsetFont(whole, characters, { targetFormat: "truetype" });
+  const font = await subsetFont(whole, characters, { targetFormat: "woff2" });
   const modules = {
     // Inside the bundle: a browser never asks again for a font that was lost with the link.
-    "Ionicons.ttf": `data:font/ttf;base64,${font.toString("base64")}`,
+    "Ionicons.ttf": `data:font/woff2;base64,${font.toString("base64")}`,
     "Ionicons.json": Object.fromEntries(glyphs),
   };
   mkdirSync(folder, { recursive: true });

@@ -27,7 +27,7 @@ const locales = Object.fromEntries(
 const config: ExpoConfig = {
   name: "Hunting Group Map",
   slug: "hunting-group-map",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "huntinggroupmap",
   icon: "./assets/icon.png",
   orientation: "portrait",

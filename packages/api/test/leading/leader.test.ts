@@ -18,6 +18,7 @@ import {
   raiseAlarm,
 } from "@hgm/shared/api/leading";
 import { acceptInvite, createInvite } from "@hgm/shared/api/members";
+import { getHuntWeather, reportWind } from "@hgm/shared/api/weather";
 import { rollStatusOf } from "@hgm/shared/rules/roll-call";
 import type { RollInput } from "@hgm/shared/schemas/leading";
 import { describe, expect, test } from "vitest";
@@ -153,6 +154,14 @@ describe("continuing in a new hunt", () => {
     await expect
       .poll(() => socket.heard("hunt:state").map(({ status }) => status))
       .toEqual(["live", "finished"]);
+  });
+
+  test("keeps the reported wind", async () => {
+    const { admin, member, params } = await newScene();
+    const body = { id: randomUUID(), fromDeg: 90, speedMs: 3, ts: ago(0) };
+    await member.call(reportWind, { params, body });
+    const next = await admin.call(continueHunt, { params });
+    expect((await admin.call(getHuntWeather, { params: next })).reports).toMatchObject([body]);
   });
 
   test("keeps the dogs", async () => {

@@ -2,10 +2,11 @@ import { normalBearing } from "@hgm/shared/geo/measure";
 import { partyOf } from "@hgm/shared/rules/hunt-state";
 import { REPORT_LIFETIME_MS } from "@hgm/shared/rules/wind";
 import type { WindReport, WindReportInput } from "@hgm/shared/schemas/weather";
-import { and, desc, eq, gt, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { hunts } from "../../db/schema/hunts";
+import { continuations } from "../../db/schema/leading";
 import { windReports } from "../../db/schema/live";
 import { badField, overLimit } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
@@ -30,13 +31,22 @@ async function reportsWhere(ctx: Context, where?: SQL, limit = MOST_LISTED): Pro
   }));
 }
 
+/** The wind is the same when a party goes on in a new hunt. */
+function withHuntBefore({ db }: Context, huntId: string): SQL {
+  const before = db
+    .select({ id: continuations.huntId })
+    .from(continuations)
+    .where(eq(continuations.nextId, huntId));
+  return inArray(hunts.id, sql`(select ${huntId}::uuid union all ${before})`);
+}
+
 /** The reports that still say something of the wind, newest first. Checks no rights. */
 export function recentReports(
   ctx: Context,
   scope: { huntId: string } | { groundId: string },
 ): Promise<WindReport[]> {
   const within =
-    "huntId" in scope ? eq(hunts.id, scope.huntId) : eq(hunts.groundId, scope.groundId);
+    "huntId" in scope ? withHuntBefore(ctx, scope.huntId) : eq(hunts.groundId, scope.groundId);
   const since = new Date(ctx.clock.now() - REPORT_LIFETIME_MS);
   return reportsWhere(ctx, and(within, gt(windReports.ts, since)));
 }

@@ -192,7 +192,7 @@ describe("voice notes", () => {
     server.clock.advance(3_600_000);
     await server.runJob("media-sweep");
     expect(await server.ctx.files.sizeOf(fileKeyOf(key))).toBe(8044);
-    expect((await chatFeature.exportUser(server.ctx, bo.id)).messages).toHaveLength(1);
+    expect((await (await bo.fetch("GET", "/me/export")).json()).messages).toHaveLength(1);
 
     await chatFeature.eraseUser(server.ctx, bo.id);
     await server.ctx.db.delete(users).where(eq(users.id, bo.id));

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { postMessage } from "@hgm/shared/api/chat";
 import { endHunt, getHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { acceptInvite, createInvite, removeMember } from "@hgm/shared/api/members";
 import { listNotices } from "@hgm/shared/api/notices";
@@ -48,6 +49,31 @@ it("lets a removed member read the hunt that they led, and add nothing until the
 
   await join(member);
   expect(await errorsOf(member, writes())).toEqual([undefined]);
+});
+
+it("keeps from a removed member what is said in their old hunt afterwards", async () => {
+  const { admin, member, ground, hunt } = await newTeam(server);
+  const say = (text) =>
+    admin.call(postMessage, { body: { id: randomUUID(), huntId: hunt.id, kind: "text", text } });
+  const { threadId } = await say("Before");
+  await admin.call(endHunt, { params: hunt });
+  await admin.call(removeMember, { params: { id: ground.id, userId: member.id } });
+  const socket = await member.connect();
+  server.clock.advance(1000);
+  await say("After");
+
+  const read = async (path) => (await member.fetch("GET", path)).json();
+  const lists = [`/hunts/${hunt.id}/messages`, `/chat/threads/${threadId}/messages`];
+  for (const path of lists)
+    expect(await read(path), path).toMatchObject({ items: [{ text: "Before" }], total: 1 });
+  expect((await read("/chat/threads")).items).toEqual([]);
+  await socket.emitWithAck("leave", { groundId: ground.id });
+  expect(socket.heard("message")).toEqual([]);
+
+  const invite = await admin.call(createInvite, { params: ground, body: {} });
+  await member.call(acceptInvite, { params: invite });
+  for (const path of lists) expect((await read(path)).total, path).toBe(2);
+  expect((await read("/chat/threads")).items).toMatchObject([{ lastMessage: { text: "After" } }]);
 });
 
 it.each([true, false])(

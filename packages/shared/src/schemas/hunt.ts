@@ -19,8 +19,8 @@ const participantSchema = z.object({
   /** The device on which sharing was last switched, if it named itself. No other of the app's sends. */
   deviceId: uuid.optional(),
   guest: z.boolean(),
-  /** No longer on the ground: they may read the hunt, and add nothing to it. */
-  dismissed: z.boolean().optional(),
+  /** When they left the ground. They may read the hunt, its chat up to then, and add nothing. */
+  dismissedAt: z.string().optional(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 

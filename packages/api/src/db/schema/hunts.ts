@@ -54,8 +54,8 @@ export const participants = pgTable(
     /** Where and when `sharing` was last chosen. A choice can wait long for coverage. */
     deviceId: uuid(),
     chosenAt: timeColumn(),
-    /** They have since left the ground, which tells them from a guest. */
-    dismissed: boolean().notNull().default(false),
+    /** When they left the ground, which tells them from a guest. */
+    dismissedAt: timeColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.huntId, table.userId] }),

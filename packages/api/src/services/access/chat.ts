@@ -5,6 +5,7 @@ import type { Context } from "../../context";
 import { notFound } from "../../lib/refusal";
 import { findHunt } from "../hunts/read";
 import { memberIdsOf } from "./ground";
+import { participantIn } from "./hunt";
 
 export interface ChatCircle {
   groundId: string;
@@ -30,19 +31,36 @@ export async function requireChatPlace(
   return circle;
 }
 
-/** Who may read a thread now. No role, not an admin's either, opens a one-to-one thread. */
-export async function readersOf(ctx: Context, threadId: string): Promise<string[]> {
+/** Someone who has left a hunt's ground reads what was said there until then, and no more. */
+export function readsUntil({ hunt }: ChatCircle, userId: string): Date | undefined {
+  const dismissedAt = hunt && participantIn(hunt, userId)?.dismissedAt;
+  return dismissedAt ? new Date(dismissedAt) : undefined;
+}
+
+export function readersAt(circle: ChatCircle, sentAt: Date): string[] {
+  return circle.userIds.filter((userId) => sentAt <= (readsUntil(circle, userId) ?? sentAt));
+}
+
+/** No role, not an admin's either, opens a one-to-one thread. */
+async function threadCircleOf(ctx: Context, threadId: string): Promise<ChatCircle | undefined> {
   const address = parseThreadId(threadId);
   const circle = address && (await circleOf(ctx, address.place));
-  return circle?.userIds.filter((userId) => address?.pair?.includes(userId) ?? true) ?? [];
+  if (!circle) return undefined;
+  return { ...circle, userIds: circle.userIds.filter((id) => address.pair?.includes(id) ?? true) };
+}
+
+/** Who may now read what was said in a thread at that time. */
+export async function readersOf(ctx: Context, threadId: string, sentAt: Date): Promise<string[]> {
+  const circle = await threadCircleOf(ctx, threadId);
+  return circle ? readersAt(circle, sentAt) : [];
 }
 
 export async function requireThread(
   ctx: Context,
   userId: string,
   threadId: string,
-): Promise<string[]> {
-  const readers = await readersOf(ctx, threadId);
-  if (!readers.includes(userId)) throw notFound("thread");
-  return readers;
+): Promise<ChatCircle> {
+  const circle = await threadCircleOf(ctx, threadId);
+  if (!circle?.userIds.includes(userId)) throw notFound("thread");
+  return circle;
 }

@@ -55,7 +55,7 @@ export async function requireHunt(
 
 /** For whatever can be added to a hunt that is over: not by someone who has since left its ground. */
 export function requireVoice(hunt: Hunt, userId: string): Hunt {
-  if (participantIn(hunt, userId)?.dismissed) throw READ_ONLY;
+  if (participantIn(hunt, userId)?.dismissedAt) throw READ_ONLY;
   return hunt;
 }
 

@@ -24,7 +24,7 @@ export async function moveMark(
   threadId: string,
   { receivedSeq, readSeq }: MarkInput,
 ): Promise<void> {
-  const readers = await requireThread(ctx, userId, threadId);
+  const { userIds: readers } = await requireThread(ctx, userId, threadId);
   const { rows } = await ctx.db.execute<Moved>(sql`
     with before as (
       select received_seq, read_seq from ${threadMarks}

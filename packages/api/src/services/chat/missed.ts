@@ -23,7 +23,7 @@ async function tellThoseWhoMissed(ctx: Context, message: Message): Promise<void>
   const marks = await ctx.db.select().from(threadMarks).where(eq(threadMarks.threadId, threadId));
   const received = new Map(marks.map(({ userId, receivedSeq }) => [userId, receivedSeq]));
   const behind = new Map<number, string[]>();
-  for (const userId of await readersOf(ctx, threadId)) {
+  for (const userId of await readersOf(ctx, threadId, new Date(message.ts))) {
     const last = received.get(userId) ?? 0;
     if (userId !== senderId && last < seq) behind.set(last, [...(behind.get(last) ?? []), userId]);
   }

@@ -8,7 +8,7 @@ import { messages, threads } from "../../db/schema/chat";
 import { rootCause } from "../../lib/explain-failure";
 import { badField, Refusal } from "../../lib/refusal";
 import { emit } from "../../realtime/audience";
-import { requireChatPlace, type ChatCircle } from "../access/chat";
+import { readersAt, requireChatPlace, type ChatCircle } from "../access/chat";
 import { requireVoice } from "../access/hunt";
 import { attachMedia } from "../media/attach";
 import { noticeIfMissed } from "./missed";
@@ -35,7 +35,7 @@ async function deliver(ctx: Context, userId: string, input: MessageInput): Promi
   const circle = await requireChatPlace(ctx, userId, place);
   const { recipientId } = input;
   const threadId = threadIdOf(place, userId, recipientId);
-  const readers = circle.userIds.filter(
+  const readers = readersAt(circle, nowDate(ctx)).filter(
     (id) => !recipientId || id === userId || id === recipientId,
   );
 

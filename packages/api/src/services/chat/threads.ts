@@ -1,7 +1,7 @@
 import { placeOf, type ChatPlace } from "@hgm/shared/chat/thread-id";
 import { UNREAD_CAP, type ThreadSummary } from "@hgm/shared/schemas/chat";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
-import { and, desc, eq, gt, inArray, isNull, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, ne, not, or, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { messages, threadMarks, threads } from "../../db/schema/chat";
@@ -48,6 +48,13 @@ function isCurrentFor(ctx: Context, userId: string): SQL {
   return inArray(threads.id, ofGrounds.unionAll(ofHunts));
 }
 
+/** A summary shows the last message, which someone who has left the ground before it must not see. */
+function wentOnWithout(userId: string): SQL {
+  return sql`exists (select from ${participants} p
+    where p.hunt_id = ${threads.huntId} and p.user_id = ${userId} and p.dismissed_at < ${messages.ts}
+    and not exists (select from ${memberships} m where m.ground_id = ${threads.groundId} and m.user_id = ${userId}))`;
+}
+
 /** The most recently used first. Every phone asks at each reconnection, so it is one query. */
 export async function threadsOf(
   ctx: Context,
@@ -84,7 +91,13 @@ export async function threadsOf(
       threadMarks,
       and(eq(threadMarks.threadId, threads.id), eq(threadMarks.userId, userId)),
     )
-    .where(and(place ? inPlace(place) : isCurrentFor(ctx, userId), openTo(userId)))
+    .where(
+      and(
+        place ? inPlace(place) : isCurrentFor(ctx, userId),
+        openTo(userId),
+        not(wentOnWithout(userId)),
+      ),
+    )
     .orderBy(desc(threads.lastAt), threads.id);
 
   const summaries = rows.map(({ receivedSeq, readSeq, unread, ...row }): ThreadSummary => {

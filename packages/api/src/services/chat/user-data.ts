@@ -34,9 +34,9 @@ export async function uncountMessagesBy(ctx: Context, userId: string): Promise<v
 
 export async function mayHear(ctx: Context, userId: string, audioKey: string): Promise<boolean> {
   const sentIn = await ctx.db
-    .selectDistinct({ threadId: messages.threadId })
+    .selectDistinct({ threadId: messages.threadId, ts: messages.ts })
     .from(messages)
     .where(eq(messages.audioKey, audioKey));
-  const readers = await Promise.all(sentIn.map(({ threadId }) => readersOf(ctx, threadId)));
+  const readers = await Promise.all(sentIn.map(({ threadId, ts }) => readersOf(ctx, threadId, ts)));
   return readers.flat().includes(userId);
 }

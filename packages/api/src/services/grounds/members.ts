@@ -4,7 +4,7 @@ import type { Role } from "@hgm/shared/schemas/ground";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Member } from "@hgm/shared/schemas/member";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { inTransaction, type Context } from "../../context";
+import { inTransaction, nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { memberships } from "../../db/schema/grounds";
 import { hunts, invites, participants } from "../../db/schema/hunts";
@@ -125,7 +125,7 @@ async function leaveHunts(
   }
   await ctx.db
     .update(participants)
-    .set({ dismissed: true })
+    .set({ dismissedAt: nowDate(ctx) })
     .where(and(eq(participants.userId, userId), inArray(participants.huntId, huntIds)));
   for (const huntId of huntIds) await announceHunt(ctx, huntId);
 }

@@ -52,11 +52,11 @@ export async function readHunts(ctx: Context, ids: string[]): Promise<Hunt[]> {
     });
   }
   for (const { participant, ...person } of people) {
-    const { chosenAt, deviceId, dismissed, ...fields } = participant;
+    const { chosenAt, deviceId, dismissedAt, ...fields } = participant;
     found.get(fields.huntId)?.participants.push({
       // The whole hunt goes to every phone at each change, so what says nothing is left out.
       deviceId: deviceId ?? undefined,
-      dismissed: (dismissed && person.guest) || undefined,
+      dismissedAt: person.guest ? dismissedAt?.toISOString() : undefined,
       ...fields,
       ...person,
     });

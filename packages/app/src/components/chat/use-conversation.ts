@@ -63,7 +63,7 @@ export function useConversation(threadId: string): Conversation | null {
       others,
       peerId,
       audience: others?.filter((person) => !peerId || person.userId === peerId) ?? [],
-      readOnly: !!hunt.data?.participants.some((one) => one.userId === userId && one.dismissed),
+      readOnly: !!hunt.data?.participants.some((one) => one.userId === userId && one.dismissedAt),
     };
   }, [threadId, address, place, onGround, userId, isGone, hunt.data, members.data, groundName]);
 }

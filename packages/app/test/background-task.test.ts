@@ -193,6 +193,16 @@ test.each(
   expect(uploads).toHaveLength(1);
 });
 
+test.each([refused(409, "hunt_not_live"), refused(404, "not_found")].map((one) => [one]))(
+  "tells the pocket that the hunt is over on hearing %j",
+  async (refusal) => {
+    reply = () => refusal;
+    const raised = listenForNotices();
+    await deliver(location(60));
+    expect(raised.mock.calls).toMatchObject([[{ kind: "hunt_over", urgency: "alert" }]]);
+  },
+);
+
 test("a phone left in the car stops, and says so, once the hunter shares from another", async () => {
   const hunt = liveHunt("hunt", HOUR_MS);
   liveOnServer = [{ ...hunt, participants: [{ ...hunt.participants[0], deviceId: "other" }] }];
@@ -209,7 +219,9 @@ test("a phone left in the car stops, and says so, once the hunter shares from an
 test("follows the party into the hunt that continues an ended one", async () => {
   liveOnServer = [liveHunt("next", 0)];
   reply = ({ url }) => (url.includes("next") ? taken() : refused(409, "hunt_not_live"));
+  const raised = listenForNotices();
   await deliver(location(60, 30_000));
+  expect(raised).not.toHaveBeenCalled();
   startApp();
   await deliver(location(60));
   expect(uploads.map(({ url }) => url)).toEqual(["/hunts/hunt/fixes", "/hunts/next/fixes"]);

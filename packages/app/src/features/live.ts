@@ -32,6 +32,11 @@ export const liveFeature: AppFeature = {
         listOnly: AppState.currentState === "active" && joined && followed === huntId,
       };
     },
+    hunt_over: ({ huntId, title }) => ({
+      title: String(title),
+      body: i18n.t("live:banner.over"),
+      href: `/hunts/${huntId}`,
+    }),
     sharing_moved: ({ huntId, title }) => ({
       title: String(title),
       body: i18n.t("live:sharing.elsewhere"),

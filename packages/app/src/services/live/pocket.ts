@@ -16,8 +16,7 @@ import { batteryPct, fixInput, takeLocations } from "./own-fix";
 import { POCKET_LISTENERS } from "./pocket-hook";
 import { hasRunOut, huntsSharedWith, isAgreedOn } from "./sharing";
 
-/** Refusals which say that things are not as this phone last heard. */
-const OUTDATED = ["hunt_not_live", "not_sharing", "shared_elsewhere"];
+const sendsTo = (hunt: Hunt): boolean => huntsSharedWith().some(({ id }) => id === hunt.id);
 
 /**
  * Sends fixes taken in the background, over HTTP, and raises the alerts in the reply. It needs no
@@ -66,15 +65,19 @@ async function upload(hunt: Hunt, fixes: FixInput[]): Promise<void> {
     await deliverNotices(receipt.notices);
   } catch (error) {
     const code = errorCode(error);
-    if (code === "not_found") dropHunt(hunt.id);
+    const isOver = code === "not_found" || code === "hunt_not_live";
     // A fix can overtake the choice to share. A list asked for now might undo that choice's reply.
-    const isAhead = code !== "hunt_not_live" && !isAgreedOn(hunt);
-    if (!code || !OUTDATED.includes(code) || isAhead) return;
+    const isSwitched = (code === "not_sharing" || code === "shared_elsewhere") && isAgreedOn(hunt);
+    if (!isOver && !isSwitched) return;
+    const wasSending = sendsTo(hunt);
+    if (code === "not_found") dropHunt(hunt.id);
     // If this fails too, the hunt is kept, and the next fix's refusal asks again.
-    await catchUp();
+    else await catchUp();
     // With its fixes this phone loses its alerts too, which its owner must know.
-    if (code === "shared_elsewhere" && !huntsSharedWith().some(({ id }) => id === hunt.id))
-      await deliverOwnAlert("sharing_moved", { huntId: hunt.id, title: hunt.title });
+    const about = { huntId: hunt.id, title: hunt.title };
+    if (!wasSending || sendsTo(hunt)) return;
+    if (code === "shared_elsewhere") await deliverOwnAlert("sharing_moved", about);
+    else if (isOver && huntsSharedWith().length === 0) await deliverOwnAlert("hunt_over", about);
   }
 }
 

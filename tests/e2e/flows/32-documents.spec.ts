@@ -77,6 +77,15 @@ test("an expired document is red until it is renewed, and can be opened and dele
   await page.getByTestId("document-open").click();
   expect(await readFile(await (await download).path())).toEqual(TINY_PDF);
   await page.getByTestId("document-expiry").fill(dayFrom(Date.now(), 362));
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route(
+    ({ pathname }) => pathname.endsWith(uploadMedia.path),
+    (route) => held.then(() => route.continue()),
+  );
+  await pickFile(page, "renewed.pdf", TINY_PDF);
+  await expect(page.getByTestId("document-save")).toBeDisabled();
+  letThrough();
   await page.getByTestId("document-save").click();
   await expect(page.getByTestId("document-state")).toBeHidden();
 

@@ -21,6 +21,7 @@ interface DocumentFileProps {
   title: string;
   error?: string;
   onChange: (fileKey: string) => void;
+  onUploading: (isUploading: boolean) => void;
 }
 
 async function pickUri(source: "camera" | "library" | "file"): Promise<string | undefined> {
@@ -47,13 +48,22 @@ const SOURCES = [
 ] as const;
 
 /** A document's file, which is uploaded as soon as it is picked. */
-export function DocumentFile({ fileKey, title, error, onChange }: DocumentFileProps): ReactElement {
+export function DocumentFile({
+  fileKey,
+  title,
+  error,
+  onChange,
+  onUploading,
+}: DocumentFileProps): ReactElement {
   const { t } = useTranslation("documents");
   const upload = useMutation({
     async mutationFn(source: Parameters<typeof pickUri>[0]) {
       const uri = await pickUri(source);
-      if (uri) onChange(await uploadFile(uri));
+      if (!uri) return;
+      onUploading(true);
+      onChange(await uploadFile(uri));
     },
+    onSettled: () => onUploading(false),
   });
   const open = useMutation({ mutationFn: () => openFile(fileKey, title || t("file.label")) });
   const failure = upload.error ?? open.error;

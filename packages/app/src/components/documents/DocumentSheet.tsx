@@ -28,6 +28,8 @@ export function DocumentSheet({ groundId, document, onClose }: DocumentSheetProp
   const { t } = useTranslation(["documents", "common"]);
   const options = { changes: ["/documents", `/grounds/${groundId}/documents`], onSuccess: onClose };
   const [requestKey] = useState(newId);
+  // Saving now would keep the old file, and drop the new one without a word.
+  const [isUploading, setUploading] = useState(false);
   const add = useApiMutation(addDocument, options);
   const change = useApiMutation(changeDocument, options);
   const remove = useApiMutation(deleteDocument, options);
@@ -54,7 +56,7 @@ export function DocumentSheet({ groundId, document, onClose }: DocumentSheetProp
   return (
     <Sheet
       title={document?.title ?? t("add")}
-      dirty={form.dirty}
+      dirty={form.dirty || isUploading}
       onClose={onClose}
       testID="document-sheet"
     >
@@ -79,11 +81,13 @@ export function DocumentSheet({ groundId, document, onClose }: DocumentSheetProp
         title={form.values.title}
         error={form.errors.fileKey}
         onChange={(key) => form.set("fileKey", key)}
+        onUploading={setUploading}
       />
       <ErrorBanner error={form.failure ?? remove.error} />
       <Button
         label={t("common:save")}
         busy={form.busy}
+        disabled={isUploading}
         testID="document-save"
         onPress={form.submit}
       />

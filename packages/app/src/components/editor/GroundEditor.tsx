@@ -33,7 +33,7 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
   const editor = useEditor(ground);
   const { map, outline, pin, extensions } = editor;
   const locating = useLocating(map, ground === null);
-  const gpx = useGpx(ground);
+  const gpx = useGpx(ground, showWhole);
   const [sheet, setSheet] = useState<"tools" | "more" | "coordinates" | null>(null);
   const [dockHeight, setDockHeight] = useState(0);
   const close = (): void => setSheet(null);
@@ -57,6 +57,11 @@ export function GroundEditor({ ground }: { ground: Ground | null }): ReactElemen
     if (isPin(object)) locating.reveal(object);
     else
       map.current?.show({ bounds: boundsOf(object.geometry ?? object.drawnGeometry), maxZoom: 14 });
+  }
+
+  function showWhole(): void {
+    editor.select(null);
+    if (ground) map.current?.show({ bounds: boundsOf(ground.boundary) });
   }
 
   function openCreated(created: Ground): void {

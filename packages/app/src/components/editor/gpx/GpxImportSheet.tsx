@@ -29,6 +29,7 @@ interface GpxImportSheetProps {
   groundId: string;
   file: PickedFile;
   onChooseAnother(): void;
+  onImported(): void;
   onClose(): void;
 }
 
@@ -50,7 +51,7 @@ function outcomeText(outcome: GpxImport, t: TFunction<"map">): string {
 function Choices(
   props: GpxImportSheetProps & { preview: GpxPreview; bytes: ArrayBuffer },
 ): ReactElement {
-  const { groundId, file, preview, bytes, onClose } = props;
+  const { groundId, file, preview, bytes, onImported, onClose } = props;
   const { typed, boundaryHectares } = preview;
   const { t } = useTranslation("map");
   const [as, setAs] = useState<GpxReading>(typed ? "types" : "stand");
@@ -62,6 +63,7 @@ function Choices(
     const onSuccess = (outcome: GpxImport): void => {
       const isWhole = outcome.skipped + outcome.areas.skipped + outcome.areas.clipped === 0;
       toast(outcomeText(outcome, t), { tone: isWhole ? "green" : "amber" });
+      onImported();
       onClose();
     };
     sending.mutate({ params: { id: groundId }, query, body: bytes }, { onSuccess });

@@ -11,7 +11,10 @@ import type { EditorAction } from "../extensions/extension";
 import { GpxImportSheet } from "./GpxImportSheet";
 
 /** The map menu's rows for GPX files, and the sheet that an import opens. */
-export function useGpx(ground: Ground | null): { actions: EditorAction[]; overlay: ReactNode } {
+export function useGpx(
+  ground: Ground | null,
+  onImported: () => void,
+): { actions: EditorAction[]; overlay: ReactNode } {
   const { t } = useTranslation("map");
   const [file, setFile] = useState<PickedFile>();
   if (!ground || ground.role === "guest") return { actions: [], overlay: null };
@@ -48,6 +51,7 @@ export function useGpx(ground: Ground | null): { actions: EditorAction[]; overla
         groundId={id}
         file={file}
         onChooseAnother={choose}
+        onImported={onImported}
         onClose={() => setFile(undefined)}
       />
     ),

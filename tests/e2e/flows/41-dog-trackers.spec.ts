@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
-import { createDog } from "@hgm/shared/api/dogs";
-import { endHunt, setParticipation } from "@hgm/shared/api/hunts";
+import { createDog, listHuntDogs } from "@hgm/shared/api/dogs";
+import { endHunt } from "@hgm/shared/api/hunts";
 import { createPhoneCollar } from "@hgm/shared/api/trackers";
 import { centreOf } from "@hgm/shared/geo/outline";
 import { playCollar } from "../../../packages/api/src/simulator/collar";
@@ -79,7 +79,7 @@ test("a dog's day shows its distance and barking, and exports as GPX", async ({
   await checkScreen(desktop, "dogs-dog-desktop");
 });
 
-test("a collar dog counts in the shot check, and runs in the film", async ({
+test("a dog left out is pointed out, and once brought counts in the shot check, and runs in the film", async ({
   world,
   open,
   server,
@@ -89,11 +89,16 @@ test("a collar dog counts in the shot check, and runs in the film", async ({
   const params = { id: hunt.id };
   const { id } = await anna.call(createDog, { body: { name: "Tass" } });
   const { secret } = await anna.call(createPhoneCollar, { params: { id } });
-  await anna.call(setParticipation, { params, body: { dogIds: [id] } });
   const report = (bearing: number) =>
     collarOf(server, secret)({ ts: new Date().toISOString(), ...away(bearing, 300), accuracyM: 5 });
 
+  await report(88);
   const page = await open(anna, "/hunt", { at: CENTRE, before: watchDevice });
+  await expect(page.getByTestId("dog-unseen")).toContainText("The party cannot see Tass.");
+  await checkScreen(page, "dog-unseen");
+  await page.getByTestId("bring-dog").click();
+  await expect(page.getByTestId("dog-unseen")).toBeHidden();
+  await expect.poll(async () => (await anna.call(listHuntDogs, { params })).total).toBe(1);
   await report(90);
   await aimAt(page, 90);
   await expect(page.getByTestId("shot-danger")).toContainText(/Tass.*300 m/);

@@ -81,7 +81,7 @@ function OpenDogCard({ huntId, dogId }: { huntId: string; dogId: string }): Reac
 }
 
 export function DogMenuRows({ hunt }: LiveProps): ReactElement {
-  return <BringDogRows huntId={hunt.id} />;
+  return <BringDogRows afterRows huntId={hunt.id} />;
 }
 
 /** For each dog that the user brings: is its collar on, and charged? */

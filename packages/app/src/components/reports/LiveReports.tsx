@@ -16,6 +16,7 @@ import { takeJoinedReports, takeReport, useReports } from "../../stores/reports"
 import { useUser } from "../../stores/session";
 import type { LiveProps } from "../live/extension";
 import { Button } from "../ui/Button";
+import { Divider } from "../ui/Layout";
 import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Strip } from "../ui/Strips";
@@ -141,6 +142,7 @@ export function ReportMenuRows(props: LiveProps): ReactElement {
   const [listed, setListed] = useState(false);
   return (
     <>
+      <Divider />
       <Row
         icon="flag-outline"
         title={t("list", { number: reports.length })}

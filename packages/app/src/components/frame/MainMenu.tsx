@@ -13,9 +13,14 @@ import { Text } from "../ui/Text";
 const TABS = [
   { name: "grounds", href: "/", icon: "map", under: ["", "grounds"] },
   { name: "calendar", href: "/calendar", icon: "calendar", under: ["calendar"] },
-  { name: "hunt", href: "/hunt", icon: "compass", under: ["hunt", "hunts"] },
+  { name: "hunt", href: "/hunt", icon: "compass", under: ["hunt", "hunts", "alarms"] },
   { name: "diary", href: "/diary", icon: "book", under: ["diary"] },
-  { name: "account", href: "/account", icon: "person-circle", under: ["account", "subscription"] },
+  {
+    name: "account",
+    href: "/account",
+    icon: "person-circle",
+    under: ["account", "subscription", "dogs", "watches"],
+  },
 ] as const;
 
 /** The five tabs: a bar along the bottom of a phone, or a rail down the side of a wide screen. */

@@ -18,6 +18,7 @@ import { canLocate, useOwnPosition } from "../../stores/own-position";
 import { makeStyles } from "../../theme/theme";
 import { radius } from "../../theme/tokens";
 import { useCompass } from "../live/use-compass";
+import { mendLocationAccess } from "../live/sharing-choices";
 import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
 import { Icon } from "../ui/Icon";
@@ -53,7 +54,7 @@ export function FindDogScreen(): ReactElement {
 }
 
 function Finder({ dog }: { dog: Dog }): ReactElement {
-  const { t } = useTranslation(["dogs", "common"]);
+  const { t } = useTranslation(["dogs", "live"]);
   const { fix, track } = useWhereabouts(dog);
   const { fix: own, access } = useOwnPosition();
   const offline = useConnection(({ state }) => state === "offline");
@@ -78,7 +79,9 @@ function Finder({ dog }: { dog: Dog }): ReactElement {
         <Banner
           icon="locate-outline"
           message={t(refused ? "find.noAccess" : "find.locating")}
-          action={refused ? { label: t("common:retry"), onPress: askLocationAccess } : undefined}
+          action={
+            refused ? { label: t("live:banner.allow"), onPress: mendLocationAccess } : undefined
+          }
         />
       )}
       <Column align="center">{dog.status && <DogBadges status={dog.status} />}</Column>

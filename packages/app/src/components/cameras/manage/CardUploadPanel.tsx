@@ -71,7 +71,7 @@ export function CardUploadPanel({ groundId, camera }: CameraScreenProps): ReactE
             <Button
               grow
               variant="secondary"
-              label={t(left.length > 0 ? "common:cancel" : "common:done")}
+              label={t(left.length > 0 ? "common:cancel" : "common:close")}
               onPress={() => dismissCard(cameraId)}
             />
           )}

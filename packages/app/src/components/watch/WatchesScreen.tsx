@@ -1,13 +1,12 @@
 import { listWatches, pairWatch, revokeWatch } from "@hgm/shared/api/watch";
 import type { Watch } from "@hgm/shared/schemas/watch";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/use-form";
 import { formatDateTime } from "../../i18n/format";
 import { errorCode } from "../../services/errors";
 import { useApi, useApiMutation } from "../../services/queries";
-import { Banner } from "../ui/Banner";
+import { TierOffer } from "../billing/TierOffer";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/Card";
 import { confirm } from "../ui/confirm";
@@ -39,11 +38,7 @@ function PairingForm(): ReactElement {
         onSubmitEditing={form.submit}
       />
       {errorCode(form.failure) === "tier_required" ? (
-        <Banner
-          tone="amber"
-          message={t("needsPro")}
-          action={{ label: t("seeTiers"), onPress: () => router.push("/subscription") }}
-        />
+        <TierOffer feature="watch" />
       ) : (
         <ErrorBanner error={form.failure} />
       )}

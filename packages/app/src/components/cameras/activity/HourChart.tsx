@@ -14,9 +14,9 @@ type Sun = Pick<Activity, "sunriseH" | "sunsetH" | "polarNight">;
 const BAR_HEIGHT = 150;
 const share = (hours: number) => `${(hours / 24) * 100}%` as const;
 
-/** A time of day, from hours after midnight. */
+/** A time of day, from hours after midnight. Seconds are dropped, as on a clock. */
 export function hourText(hours: number): string {
-  return formatTime(new Date(2000, 0, 1, 0, Math.round(hours * 60)));
+  return formatTime(new Date(2000, 0, 1, 0, Math.floor(hours * 60)));
 }
 
 /** In a northern summer the sun sets after midnight, and the night is one short stretch. */

@@ -7,7 +7,7 @@ import { trackerReadings } from "../../db/schema/dogs";
 import { groupCommit } from "../../lib/group-commit";
 
 /** How long a report waits for others to share its statement: the longer, the more have lately. */
-const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 400 };
+const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 1000 };
 /** A backlog is written in pieces, between which live reports get their turn. */
 const BACKLOG_PIECE = 1000;
 

@@ -163,6 +163,44 @@ describe("mail", () => {
     expect(await reasonsOf(camera)).toEqual([null, "not_media", null]);
   });
 
+  const forwarded = (mails: string[], boundary = "outer") =>
+    [
+      `Subject: Fwd\r\nContent-Type: multipart/mixed; boundary="${boundary}"\r\n`,
+      ...mails.map(
+        (mail) =>
+          `--${boundary}\r\nContent-Type: message/rfc822\r\nContent-Disposition: attachment; filename="a.eml"\r\n\r\n${mail}`,
+      ),
+      `--${boundary}--\r\n`,
+    ].join("\r\n");
+
+  it("may be forwarded as an attachment, and keeps its own time and report", async () => {
+    const camera = await aCamera();
+    const time = secondsAgo(300);
+    const subject = [`Subject: ${time.replace("T", " ")}`];
+    const mails = [
+      cameraMail({ "1.jpeg": await picture() }, "Battery:52%", subject),
+      cameraMail({ "2.jpeg": await picture() }, "", subject),
+    ];
+    expect((await mailAs(camera, forwarded(mails))).ok).toBe(true);
+    expect(await camera.media()).toMatchObject([{ cameraTime: time }, { cameraTime: time }]);
+    expect(await camera.status()).toMatchObject({ batteryPct: 52 });
+  });
+
+  it("is opened one forwarding deep, and its forwarded files count together", async () => {
+    const camera = await aCamera();
+    const bytes = await picture();
+    const twice = forwarded([forwarded([cameraMail({ "1.jpeg": bytes })], "middle")]);
+    expect((await mailAs(camera, twice)).ok).toBe(false);
+    expect(await reasonsOf(camera)).toEqual(["not_media"]);
+
+    const names = Array.from({ length: CAMERA_LIMITS.filesPerDelivery / 2 + 1 }, (_, n) => n);
+    const half = cameraMail(Object.fromEntries(names.map((n) => [`${n}.jpeg`, bytes])));
+    const last = cameraMail({ "last.jpeg": await picture() });
+    expect((await mailAs(camera, forwarded([half, half, last]))).ok).toBe(true);
+    expect((await reasonsOf(camera)).slice(0, 2)).toEqual(["too_many_files", null]);
+    expect(await camera.media()).toHaveLength(1);
+  });
+
   it("brings a picture whose part has no type, and is refused when its parts cannot be found", async () => {
     const camera = await aCamera();
     const mail = cameraMail({ "1.jpeg": await picture() });

@@ -1,5 +1,4 @@
-import { createReadStream } from "node:fs";
-import { pipeline } from "node:stream";
+import { pipeline, type Readable } from "node:stream";
 import { Joiner, type MimeNode, Splitter, type SplitterChunk } from "@zone-eu/mailsplit";
 import { type AttachmentStream, MailParser, type MessageText } from "mailparser";
 import { DeliveryRefusal } from "./refusals";
@@ -81,11 +80,14 @@ async function* partsOf(parser: MailParser): AsyncGenerator<AttachmentStream | M
 }
 
 /** The parser knows the mail's headers by the time that the first part comes. */
-export function openMail(path: string): { parser: MailParser; parts: ReturnType<typeof partsOf> } {
+export function openMail(mail: Readable): {
+  parser: MailParser;
+  parts: ReturnType<typeof partsOf>;
+} {
   const parser = new MailParser(PARSING);
   // A failure anywhere ends the parser, where it is met.
   pipeline(
-    createReadStream(path),
+    mail,
     new Splitter(PARSING),
     withPicturesTyped,
     withShortText,

@@ -69,9 +69,10 @@ export async function startJobs(ctx: Context): Promise<void> {
   for (const job of jobs) {
     await boss.send(job.name, {});
     const worker = await boss.work(job.name, { pollingIntervalSeconds: POLL_SECONDS }, async () => {
-      const run = job
-        .run(ctx)
-        .catch((err: unknown) => ctx.log.error({ err, job: job.name }, "a job failed"));
+      const run = job.run(ctx).catch((err: unknown) => {
+        // A run that the shutdown cuts short is made up for at the next start.
+        if (!ctx.pool.ending) ctx.log.error({ err, job: job.name }, "a job failed");
+      });
       running.add(run);
       await run;
       running.delete(run);

@@ -28,7 +28,9 @@ test("five waypoints, one invalid, give four stands and export as four", async (
   await page.getByTestId("map-more").click();
   await chooseFile(page, writeGpx({ waypoints }));
   await page.getByTestId("gpx-submit").click();
-  await expect(page.getByTestId("toast")).toContainText("4 added, 1 skipped");
+  await expect(page.getByTestId("toast")).toContainText(
+    "4 added, 1 skipped for lack of valid coordinates",
+  );
 
   await page.getByTestId("map-more").click();
   await expect(page.getByTestId("object-row")).toHaveCount(4);

@@ -60,6 +60,7 @@ test("on the live map: the newest message, unread counts, phrases, points and re
   const longAgo = new Date(Date.now() - 7 * 60_000).toISOString();
   await say(people[2], hunt, { text: "The ladder at stand 3 is slippery", writtenAt: longAgo });
 
+  await expect(bo.getByRole("tab", { selected: true })).toHaveText(/Hunt$/);
   await bo.getByTestId("chat-point").click();
   await bo.getByTestId("chat-point-screen").locator("canvas").first().waitFor();
   await bo.mouse.click(760, 300);

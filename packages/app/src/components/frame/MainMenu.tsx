@@ -1,4 +1,5 @@
-import { router, useSegments } from "expo-router";
+import { parseThreadId } from "@hgm/shared/chat/thread-id";
+import { router, useGlobalSearchParams, useSegments } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,7 +12,7 @@ import { Text } from "../ui/Text";
 
 /** `under` names the first segments of the routes that count as part of a tab. */
 const TABS = [
-  { name: "grounds", href: "/", icon: "map", under: ["", "grounds"] },
+  { name: "grounds", href: "/", icon: "map", under: ["", "grounds", "notices"] },
   { name: "calendar", href: "/calendar", icon: "calendar", under: ["calendar"] },
   { name: "hunt", href: "/hunt", icon: "compass", under: ["hunt", "hunts", "alarms"] },
   { name: "diary", href: "/diary", icon: "book", under: ["diary"] },
@@ -29,7 +30,11 @@ export function MainMenu({ rail }: { rail?: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const segments: string[] = useSegments();
-  const section = segments.find((segment) => !segment.startsWith("(")) ?? "";
+  const { thread = "" } = useGlobalSearchParams<{ thread?: string }>();
+  const chatPlace = parseThreadId(thread)?.place;
+  const section = chatPlace
+    ? `${chatPlace.type}s`
+    : (segments.find((segment) => !segment.startsWith("(")) ?? "");
   const open = segments[0] === "(tabs)" ? router.navigate : router.dismissTo;
   return (
     <View

@@ -1,7 +1,7 @@
 import type { loginSchema, Session, signupSchema } from "@hgm/shared/schemas/account";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { z } from "zod";
-import { nowDate, type Context } from "../../context";
+import { inTransaction, nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { rateLimit } from "../../lib/rate-limit";
 import { Refusal } from "../../lib/refusal";
@@ -11,6 +11,12 @@ import type { UserRow } from "./users";
 
 /** Wrong passwords for one account, from wherever they come. */
 const guessesByAccount = rateLimit({ burst: 50, perSecond: 1 / 30 });
+
+const WRONG_CREDENTIALS = new Refusal(
+  401,
+  "wrong_credentials",
+  "The e-mail address or the password is wrong.",
+);
 
 export async function createAccount(
   ctx: Context,
@@ -51,7 +57,15 @@ export async function signIn(
   { email, password }: z.output<typeof loginSchema>,
 ): Promise<Session> {
   const user = await checkPassword(ctx, email, password);
-  if (!user)
-    throw new Refusal(401, "wrong_credentials", "The e-mail address or the password is wrong.");
-  return openSession(ctx, user);
+  if (!user) throw WRONG_CREDENTIALS;
+  return inTransaction(ctx, async (ctx) => {
+    // Checking takes a while, and a new password must also end a session that was just opening.
+    const [unchanged] = await ctx.db
+      .select()
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
+      .for("share");
+    if (!unchanged) throw WRONG_CREDENTIALS;
+    return openSession(ctx, unchanged);
+  });
 }

@@ -14,8 +14,8 @@ import { cameraFollowers, cameraMedia, type CameraRow, cameras } from "../../db/
 import { overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { requireCamera, requireCameras } from "../access/camera";
-import { requireGround } from "../access/ground";
-import { byName, lockGround } from "../grounds/ground-map";
+import { byName } from "../grounds/ground-map";
+import { holdingGround } from "../grounds/lock";
 import { announceCamera } from "./announce";
 import { newLogin, newSecrets } from "./credentials";
 import { discardFiles } from "./leftovers";
@@ -66,9 +66,7 @@ export function createCamera(
   { requestKey, ...input }: CameraInput,
 ): Promise<Camera & CameraSecrets> {
   const id = idFor(requestKey, userId, groundId);
-  return inTransaction(ctx, async (ctx) => {
-    await requireGround(ctx, userId, groundId, "admin");
-    await lockGround(ctx, groundId);
+  return holdingGround(ctx, userId, groundId, "admin", async (ctx) => {
     // The secrets were lost with the first reply, and only their hashes are kept.
     if (await ctx.db.$count(cameras, eq(cameras.id, id)))
       return {

@@ -14,7 +14,7 @@ import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
 import { requireGround } from "../access/ground";
 import { documentReaderIds, documentsVisibleTo } from "../access/records";
-import { lockGround } from "../grounds/ground-map";
+import { holdingGround } from "../grounds/lock";
 import { attachMedia } from "../media/attach";
 
 function selectDocuments(ctx: Context, where: SQL | undefined) {
@@ -71,10 +71,8 @@ export async function storeDocument(
   groundId: string,
   { requestKey, ...input }: Keyed<DocumentInput>,
 ): Promise<HuntingDocument> {
-  await requireGround(ctx, userId, groundId, "member");
   const id = idFor(requestKey, userId, groundId);
-  return inTransaction(ctx, async (ctx) => {
-    await lockGround(ctx, groundId);
+  return holdingGround(ctx, userId, groundId, "member", async (ctx) => {
     if (await ctx.db.$count(documents, eq(documents.id, id)))
       return amendDocument(ctx, userId, id, input);
     if (

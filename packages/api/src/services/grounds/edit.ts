@@ -1,9 +1,9 @@
 import { GROUND_LIMITS } from "@hgm/shared/schemas/ground";
 import { sql } from "drizzle-orm";
-import { inTransaction, type Context } from "../../context";
+import { type Context } from "../../context";
 import { overLimit } from "../../lib/refusal";
-import { requireGround } from "../access/ground";
-import { announceGroundMap, lockGround } from "./ground-map";
+import { announceGroundMap } from "./ground-map";
+import { holdingGround } from "./lock";
 
 /** Each phone downloads the whole map, and the limits on counts alone would allow gigabytes. */
 async function requireMapFits({ db }: Context, groundId: string): Promise<void> {
@@ -19,15 +19,13 @@ async function requireMapFits({ db }: Context, groundId: string): Promise<void> 
 }
 
 /** Runs an admin's change to a ground's map in a transaction, and tells those who see the map. */
-export async function editGround<Result>(
+export function editGround<Result>(
   ctx: Context,
   userId: string,
   groundId: string,
   edit: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
-  await requireGround(ctx, userId, groundId, "admin");
-  return inTransaction(ctx, async (ctx) => {
-    await lockGround(ctx, groundId);
+  return holdingGround(ctx, userId, groundId, "admin", async (ctx) => {
     const result = await edit(ctx);
     await requireMapFits(ctx, groundId);
     await announceGroundMap(ctx, groundId);

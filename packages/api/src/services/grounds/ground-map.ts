@@ -55,13 +55,3 @@ export async function announceGroundMap(ctx: Context, groundId: string): Promise
   const userIds = [...(await memberIdsOf(ctx, groundId)), ...(await huntingIdsOf(ctx, groundId))];
   emitChanged(ctx, { userIds }, ["/grounds?", `/grounds/${groundId}?`]);
 }
-
-/** Makes changes to one ground take turns, until the transaction ends. */
-export async function lockGround(ctx: Context, groundId: string): Promise<void> {
-  const locked = await ctx.db
-    .select({ id: grounds.id })
-    .from(grounds)
-    .where(eq(grounds.id, groundId))
-    .for("no key update");
-  if (locked.length === 0) throw notFound("ground");
-}

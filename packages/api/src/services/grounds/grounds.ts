@@ -11,7 +11,8 @@ import { cutSockets, groundRoom } from "../../realtime/audience";
 import { groundRoles, requireGround } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
 import { editGround } from "./edit";
-import { announceGroundMap, lockGround, readGroundMap } from "./ground-map";
+import { announceGroundMap, readGroundMap } from "./ground-map";
+import { holdingGround } from "./lock";
 import { surveyDrawing } from "./survey";
 
 interface GroundInput {
@@ -107,10 +108,20 @@ async function announceHuntsOf(ctx: Context, groundId: string): Promise<void> {
     await announceHunt(ctx, id);
 }
 
-/** Checks no rights. */
-function eraseGround(ctx: Context, groundId: string): Promise<void> {
-  return inTransaction(ctx, async (ctx) => {
-    await lockGround(ctx, groundId);
+/** The hunts are locked, so that none starts before the transaction ends. */
+async function requireNoLiveHunt({ db }: Context, groundId: string): Promise<void> {
+  const all = await db
+    .select({ status: hunts.status })
+    .from(hunts)
+    .where(eq(hunts.groundId, groundId))
+    .for("no key update");
+  if (all.some(({ status }) => status === "live"))
+    throw new Refusal(409, "hunt_live", "A hunt is live on this ground. End it first.");
+}
+
+export function removeGround(ctx: Context, userId: string, groundId: string): Promise<void> {
+  return holdingGround(ctx, userId, groundId, "admin", async (ctx) => {
+    await requireNoLiveHunt(ctx, groundId);
     await announceGroundMap(ctx, groundId);
     await announceHuntsOf(ctx, groundId);
     for (const feature of ctx.features) await feature.groundDeleted?.(ctx, groundId);
@@ -123,12 +134,4 @@ function eraseGround(ctx: Context, groundId: string): Promise<void> {
     groundRoles.forget(ctx, groundId);
     cutSockets(ctx, groundRoom(groundId));
   });
-}
-
-export async function removeGround(ctx: Context, userId: string, groundId: string): Promise<void> {
-  await requireGround(ctx, userId, groundId, "admin");
-  if (await ctx.db.$count(hunts, and(eq(hunts.groundId, groundId), eq(hunts.status, "live")))) {
-    throw new Refusal(409, "hunt_live", "A hunt is live on this ground. End it first.");
-  }
-  await eraseGround(ctx, groundId);
 }

@@ -17,8 +17,8 @@ import { participantIn, requireHunt, requireOpen } from "../access/hunt";
 import { announceHuntsWith } from "../hunts/announce";
 import { admitToHunt } from "../hunts/participants";
 import { lockHunt } from "../hunts/read";
-import { lockGround } from "./ground-map";
 import { requireRoomForGround } from "./grounds";
+import { holdingGround, lockGround } from "./lock";
 import { announceMembers } from "./members";
 
 const MAX_OPEN_INVITES = 1000;
@@ -59,42 +59,43 @@ function codeFor(ctx: Context, inviteId: string): string {
   ).join("");
 }
 
-export async function makeInvite(
+export function makeInvite(
   ctx: Context,
   userId: string,
   groundId: string,
   { huntId, maxUses, validDays, requestKey }: z.output<typeof inviteInputSchema>,
 ): Promise<Invite> {
-  await requireGround(ctx, userId, groundId, huntId ? "member" : "admin");
-  if (
-    huntId &&
-    requireOpen(await requireHunt(ctx, userId, huntId, "organiser")).groundId !== groundId
-  )
-    throw notFound("hunt");
-  if (
-    (await ctx.db.$count(invites, and(eq(invites.groundId, groundId), usable(ctx)))) >=
-    MAX_OPEN_INVITES
-  ) {
-    throw overLimit(MAX_OPEN_INVITES, "unused invites for a ground");
-  }
-  const expiresAt = new Date(ctx.clock.now() + validDays * 86_400_000);
-  const [row] = await ctx.db
-    .insert(invites)
-    .values({
-      code: codeFor(ctx, idFor(requestKey, userId, groundId, huntId ?? "")),
-      groundId,
-      huntId,
-      createdBy: userId,
-      maxUses,
-      expiresAt,
-    })
-    .onConflictDoUpdate({
-      target: invites.code,
-      set: { maxUses, expiresAt },
-      setWhere: and(eq(invites.createdBy, userId), eq(invites.groundId, groundId)),
-    })
-    .returning();
-  return toInvite(ctx, row!);
+  return holdingGround(ctx, userId, groundId, huntId ? "member" : "admin", async (ctx) => {
+    if (
+      huntId &&
+      requireOpen(await requireHunt(ctx, userId, huntId, "organiser")).groundId !== groundId
+    )
+      throw notFound("hunt");
+    if (
+      (await ctx.db.$count(invites, and(eq(invites.groundId, groundId), usable(ctx)))) >=
+      MAX_OPEN_INVITES
+    ) {
+      throw overLimit(MAX_OPEN_INVITES, "unused invites for a ground");
+    }
+    const expiresAt = new Date(ctx.clock.now() + validDays * 86_400_000);
+    const [row] = await ctx.db
+      .insert(invites)
+      .values({
+        code: codeFor(ctx, idFor(requestKey, userId, groundId, huntId ?? "")),
+        groundId,
+        huntId,
+        createdBy: userId,
+        maxUses,
+        expiresAt,
+      })
+      .onConflictDoUpdate({
+        target: invites.code,
+        set: { maxUses, expiresAt },
+        setWhere: and(eq(invites.createdBy, userId), eq(invites.groundId, groundId)),
+      })
+      .returning();
+    return toInvite(ctx, row!);
+  });
 }
 
 export async function invitesOf(

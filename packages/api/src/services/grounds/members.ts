@@ -4,7 +4,7 @@ import type { Role } from "@hgm/shared/schemas/ground";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Member } from "@hgm/shared/schemas/member";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { inTransaction, nowDate, type Context } from "../../context";
+import { nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { memberships } from "../../db/schema/grounds";
 import { hunts, invites, participants } from "../../db/schema/hunts";
@@ -15,8 +15,9 @@ import { groundRoles, memberIdsOf, requireGround, roleIn } from "../access/groun
 import { announceHunt } from "../hunts/announce";
 import { dropParticipant, passLead } from "../hunts/participants";
 import { huntIdsOf, lockHunt } from "../hunts/read";
-import { byName, lockGround } from "./ground-map";
+import { byName } from "./ground-map";
 import { revokeUsedInvites } from "./known-invites";
+import { holdingGround } from "./lock";
 
 const membershipOf = (groundId: string, userId: string): SQL | undefined =>
   and(eq(memberships.groundId, groundId), eq(memberships.userId, userId));
@@ -85,9 +86,7 @@ export function changeRole(
   userId: string,
   role: Role,
 ): Promise<void> {
-  return inTransaction(ctx, async (ctx) => {
-    await lockGround(ctx, groundId);
-    await requireGround(ctx, callerId, groundId, "admin");
+  return holdingGround(ctx, callerId, groundId, "admin", async (ctx) => {
     const before = await roleIn(ctx, userId, groundId);
     if (!before) throw notFound("member");
     if (before === "admin" && role === "member") {
@@ -108,21 +107,25 @@ function heirOf(hunt: Hunt, adminId: string): string {
   return heirs.includes(adminId) ? adminId : (heirs[0] ?? adminId);
 }
 
-async function leaveHunts(
+async function leaveOpenHunts(
   ctx: Context,
   groundId: string,
   userId: string,
   adminId: string,
 ): Promise<void> {
-  const onGround = eq(hunts.groundId, groundId);
-  const open = and(onGround, inArray(hunts.status, ["planned", "live"]));
-  const huntIds = await huntIdsOf(ctx, userId, onGround);
+  const open = and(eq(hunts.groundId, groundId), inArray(hunts.status, ["planned", "live"]));
   for (const huntId of await huntIdsOf(ctx, userId, open)) {
     const hunt = await lockHunt(ctx, huntId);
-    if (!isOpen(hunt.status)) continue;
+    // It has ended meanwhile, and may go on in a new hunt with the same party.
+    if (!isOpen(hunt.status)) return leaveOpenHunts(ctx, groundId, userId, adminId);
     if (hunt.leaderId === userId) await passLead(ctx, hunt, heirOf(hunt, adminId));
     await dropParticipant(ctx, hunt, userId);
+    await announceHunt(ctx, huntId);
   }
+}
+
+async function markDismissed(ctx: Context, groundId: string, userId: string): Promise<void> {
+  const huntIds = await huntIdsOf(ctx, userId, eq(hunts.groundId, groundId));
   await ctx.db
     .update(participants)
     .set({ dismissedAt: nowDate(ctx) })
@@ -137,18 +140,18 @@ export function dismissMember(
   groundId: string,
   userId: string,
 ): Promise<void> {
-  return inTransaction(ctx, async (ctx) => {
-    await lockGround(ctx, groundId);
-    await requireGround(ctx, callerId, groundId, callerId === userId ? "map" : "admin");
+  const isLeaving = callerId === userId;
+  return holdingGround(ctx, callerId, groundId, isLeaving ? "map" : "admin", async (ctx) => {
     await requireGround(ctx, userId, groundId, "map").catch((error: unknown) => {
       throw error instanceof Refusal ? notFound("member") : error;
     });
     const adminId = await otherAdminOf(ctx, groundId, userId);
     await ctx.db.delete(memberships).where(membershipOf(groundId, userId));
     await revokeInvitesBy(ctx, groundId, userId);
-    if (callerId !== userId) await revokeUsedInvites(ctx, eq(invites.groundId, groundId));
+    if (!isLeaving) await revokeUsedInvites(ctx, eq(invites.groundId, groundId));
     await announceMembers(ctx, groundId, userId);
-    await leaveHunts(ctx, groundId, userId, callerId === userId ? adminId : callerId);
+    await leaveOpenHunts(ctx, groundId, userId, isLeaving ? adminId : callerId);
+    await markDismissed(ctx, groundId, userId);
     cutSockets(ctx, userRoom(userId));
   });
 }

@@ -9,11 +9,10 @@ import {
 import { and, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../../context";
-import { pins } from "../../db/schema/grounds";
+import { memberships, pins } from "../../db/schema/grounds";
 import { hunts, invites, participants } from "../../db/schema/hunts";
 import { badField, notFound, overLimit, Refusal } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
-import { groundRoles } from "../access/ground";
 import { participantIn, requireOpen } from "../access/hunt";
 import { revokeUsedInvites } from "../grounds/known-invites";
 import { announceHunt } from "./announce";
@@ -41,9 +40,24 @@ async function chooseDogs(
   for (const feature of ctx.features) await feature.dogsChosen?.(ctx, hunt, userId, dogIds);
 }
 
+/** Those of the users who are members. None can be removed until the transaction ends. */
+async function holdMembers(
+  ctx: Context,
+  groundId: string,
+  userIds: string[],
+): Promise<Set<string>> {
+  const rows = await ctx.db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.groundId, groundId), inArray(memberships.userId, userIds)))
+    .for("key share");
+  return new Set(rows.map(({ userId }) => userId));
+}
+
 /** Invites those who are new, and gives each the stand that is named; one left out keeps theirs. */
 export async function placeInvitees(ctx: Context, hunt: Hunt, invitees: Invitee[]): Promise<void> {
-  const roles = await groundRoles.get(ctx, hunt.groundId);
+  const newcomers = invitees.map(({ userId }) => userId).filter((id) => !participantIn(hunt, id));
+  const members = await holdMembers(ctx, hunt.groundId, newcomers);
   const stands = await ctx.db
     .select({ id: pins.id })
     .from(pins)
@@ -60,7 +74,7 @@ export async function placeInvitees(ctx: Context, hunt: Hunt, invitees: Invitee[
   const rows = new Map<string, typeof participants.$inferInsert>();
   for (const [index, { userId, standId }] of invitees.entries()) {
     const before = participantIn(hunt, userId);
-    if (!before && !roles.has(userId))
+    if (!before && !members.has(userId))
       throw badField(`participants.${index}.userId`, "Is not a member of the ground");
     if (rows.has(userId)) throw badField(`participants.${index}.userId`, "Is listed twice");
     if (standId && !stands.some(({ id }) => id === standId))
@@ -71,7 +85,6 @@ export async function placeInvitees(ctx: Context, hunt: Hunt, invitees: Invitee[
       standId: standId === undefined ? before?.standId : standId,
     });
   }
-  const newcomers = [...rows.keys()].filter((userId) => !participantIn(hunt, userId));
   if (hunt.participants.length + newcomers.length > MAX_PARTY)
     throw overLimit(MAX_PARTY, "participants in a hunt");
   if (rows.size === 0) return;

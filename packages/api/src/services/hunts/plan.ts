@@ -6,13 +6,14 @@ import {
 } from "@hgm/shared/schemas/hunt";
 import { and, eq, inArray } from "drizzle-orm";
 import type { z } from "zod";
-import { inTransaction, type Context } from "../../context";
+import { type Context } from "../../context";
 import { hunts, participants } from "../../db/schema/hunts";
 import { badField, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
-import { memberIdsOf, requireGround } from "../access/ground";
+import { memberIdsOf } from "../access/ground";
 import { requireHunt, requireOpen } from "../access/hunt";
+import { holdingGround } from "../grounds/lock";
 import { announceHunt } from "./announce";
 import { editHunt } from "./edit";
 import { tellParty } from "./hunt-notices";
@@ -32,9 +33,8 @@ export async function planHunt(
   input: z.output<typeof huntInputSchema>,
 ): Promise<Hunt> {
   const { groundId, title } = input;
-  await requireGround(ctx, userId, groundId, "member");
   const id = idFor(input.requestKey, userId, groundId);
-  const isNew = await inTransaction(ctx, async (ctx) => {
+  const isNew = await holdingGround(ctx, userId, groundId, "member", async (ctx) => {
     const [row] = await ctx.db
       .insert(hunts)
       .values({

@@ -1,12 +1,8 @@
 import * as api from "@hgm/shared/api/hunts";
 import { route, type Route } from "../http/route";
 import { requireHunt } from "../services/access/hunt";
-import {
-  changeParticipation,
-  giveLead,
-  placeInHunt,
-  takeOffHunt,
-} from "../services/hunts/participants";
+import { giveLead, placeInHunt, takeOffHunt } from "../services/hunts/participants";
+import { changeParticipation } from "../services/hunts/participation";
 import { changePlan, planHunt } from "../services/hunts/plan";
 import { takeBackgroundFixes } from "../services/hunts/pocket";
 import { huntsOf } from "../services/hunts/read";

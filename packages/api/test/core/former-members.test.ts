@@ -70,6 +70,13 @@ it("keeps from a removed member what is said in their old hunt afterwards", asyn
   await socket.emitWithAck("leave", { groundId: ground.id });
   expect(socket.heard("message")).toEqual([]);
 
+  const body = { huntId: (await newPlannedHunt(admin, ground.id)).id };
+  await member.call(acceptInvite, {
+    params: await admin.call(createInvite, { params: ground, body }),
+  });
+  await member.call(removeMember, { params: { id: ground.id, userId: member.id } });
+  for (const path of lists) expect((await read(path)).total, "after a visit as a guest").toBe(1);
+
   const invite = await admin.call(createInvite, { params: ground, body: {} });
   await member.call(acceptInvite, { params: invite });
   for (const path of lists) expect((await read(path)).total, path).toBe(2);

@@ -5,6 +5,7 @@ import {
   listHunts,
   listPositions,
   removeParticipant,
+  setParticipation,
 } from "@hgm/shared/api/hunts";
 import * as api from "@hgm/shared/api/members";
 import { describe, expect, it } from "vitest";
@@ -51,7 +52,7 @@ describe("invites", () => {
     ]);
   });
 
-  it("end when revoked, when their maker is demoted, and in time", async () => {
+  it("end when revoked, when their maker steps down, and in time", async () => {
     const { admin, member, stranger, ground } = await newTeam(server);
     await setRole(admin, ground, member, "admin");
     const [revoked, orphaned, expired] = [
@@ -60,7 +61,7 @@ describe("invites", () => {
       await invite(admin, ground, { validDays: 1 }),
     ];
     await admin.call(api.revokeInvite, { params: { id: ground.id, code: revoked.code } });
-    await setRole(admin, ground, member, "member");
+    await setRole(member, ground, member, "member");
     server.clock.advance(86_400_001);
     const late = await newPerson(server);
     expect(
@@ -87,6 +88,37 @@ it.each(["ground", "hunt"])(
     await expect(accept(stranger, code)).rejects.toMatchObject({ code: "invite_unknown" });
   },
 );
+
+it.each(["removed", "demoted and removed"])(
+  "keeps an admin who is %s from coming back by a code that they saw",
+  async (fate) => {
+    const { admin, member, ground, hunt } = await newTeam(server);
+    await setRole(admin, ground, member, "admin");
+    await Promise.all([invite(admin, ground), invite(admin, ground, { huntId: hunt.id })]);
+    const { items } = await member.call(api.listInvites, { params: ground });
+    if (fate !== "removed") await setRole(admin, ground, member, "member");
+    await remove(admin, ground, member);
+    expect(await outcomes(items.map(({ code }) => accept(member, code)))).toEqual([
+      "invite_unknown",
+      "invite_unknown",
+    ]);
+  },
+);
+
+it("keeps an unused invite when a member who could not see it is removed", async () => {
+  const { admin, member, stranger, ground } = await newTeam(server);
+  const { code } = await invite(admin, ground);
+  await remove(admin, ground, member);
+  expect(await accept(stranger, code)).toMatchObject({ role: "member" });
+});
+
+it("puts someone who had declined a hunt in its party when they accept its code", async () => {
+  const { admin, member, ground, hunt } = await newTeam(server);
+  await member.call(setParticipation, { params: hunt, body: { rsvp: "no" } });
+  await accept(member, (await invite(admin, ground, { huntId: hunt.id })).code);
+  const { participants } = await admin.call(getHunt, { params: hunt });
+  expect(participants).toMatchObject([{}, { userId: member.id, rsvp: "yes", sharing: false }]);
+});
 
 describe("the last admin", () => {
   it("can neither leave nor step down", async () => {

@@ -16,6 +16,7 @@ import { groundRoles, requireGround, roleIn } from "../access/ground";
 import { participantIn, requireHunt, requireOpen } from "../access/hunt";
 import { announceHuntsWith } from "../hunts/announce";
 import { admitToHunt } from "../hunts/participants";
+import { changeParticipation } from "../hunts/participation";
 import { lockHunt } from "../hunts/read";
 import { requireRoomForGround } from "./grounds";
 import { holdingGround, lockGround } from "./lock";
@@ -154,7 +155,9 @@ export function redeemInvite(ctx: Context, userId: string, code: string): Promis
     let role = await roleIn(ctx, userId, groundId);
     if (huntId) {
       const hunt = requireOpen(await lockHunt(ctx, huntId));
-      if (!participantIn(hunt, userId)) {
+      if (participantIn(hunt, userId))
+        await changeParticipation(ctx, userId, huntId, { rsvp: "yes" });
+      else {
         await spend(ctx, invite, userId);
         await admitToHunt(ctx, hunt, userId);
       }

@@ -1,9 +1,9 @@
 import { isOpen, partyOf } from "@hgm/shared/rules/hunt-state";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
-import type { Role } from "@hgm/shared/schemas/ground";
+import type { Ground, Role } from "@hgm/shared/schemas/ground";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Member } from "@hgm/shared/schemas/member";
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import { nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { memberships } from "../../db/schema/grounds";
@@ -16,7 +16,7 @@ import { announceHunt } from "../hunts/announce";
 import { dropParticipant, passLead } from "../hunts/participants";
 import { huntIdsOf, lockHunt } from "../hunts/read";
 import { byName } from "./ground-map";
-import { revokeUsedInvites } from "./known-invites";
+import { revokeAllInvites, revokeInvitesBy, revokeUsedInvites } from "./known-invites";
 import { holdingGround } from "./lock";
 
 const membershipOf = (groundId: string, userId: string): SQL | undefined =>
@@ -72,13 +72,6 @@ async function otherAdminOf(ctx: Context, groundId: string, userId: string): Pro
   return other;
 }
 
-/** An invite is an admin's say-so, and goes when they are one no longer. */
-async function revokeInvitesBy(ctx: Context, groundId: string, userId: string): Promise<void> {
-  await ctx.db
-    .delete(invites)
-    .where(and(eq(invites.groundId, groundId), eq(invites.createdBy, userId)));
-}
-
 export function changeRole(
   ctx: Context,
   callerId: string,
@@ -91,7 +84,8 @@ export function changeRole(
     if (!before) throw notFound("member");
     if (before === "admin" && role === "member") {
       await otherAdminOf(ctx, groundId, userId);
-      await revokeInvitesBy(ctx, groundId, userId);
+      if (callerId === userId) await revokeInvitesBy(ctx, groundId, userId);
+      else await revokeAllInvites(ctx, groundId);
     }
     await ctx.db.update(memberships).set({ role }).where(membershipOf(groundId, userId));
     await announceMembers(ctx, groundId, userId);
@@ -124,12 +118,24 @@ async function leaveOpenHunts(
   }
 }
 
-async function markDismissed(ctx: Context, groundId: string, userId: string): Promise<void> {
+/** A former member who has been back only as a guest keeps the date on which they first left. */
+async function markDismissed(
+  ctx: Context,
+  groundId: string,
+  userId: string,
+  role: Ground["role"],
+): Promise<void> {
   const huntIds = await huntIdsOf(ctx, userId, eq(hunts.groundId, groundId));
   await ctx.db
     .update(participants)
     .set({ dismissedAt: nowDate(ctx) })
-    .where(and(eq(participants.userId, userId), inArray(participants.huntId, huntIds)));
+    .where(
+      and(
+        eq(participants.userId, userId),
+        inArray(participants.huntId, huntIds),
+        role === "guest" ? isNull(participants.dismissedAt) : undefined,
+      ),
+    );
   for (const huntId of huntIds) await announceHunt(ctx, huntId);
 }
 
@@ -142,16 +148,17 @@ export function dismissMember(
 ): Promise<void> {
   const isLeaving = callerId === userId;
   return holdingGround(ctx, callerId, groundId, isLeaving ? "map" : "admin", async (ctx) => {
-    await requireGround(ctx, userId, groundId, "map").catch((error: unknown) => {
+    const role = await requireGround(ctx, userId, groundId, "map").catch((error: unknown) => {
       throw error instanceof Refusal ? notFound("member") : error;
     });
     const adminId = await otherAdminOf(ctx, groundId, userId);
     await ctx.db.delete(memberships).where(membershipOf(groundId, userId));
     await revokeInvitesBy(ctx, groundId, userId);
     if (!isLeaving) await revokeUsedInvites(ctx, eq(invites.groundId, groundId));
+    if (!isLeaving && role === "admin") await revokeAllInvites(ctx, groundId);
     await announceMembers(ctx, groundId, userId);
     await leaveOpenHunts(ctx, groundId, userId, isLeaving ? adminId : callerId);
-    await markDismissed(ctx, groundId, userId);
+    await markDismissed(ctx, groundId, userId, role);
     cutSockets(ctx, userRoom(userId));
   });
 }

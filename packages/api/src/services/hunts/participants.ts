@@ -1,13 +1,7 @@
-import { isInParty, isOpen } from "@hgm/shared/rules/hunt-state";
-import {
-  MAX_PARTY,
-  type Hunt,
-  type Invitee,
-  type Participant,
-  type participationSchema,
-} from "@hgm/shared/schemas/hunt";
-import { and, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm";
-import type { z } from "zod";
+/** Who is on a hunt, at which stand, and who leads it. */
+import { isInParty } from "@hgm/shared/rules/hunt-state";
+import { MAX_PARTY, type Hunt, type Invitee } from "@hgm/shared/schemas/hunt";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { memberships, pins } from "../../db/schema/grounds";
 import { hunts, invites, participants } from "../../db/schema/hunts";
@@ -17,21 +11,19 @@ import { participantIn, requireOpen } from "../access/hunt";
 import { revokeUsedInvites } from "../grounds/known-invites";
 import { announceHunt } from "./announce";
 import { editHunt } from "./edit";
-import { retractHuntNews, tell, tellLeaderOfAnswer } from "./hunt-notices";
+import { retractHuntNews, tell } from "./hunt-notices";
 import { lockHunt } from "./read";
 
-type Participation = z.output<typeof participationSchema>;
-
-const LEADER_STAYS = new Refusal(
+export const LEADER_STAYS = new Refusal(
   409,
   "leader_must_stay",
   "The leader is part of the hunt. Hand over the lead first.",
 );
 
-const participantAt = (huntId: string, userId: string): SQL | undefined =>
+export const participantAt = (huntId: string, userId: string): SQL | undefined =>
   and(eq(participants.huntId, huntId), eq(participants.userId, userId));
 
-async function chooseDogs(
+export async function chooseDogs(
   ctx: Context,
   hunt: Hunt,
   userId: string,
@@ -168,52 +160,5 @@ export function giveLead(
     if (!isInParty(heir) || heir?.guest)
       throw badField("userId", "The leader must be in the party, and a member of the ground");
     await passLead(ctx, hunt, userId);
-  });
-}
-
-/** What to store of a choice to share or not: nothing, if it was overtaken while it waited. */
-async function sharingChoice(
-  ctx: Context,
-  { huntId, userId, ...before }: Participant,
-  { sharing, device }: Participation,
-): Promise<Partial<typeof participants.$inferInsert>> {
-  if (sharing === undefined) return {};
-  if (!device) return sharing === before.sharing ? {} : { sharing, deviceId: null, chosenAt: null };
-  const chosenAt = new Date(Math.min(Date.parse(device.chosenAt), ctx.clock.now()));
-  const since = and(ne(participants.deviceId, device.id), gt(participants.chosenAt, chosenAt));
-  const isOvertaken = await ctx.db.$count(participants, and(participantAt(huntId, userId), since));
-  return isOvertaken ? {} : { sharing, deviceId: device.id, chosenAt };
-}
-
-export function changeParticipation(
-  ctx: Context,
-  userId: string,
-  huntId: string,
-  change: Participation,
-): Promise<Hunt> {
-  return editHunt(ctx, userId, huntId, "viewer", async (ctx, hunt) => {
-    const before = participantIn(hunt, userId);
-    if (!before)
-      throw new Refusal(403, "not_invited", "You are not on this hunt. Ask its leader to add you.");
-    // A phone may hear of the end late, and switching sharing off must never fail.
-    if (!isOpen(hunt.status) && change.sharing === false && !change.rsvp && !change.dogIds) {
-      for (const feature of ctx.features) await feature.sharingStoppedLate?.(ctx, hunt, userId);
-      return;
-    }
-    requireOpen(hunt);
-
-    // Sharing a position or bringing a dog is as good as a yes.
-    const rsvp = change.rsvp ?? (change.sharing || change.dogIds?.length ? "yes" : before.rsvp);
-    if (rsvp === "no" && hunt.leaderId === userId) throw LEADER_STAYS;
-    const choice = await sharingChoice(ctx, before, change);
-    const sharing = rsvp !== "no" && (choice.sharing ?? before.sharing);
-    await ctx.db
-      .update(participants)
-      .set({ ...choice, rsvp, sharing })
-      .where(participantAt(huntId, userId));
-    const dogIds = rsvp === "no" ? [] : change.dogIds;
-    if (dogIds) await chooseDogs(ctx, hunt, userId, [...new Set(dogIds)]);
-    if (rsvp !== before.rsvp && hunt.status === "planned" && hunt.leaderId !== userId)
-      await tellLeaderOfAnswer(ctx, hunt, { ...before, rsvp });
   });
 }

@@ -7,7 +7,7 @@ import { alarms, continuations, rollEntries } from "../../db/schema/leading";
 import { participantIn, requireHunt, requireLive } from "../access/hunt";
 import { announceHunt } from "../hunts/announce";
 import { editHunt } from "../hunts/edit";
-import { changeParticipation } from "../hunts/participants";
+import { changeParticipation } from "../hunts/participation";
 import { findHunt, lockHunt } from "../hunts/read";
 import { takeStep } from "../hunts/steps";
 import { moveNotices } from "../notices/notices";

@@ -120,6 +120,15 @@ test("a file that cannot be read is refused with its cause, and changes nothing"
   expect((await ground.read()).pins).toEqual([]);
 });
 
+test("a zone with an unreadable corner is skipped, and not brought in smaller", async () => {
+  const ground = await emptyGround();
+  const zone = writeGpx({ tracks: [{ type: "forbidden_area", segments: square(60.5, 15, 0.01) }] });
+  expect(await ground.send(zone.replace('"60.51"', '"6O.51"'), { as: "types" })).toMatchObject({
+    areas: { added: 0, skipped: 1 },
+  });
+  expect(await ground.send(zone, { as: "types" })).toMatchObject({ areas: { added: 1 } });
+});
+
 test("typed tracks become areas only when asked, and faulty ones are counted", async () => {
   const ground = await emptyGround();
   const tracks = [

@@ -4,8 +4,8 @@ import { outlineOf, type Parcel, sameCorner } from "../geo/rings";
 import { type LatLon, nameText, noteText } from "../schemas/common";
 import { type Outline, outlineSchema } from "../schemas/geometry";
 import type { AreaKind, PinKind } from "../schemas/ground";
-import type { GpxFile } from "./read";
-import type { GpxLabels, GpxTrack } from "./write";
+import type { FileTrack, GpxFile } from "./read";
+import type { GpxLabels } from "./write";
 
 interface Labelled {
   name: string;
@@ -27,7 +27,7 @@ export interface HuntingMap {
   pins: FilePin[];
   skipped: number;
   areas: FileArea[];
-  /** Tracks that are typed as areas but enclose no land. */
+  /** Tracks that are typed as areas but lack a corner or enclose no land. */
   faultyAreas: number;
   boundary: Outline | null;
   /** Whether reading it by its types would give anything but stands. */
@@ -62,7 +62,9 @@ function labelsOf({ name, note }: GpxLabels, index: number): Labelled {
   };
 }
 
-function landOf(tracks: GpxTrack[]): Outline | null {
+function landOf(tracks: FileTrack[]): Outline | null {
+  // Without one of its corners, a zone would leave out land where no one may shoot.
+  if (tracks.some(({ skipped }) => skipped > 0)) return null;
   const parcels = tracks
     .flatMap(({ segments }) => segments.filter((segment) => segment.length > 0))
     .map((segment): Parcel => {

@@ -2,11 +2,16 @@ import { XMLParser, XMLValidator } from "fast-xml-parser";
 import type { LatLon } from "../schemas/common";
 import type { GpxTrack, GpxWaypoint } from "./write";
 
+export interface FileTrack extends GpxTrack {
+  /** Points without valid coordinates. */
+  skipped: number;
+}
+
 export interface GpxFile {
   waypoints: GpxWaypoint[];
   /** Waypoints without valid coordinates. */
   skipped: number;
-  tracks: GpxTrack[];
+  tracks: FileTrack[];
 }
 
 export interface GpxFault {
@@ -60,6 +65,17 @@ function labelsOf(element: Element): Pick<GpxWaypoint, "name" | "note" | "type">
   return { name: textOf(element, "name"), note, type: textOf(element, "type") };
 }
 
+function trackOf(track: Element): FileTrack {
+  const segments = childrenOf(track, "trkseg").map((segment) =>
+    childrenOf(segment, "trkpt").map(pointOf),
+  );
+  return {
+    ...labelsOf(track),
+    segments: segments.map((points) => points.filter((point) => point !== null)),
+    skipped: segments.flat().filter((point) => point === null).length,
+  };
+}
+
 const NOT_GPX: GpxFault = {
   code: "not_gpx",
   message: "This is not a GPX file: it has no <gpx> root element",
@@ -94,13 +110,6 @@ export function readGpx(file: string): GpxFile | { fault: GpxFault } {
     const point = pointOf(entry);
     return point ? [{ ...point, ...labelsOf(entry) }] : [];
   });
-  const tracks = roots
-    .flatMap((root) => childrenOf(root, "trk"))
-    .map((track) => ({
-      ...labelsOf(track),
-      segments: childrenOf(track, "trkseg").map((segment) =>
-        childrenOf(segment, "trkpt").flatMap((point) => pointOf(point) ?? []),
-      ),
-    }));
+  const tracks = roots.flatMap((root) => childrenOf(root, "trk")).map(trackOf);
   return { waypoints, skipped: entries.length - waypoints.length, tracks };
 }

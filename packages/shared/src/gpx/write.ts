@@ -1,8 +1,6 @@
 import { XMLBuilder } from "fast-xml-parser";
 import type { LatLon } from "../schemas/common";
 
-export { GPX_MEDIA_TYPE } from "../schemas/gpx";
-
 export interface GpxPoint extends LatLon {
   /** An ISO 8601 time. */
   time?: string;

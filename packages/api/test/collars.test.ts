@@ -254,3 +254,28 @@ describe("pairing", () => {
     await expect(send(readingAt(now()))).rejects.toMatchObject({ status: 401 });
   });
 });
+
+it("takes a time as firmware's libraries spell it, and says what is wrong with one without a zone", async () => {
+  const handler = await newPerson(server);
+  const dog = await newDog(server, handler);
+  const spellings = [
+    "2026-10-03T07:10Z",
+    "2026-10-03T09:11:00+0200",
+    "2026-10-03 07:12:00+00:00",
+    "2026-10-03 02:13:00.000000 -05",
+    "2026-10-03t07:14:00,000z",
+  ];
+  const { faults } = await dog.send(
+    ...[...spellings, "2026-10-03T07:15:00", "2026-02-30T07:15Z"].map((ts) => ({ ts })),
+  );
+  expect(faults).toEqual(
+    [5, 6].map((index) => ({
+      index,
+      field: "ts",
+      message: expect.stringContaining("real time with its zone"),
+    })),
+  );
+  expect((await readingsOf(handler, dog.params)).map(({ ts }) => ts)).toEqual(
+    spellings.map((_, minute) => `2026-10-03T07:1${minute}:00.000Z`),
+  );
+});

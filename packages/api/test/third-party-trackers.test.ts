@@ -11,7 +11,8 @@ import { serverForFile } from "./support/server";
 
 const server = serverForFile();
 const FRAMES = `${process.env.SAMPLES_DIR}/trackers/frames.jsonl`;
-const query = (text: string) => readOsmAndQuery(new URLSearchParams(text), 0).readings[0]!;
+const NOW = Date.parse("2026-10-03T07:20:00Z");
+const query = (text: string) => readOsmAndQuery(new URLSearchParams(text), NOW).readings[0]!;
 
 async function handlerOf(trackerSerial: string, tier: Tier = "gpsPlus") {
   const person = await newPerson(server);
@@ -37,8 +38,8 @@ describe("OsmAnd's forms", () => {
     for (const line of readFileSync(FRAMES, "utf8").trim().split("\n")) {
       const { frame, expect: want } = JSON.parse(line);
       const { serial, readings } = frame.startsWith("{")
-        ? readOsmAndJson(JSON.parse(frame), 0)
-        : readOsmAndQuery(new URLSearchParams(frame.slice(2)), 0);
+        ? readOsmAndJson(JSON.parse(frame), NOW)
+        : readOsmAndQuery(new URLSearchParams(frame.slice(2)), NOW);
       expect(serial).toBe(want.serial);
       expect(readings).toMatchObject([{ spot: { lat: want.lat, lon: want.lon } }]);
       if (want.time) expect(readings[0]!.at).toBe(Date.parse(want.time));
@@ -51,9 +52,28 @@ describe("OsmAnd's forms", () => {
     "2026-10-03T09:15:20+02:00",
     "2026-10-03T02:15:20-0500",
     "2026-10-03+07:15:20",
-  ])("read the time %s", (time) =>
-    expect(query(`id=1&timestamp=${time}`).at).toBe(Date.parse("2026-10-03T07:15:20Z")),
-  );
+  ])("read the time %s, as does Traccar's", (time) => {
+    const timestamp = Number(time) || time.replace("03+", "03 ");
+    const position = { fixTime: timestamp };
+    const at = Date.parse("2026-10-03T07:15:20Z");
+    expect([
+      query(`id=1&timestamp=${time}`),
+      ...readOsmAndJson({ device_id: 1, location: { timestamp } }, NOW).readings,
+      ...readTraccarForwarding({ device: { uniqueId: 1 }, position }, NOW).readings,
+    ]).toMatchObject([{ at }, { at }, { at }]);
+  });
+
+  it("say why a local time without its zone cannot be used", () => {
+    expect(() => query("id=1&timestamp=2026-10-03+09:15:20")).toThrow("Has no zone");
+  });
+
+  it("read names in any case, so that an old or invalid fix does not pass for a fresh one", () => {
+    expect(query("deviceId=1&Lat=61.5&LON=−6,75&TimeStamp=1791011720")).toMatchObject({
+      at: 1791011720_000,
+      spot: { lat: 61.5, lon: -6.75 },
+    });
+    expect(query("id=1&lat=61&lon=14&Valid=0").spot).toBeNull();
+  });
 
   it("read a decimal comma, and take an invalid or garbled place for no fix", () => {
     expect(query("id=1&lat=61,5&lon=14,25&batt=81,6")).toMatchObject({
@@ -78,14 +98,14 @@ describe("a report with its numbers spelled another way", () => {
     expect(at("")).toBeNull();
   });
 
-  it("is no fix when it says so in quotes", () => {
+  it.each([false, "false", 0])("is no fix when its valid is %j", (valid) => {
     const position = {
       fixTime: "2026-10-03T07:15:20Z",
-      valid: "false",
+      valid,
       latitude: 61,
       longitude: 14,
     };
-    const { readings } = readTraccarForwarding({ device: { uniqueId: "1" }, position });
+    const { readings } = readTraccarForwarding({ device: { uniqueId: "1" }, position }, NOW);
     expect(readings).toMatchObject([{ spot: null }]);
   });
 
@@ -123,6 +143,20 @@ describe("a third-party tracker", () => {
     expect((await fetch(anna.url + report)).status).toBe(401);
     await anna.person.call(purchaseTier, { body: { tier: "pro" } });
     expect((await fetch(ingestUrl + report)).status).toBe(403);
+  });
+
+  it("is paired by a pasted serial, and read whatever type its body claims", async () => {
+    const { url, status } = await handlerOf("\u200eTK\u2011909");
+    const body = JSON.stringify({ device_id: "TK-909", location: { battery: { level: 0.5 } } });
+    await fetch(url, { method: "POST", body: Buffer.from(body) });
+    expect(await status()).toMatchObject({ batteryPct: 50 });
+    const cut = await fetch(url, { method: "POST", body: body.slice(0, -1) });
+    expect(await cut.json()).toMatchObject({
+      error: "invalid_input",
+      details: [{ field: "body" }],
+    });
+    await post(`${url}?id=TK-909&batt=49`, undefined);
+    expect(await status()).toMatchObject({ batteryPct: 49 });
   });
 
   it("is heard but not located when Traccar forwards barks with the old position", async () => {

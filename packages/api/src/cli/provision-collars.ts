@@ -45,6 +45,6 @@ export const provisionCollarsCommand: OperatorCommand = {
     print(
       `Made ${count} collars. Their secrets are in ${join(folder, "collars.csv")} and nowhere else.`,
     );
-    print(`Print the labels from ${join(folder, "labels.html")}.`);
+    print(`Print the labels from ${join(folder, "labels.html")}. They link to ${ctx.publicUrl}.`);
   },
 };

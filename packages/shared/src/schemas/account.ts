@@ -5,7 +5,7 @@ export const tierSchema = z.enum(["free", "pro", "gpsPlus"]);
 export type Tier = z.infer<typeof tierSchema>;
 
 /** A pasted address may bring unseen direction marks, and keyboards compose å in two ways. */
-const emailSchema = z
+export const emailSchema = z
   .string()
   .overwrite((typed) => typed.replace(/\p{Cf}/gu, ""))
   .normalize("NFC")

@@ -6,9 +6,31 @@ export const longitude = z.number().min(-180).max(180);
 export const latLonSchema = z.object({ lat: latitude, lon: longitude });
 export type LatLon = z.infer<typeof latLonSchema>;
 
+/** In a URL, the + of a zone that was not escaped arrives as a space. */
+const ZONED_TIME =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)? ?(?:Z|UTC|([-+ ])(\d\d):?(\d\d)?)$/i;
+
+/** strftime writes +0200, Python a space for the T, and Java no seconds on a whole minute. */
+function inStandardSpelling(time: string): string {
+  // Every fix comes this way, and nearly all as `toISOString` wrote them.
+  if (time[10] === "T" && time[19] === "." && time[23] === "Z") return time;
+  const [, day, minute, seconds = ":00", sign, hours, minutes = "00"] =
+    ZONED_TIME.exec(time.trim()) ?? [];
+  const zone = sign ? `${sign.trim() || "+"}${hours}:${minutes}` : "Z";
+  return day ? `${day}T${minute}${seconds.replace(",", ".")}${zone}` : time;
+}
+
 /** An ISO 8601 time with its zone, in a year that every store and clock can hold. */
-export const instant = z.iso
-  .datetime({ offset: true })
+export const instant = z
+  .string()
+  .overwrite(inStandardSpelling)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: "Must be a real time with its zone, such as 2026-10-03T07:15:20Z",
+    }),
+  )
   .refine((text) => text >= "1970" && text < "3000", "The year must be from 1970 to 2999");
 
 /** Text that a user typed, trimmed. PostgreSQL cannot store the NUL character. */
@@ -24,6 +46,8 @@ export const nameText = userText(100).min(1);
 export const noteText = userText(2000);
 
 function zoneNamed(timeZone: string): string | undefined {
+  // Newer Nodes take an offset too, which PostgreSQL would read with the opposite sign.
+  if (!/^[a-z]/i.test(timeZone)) return undefined;
   try {
     return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
   } catch {

@@ -5,8 +5,10 @@ import { trackerTypeSchema } from "./dogs";
 
 export const MAX_READINGS_PER_CALL = 10_000;
 
+/** A pasted serial may bring unseen marks, and a keyboard may turn its hyphens into dashes. */
 export const serialText = z
   .string()
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, "").replace(/\p{Pd}/gu, "-"))
   .trim()
   .max(64)
   .regex(/^[\w\s.:-]*[a-z\d][\w\s.:-]*$/i, "A serial has the letters A to Z and digits");

@@ -1,4 +1,5 @@
 import type { Reading, Spot } from "@hgm/shared/dogs/reading";
+import { isFuture } from "@hgm/shared/rules/fix-quality";
 import { instant, latLonSchema } from "@hgm/shared/schemas/common";
 import { readingSchema } from "@hgm/shared/schemas/trackers";
 import { z } from "zod";
@@ -18,9 +19,9 @@ export function lenient<Schema extends z.ZodType>(
   return schema.optional().catch(undefined);
 }
 
-/** Some senders format numbers in their user's language, with a decimal comma. */
+/** Some senders format numbers in their user's language, with a decimal comma and a true minus. */
 export function decimal(text: string | undefined): number | undefined {
-  return text?.trim() ? Number(text.replace(",", ".")) : undefined;
+  return text?.trim() ? Number(text.replace(",", ".").replace("−", "-")) : undefined;
 }
 
 /** A number in JSON, which some senders put in quotes. */
@@ -28,17 +29,34 @@ export const number = lenient(
   z.preprocess((value) => (typeof value === "string" ? decimal(value) : value), z.number()),
 );
 
-/** An ISO 8601 time, or `yyyy-MM-dd HH:mm:ss`. One without a zone is read as UTC. */
-export function timeOf(text: string, field: string): number {
-  // In a URL, the + of a zone that was not escaped arrives as a space.
-  const parts =
-    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(?:Z|([-+ ])(\d\d):?(\d\d)?)?$/i.exec(text);
-  const [, date, time, sign, hours, minutes = "00"] = parts ?? [];
-  const iso = `${date}T${time}${sign ? `${sign.trim() || "+"}${hours}:${minutes}` : "Z"}`;
-  if (!instant.safeParse(iso).success) {
-    throw badField(field, "Give Unix time, or a time such as 2026-10-03T07:15:20Z");
+/** A serial or a time in JSON, which may be a bare number. */
+export const textOrNumber = z.union([z.string().trim(), z.number().transform(String)]);
+
+/** Traccar's rule: a fix is valid unless it says something other than yes. */
+export function isValid(flag: unknown): boolean {
+  return flag == null || z.stringbool().safeParse(String(flag).trim()).data === true;
+}
+
+/** Traccar's rule: a number below this is Unix seconds, and from there on milliseconds. */
+const LAST_UNIX_SECOND = 2_147_483_647;
+
+/** Unix time or ISO 8601. One without a zone is read as UTC. */
+export function timeOf(text: string, field: string, now: number): number {
+  if (/^\d+([.,]\d+)?$/.test(text)) {
+    const count = decimal(text)!;
+    return Math.round(count < LAST_UNIX_SECOND ? count * 1000 : count);
   }
-  return Date.parse(iso);
+  const zoned = instant.safeParse(text).data;
+  if (zoned) return Date.parse(zoned);
+  const inUtc = instant.safeParse(`${text}Z`).data;
+  if (!inUtc) throw badField(field, "Give Unix time, or a time such as 2026-10-03T07:15:20Z");
+  // A sender on Nordic local time would otherwise have every reading dropped, and be told 200.
+  if (isFuture(Date.parse(inUtc), now))
+    throw badField(
+      field,
+      "Has no zone, and as UTC it is in the future. Add the zone, or give Unix time",
+    );
+  return Date.parse(inUtc);
 }
 
 /** An accuracy of 0 or less is how trackers say that they do not know it. */

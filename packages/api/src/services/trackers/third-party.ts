@@ -1,8 +1,8 @@
 import type { IncomingMessage } from "node:http";
 import type { Context } from "../../context";
 import type { TrackerRow } from "../../db/schema/dogs";
-import { readBody, readJson } from "../../http/read-body";
-import { notFound } from "../../lib/refusal";
+import { readBody } from "../../http/read-body";
+import { badField, notFound } from "../../lib/refusal";
 import { requireTier } from "../billing/tiers";
 import { handlerWithSecret } from "./ingest-keys";
 import { takeReadings } from "./intake";
@@ -26,15 +26,25 @@ export async function thirdPartyTrackerOf(
   return tracker?.dogId && tracker.lastOwnerId === userId ? tracker : undefined;
 }
 
-async function readReport(request: IncomingMessage, now: number): Promise<TrackerReport> {
-  if (request.headers["content-type"]?.toLowerCase().startsWith("application/json")) {
-    const body = await readJson(request, MAX_REPORT_BYTES);
-    const isForwarded = typeof body === "object" && body !== null && "position" in body;
-    return isForwarded ? readTraccarForwarding(body) : readOsmAndJson(body, now);
+function readJsonReport(text: string, now: number): TrackerReport {
+  let body: unknown;
+  try {
+    body = JSON.parse(text);
+  } catch (error) {
+    throw badField("body", (error as SyntaxError).message);
   }
-  const query =
-    request.url?.split(/\?(.*)/s)[1] || String(await readBody(request, MAX_REPORT_BYTES));
-  return readOsmAndQuery(new URLSearchParams(query), now);
+  const isForwarded = typeof body === "object" && body !== null && "position" in body;
+  return isForwarded ? readTraccarForwarding(body, now) : readOsmAndJson(body, now);
+}
+
+async function readReport(request: IncomingMessage, now: number): Promise<TrackerReport> {
+  const query = request.url?.split(/\?(.*)/s)[1];
+  const body = String(await readBody(request, MAX_REPORT_BYTES)).trim();
+  const saysJson = request.headers["content-type"]?.toLowerCase().startsWith("application/json");
+  const isJson = saysJson ? body !== "" : !query && body.startsWith("{");
+  return isJson
+    ? readJsonReport(body, now)
+    : readOsmAndQuery(new URLSearchParams(query || body), now);
 }
 
 export async function ingest(

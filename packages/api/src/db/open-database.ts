@@ -40,11 +40,14 @@ async function connect(
         max: 16,
         application_name: `${APPLICATION_NAME} ${randomUUID()}`,
         keepAlive: true,
-        options: "-c timezone=UTC",
+        // In another style, the driver reads 7 January as 1 July.
+        options: "-c timezone=UTC -c datestyle=ISO",
       },
     };
   }
-  await mkdir(settings.DATA_DIR, { recursive: true });
+  await mkdir(settings.DATA_DIR, { recursive: true }).catch((error: Error) => {
+    throw new SetupError(`The data folder cannot be made. Check DATA_DIR. (${error.message})`);
+  });
   const unlock = lockFolder(settings.DATA_DIR);
   const server = embeddedServer(databaseFolder(settings.DATA_DIR));
   // Before the pool's patience counts. A failure is reported by the first query.
@@ -63,6 +66,24 @@ async function connect(
   };
 }
 
+/** One that has tables already is opened whatever its encoding, so that its data is never locked in. */
+async function requireUsable(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool
+    .query<{ encoding: string; isNew: boolean }>(
+      `select current_setting('server_encoding') as encoding, to_regclass('users') is null as "isNew"`,
+    )
+    .catch((error: Error) => {
+      throw new SetupError(`The database cannot be opened: ${error.message}`);
+    });
+  const { encoding, isNew } = rows[0]!;
+  // SQL_ASCII passes any bytes through.
+  if (isNew && encoding !== "UTF8" && encoding !== "SQL_ASCII") {
+    throw new SetupError(
+      `DATABASE_URL: The database is in ${encoding}, which cannot hold all names and messages. Create it with ENCODING 'UTF8'.`,
+    );
+  }
+}
+
 export async function openDatabase(
   settings: Storage,
   log: Logger,
@@ -78,9 +99,7 @@ export async function openDatabase(
     await stop?.();
   };
   try {
-    await pool.query("select").catch((error: Error) => {
-      throw new SetupError(`The database cannot be opened: ${error.message}`);
-    });
+    await requireUsable(pool);
     await takingTurns(pool, (client) => migrate(drizzle(client), { migrationsFolder }));
   } catch (error) {
     await close();

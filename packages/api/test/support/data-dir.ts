@@ -18,7 +18,7 @@ export async function emptyDatabase() {
   return folder;
 }
 
-async function administer(statement: string) {
+export async function administer(statement: string) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

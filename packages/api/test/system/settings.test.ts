@@ -1,9 +1,12 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { expect, it } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { readSettings } from "../../src/settings";
 import { complaintOf, emptyFolder, emptyStorage, runCli } from "../support/command";
+import { administer } from "../support/data-dir";
+import { newGround, newPerson, newPlannedHunt } from "../support/people";
 import { freePort } from "../support/programs";
+import { spawnServer } from "../support/server-process";
 
 it.each([
   ["PORT", "eighty", /Must be a number/],
@@ -51,7 +54,7 @@ it("stops the start with one line, and no secret, for storage that cannot be ope
     complaints.push(await complaintOf(runCli({ ...storage, PORT: "0", ...env }, "serve")));
   expect(complaints).toEqual(
     [
-      /^EEXIST.*file'$/,
+      /^.*Check DATA_DIR.*EEXIST.*$/,
       /^The database cannot be opened.*$/,
       /^.*S3_URL must name a bucket.*$/,
       /^.*Check S3_URL.*ECONNREFUSED.*$/,
@@ -59,3 +62,31 @@ it("stops the start with one line, and no secret, for storage that cannot be ope
   );
   expect(complaints.join()).not.toContain("secret");
 }, 240_000);
+
+describe.skipIf(!process.env.TEST_DATABASE_URL)("a PostgreSQL database", () => {
+  const nameOf = ({ DATABASE_URL }: Record<string, string>) =>
+    new URL(DATABASE_URL!).pathname.slice(1);
+
+  it("gives the right dates when its own style puts the day first", async () => {
+    const storage = await emptyStorage("postgres");
+    await administer(`alter database ${nameOf(storage)} set datestyle = 'SQL, DMY'`);
+    const server = await spawnServer(storage);
+    onTestFinished(server.stop);
+    const leader = await newPerson(server);
+    const plan = { startAt: "2027-01-07T08:00:00.000Z" };
+    expect(await newPlannedHunt(leader, (await newGround(leader)).id, [], plan)).toMatchObject(
+      plan,
+    );
+  });
+
+  it("stops the first start if it cannot hold every letter", async () => {
+    const storage = await emptyStorage("postgres");
+    await administer(`drop database ${nameOf(storage)}`);
+    await administer(
+      `create database ${nameOf(storage)} encoding 'LATIN1' locale 'C' template template0`,
+    );
+    expect(await complaintOf(runCli({ ...storage, PORT: "0" }, "serve"))).toMatch(
+      /^DATABASE_URL: .*LATIN1.*UTF8'\.$/,
+    );
+  });
+});

@@ -2,6 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import { afterCommit, inBackground, perServer, type Context } from "../context";
 import { takingTurns } from "../db/connection";
+import { workersOf } from "../lib/in-worker";
 
 /**
  * A sweep over work that the domain's own rows say is due. Nothing is lost with a crash, since the
@@ -34,6 +35,14 @@ export function wakeJob(ctx: Context, { name }: Pick<Job, "name">): void {
   });
 }
 
+/** A run that the shutdown cuts short has not failed: it is made up for at the next start. */
+export function logJobFailure(
+  ctx: Context,
+  facts: { err: unknown; job: string; huntId?: string },
+): void {
+  if (runnerOf(ctx).boss) ctx.log.error(facts, "a job failed");
+}
+
 export async function startJobs(ctx: Context): Promise<void> {
   const boss = new PgBoss({
     db: {
@@ -60,6 +69,8 @@ export async function startJobs(ctx: Context): Promise<void> {
   const runner = runnerOf(ctx);
   runner.boss = boss;
   const running = new Set<Promise<unknown>>();
+  // Opened before the jobs and so closed after them, since a run may be using one.
+  workersOf(ctx);
   ctx.onStop(async () => {
     runner.boss = undefined;
     await boss.stop({ graceful: false });
@@ -69,10 +80,7 @@ export async function startJobs(ctx: Context): Promise<void> {
   for (const job of jobs) {
     await boss.send(job.name, {});
     const worker = await boss.work(job.name, { pollingIntervalSeconds: POLL_SECONDS }, async () => {
-      const run = job.run(ctx).catch((err: unknown) => {
-        // A run that the shutdown cuts short is made up for at the next start.
-        if (!ctx.pool.ending) ctx.log.error({ err, job: job.name }, "a job failed");
-      });
+      const run = job.run(ctx).catch((err: unknown) => logJobFailure(ctx, { err, job: job.name }));
       running.add(run);
       await run;
       running.delete(run);

@@ -3,7 +3,7 @@ import { Piscina } from "piscina";
 import { perServer, type Context } from "../context";
 import { workerFile } from "../paths";
 
-const poolOf = perServer((ctx) => {
+export const workersOf = perServer((ctx) => {
   const pool = new Piscina({
     minThreads: 0,
     maxThreads: Math.min(4, Math.max(2, availableParallelism() - 1)),
@@ -24,5 +24,5 @@ export function inWorker<Task extends (input: never) => unknown>(
   handedOver: Uint8Array<ArrayBuffer>[] = [],
 ): Promise<Awaited<ReturnType<Task>>> {
   const transferList = handedOver.map(({ buffer }) => buffer);
-  return poolOf(ctx).run(input, { filename: workerFile(name), transferList });
+  return workersOf(ctx).run(input, { filename: workerFile(name), transferList });
 }

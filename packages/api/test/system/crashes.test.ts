@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { getHealth } from "@hgm/shared/api/auth";
+import { getFilm } from "@hgm/shared/api/diary";
 import { createPin, getGround } from "@hgm/shared/api/grounds";
-import { uploadFixes } from "@hgm/shared/api/hunts";
+import { endHunt, uploadFixes } from "@hgm/shared/api/hunts";
 import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { expect, it, onTestFinished } from "vitest";
@@ -81,4 +83,17 @@ it("stores what it holds on SIGTERM, lets clients come back, and logs no token o
   expect(await storedFixTimes(server, hunt)).toEqual([fix.ts]);
   for (const secret of [member.accessToken, String(fix.lon)])
     expect(server.output.join()).not.toContain(secret);
+});
+
+it("logs no failure when SIGTERM comes while a hunt's tracks are being packed", async () => {
+  const server = await spawnServer();
+  onTestFinished(server.stop);
+  const { admin, hunt } = await newTeam(server);
+  await admin.call(uploadFixes, { params: hunt, body: { fixes: [fixAt()] } });
+  await admin.call(endHunt, { params: hunt });
+  // Each takes a turn at the database, between which the job gets as far as its worker.
+  for (let turn = 0; turn < 10; turn++) await admin.call(getHealth);
+  await server.restart();
+  expect(server.output.filter((line) => line.startsWith("{"))).toEqual([]);
+  expect((await admin.call(getFilm, { params: hunt })).tracks).toHaveLength(1);
 });

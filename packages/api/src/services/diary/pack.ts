@@ -4,7 +4,7 @@ import { perServer, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { huntTracks } from "../../db/schema/diary";
 import { dogs } from "../../db/schema/dogs";
-import type { Job } from "../../jobs/job-runner";
+import { logJobFailure, type Job } from "../../jobs/job-runner";
 import { inWorker } from "../../lib/in-worker";
 import type packTrack from "../../workers/pack-track.worker";
 import { findHunt } from "../hunts/read";
@@ -95,7 +95,7 @@ export const packTracksJob: Job = {
   async run(ctx) {
     for (const huntId of await unpackedHuntIds(ctx)) {
       await packHunt(ctx, huntId).catch((err: unknown) =>
-        ctx.log.error({ err, huntId }, "packing a hunt failed"),
+        logJobFailure(ctx, { err, job: packTracksJob.name, huntId }),
       );
     }
   },

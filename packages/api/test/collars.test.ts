@@ -279,3 +279,14 @@ it("takes a time as firmware's libraries spell it, and says what is wrong with o
     spellings.map((_, minute) => `2026-10-03T07:1${minute}:00.000Z`),
   );
 });
+
+it("stores every collar's readings when one sends an accuracy too small for the database", async () => {
+  const handler = await newPerson(server);
+  const [odd, other] = [await newDog(server, handler), await newDog(server, handler)];
+  await Promise.all([
+    odd.send(readingAt(now(), 0, { accuracyM: 6.9e-310 })),
+    other.send(readingAt(now())),
+  ]);
+  expect(await readingsOf(handler, odd.params)).toMatchObject([{ accuracyM: 0 }]);
+  expect(await readingsOf(handler, other.params)).toMatchObject([{ accuracyM: 5 }]);
+});

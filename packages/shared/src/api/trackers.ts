@@ -62,13 +62,13 @@ export const ingestByQuery = endpoint({
   method: "get",
   path: "/trackers/ingest/:secret",
   summary: "Report from a third-party tracker in OsmAnd's query form",
-  auth: "device",
+  auth: "none",
 });
 
 export const ingestByBody = endpoint({
   method: "post",
   path: "/trackers/ingest/:secret",
   summary: "Report from a third-party tracker: either OsmAnd form, or Traccar's JSON forwarding",
-  auth: "device",
+  auth: "none",
   upload: true,
 });

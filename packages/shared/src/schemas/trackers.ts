@@ -38,7 +38,13 @@ export const readingSchema = z.object({
   ts: instant,
   lat: latitude.nullish(),
   lon: longitude.nullish(),
-  accuracyM: z.number().min(0).max(1e6).nullish(),
+  // A value too small to store would fail the one statement that many collars' readings share.
+  accuracyM: z
+    .number()
+    .min(0)
+    .max(1e6)
+    .overwrite((metres) => (metres < 1e-9 ? 0 : metres))
+    .nullish(),
   batteryPct: z.number().min(0).max(100).nullish(),
   barks: z.number().int().min(0).max(30_000).nullish(),
 });

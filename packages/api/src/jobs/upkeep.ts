@@ -1,3 +1,4 @@
+import { DAY_MS } from "@hgm/shared/time";
 import { lt, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { sessions } from "../db/schema/accounts";
@@ -5,7 +6,7 @@ import { invites } from "../db/schema/hunts";
 import { notices } from "../db/schema/notices";
 import type { Job } from "./job-runner";
 
-const daysAgo = (ctx: Context, days: number): Date => new Date(ctx.clock.now() - days * 86_400_000);
+const daysAgo = (ctx: Context, days: number): Date => new Date(ctx.clock.now() - days * DAY_MS);
 
 export const dropExpiredJob: Job = {
   name: "drop-expired",

@@ -34,6 +34,12 @@ export function partyOf(hunt: Pick<Hunt, "participants">): Participant[] {
   return hunt.participants.filter(isInParty);
 }
 
+export function partyIdsOf(hunt: Hunt, exceptUserId?: string | null): string[] {
+  return partyOf(hunt)
+    .map(({ userId }) => userId)
+    .filter((userId) => userId !== exceptUserId);
+}
+
 /** A hunter has one marker, so of their devices only the one where sharing was last chosen sends. */
 export function isSharedElsewhere(
   participant: Pick<Participant, "sharing" | "deviceId"> | undefined,

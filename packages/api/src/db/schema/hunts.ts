@@ -1,5 +1,6 @@
 import type { DogState, SubjectType } from "@hgm/shared/schemas/fix";
 import type { HuntStatus, Rsvp } from "@hgm/shared/schemas/hunt";
+import { inArray } from "drizzle-orm";
 import {
   boolean,
   doublePrecision,
@@ -33,6 +34,9 @@ export const hunts = pgTable(
   },
   (table) => [index().on(table.groundId, table.startAt), index().on(table.status, table.startedAt)],
 );
+
+/** `isOpen`, as a condition on `hunts`. */
+export const HUNT_IS_OPEN = inArray(hunts.status, ["planned", "live"]);
 
 /** The column by which a row belongs to a hunt, and goes with it. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- inferred by Drizzle

@@ -1,5 +1,5 @@
 import { parseThreadId, type ChatPlace } from "@hgm/shared/chat/thread-id";
-import { partyOf } from "@hgm/shared/rules/hunt-state";
+import { partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Context } from "../../context";
 import { notFound } from "../../lib/refusal";
@@ -18,7 +18,7 @@ async function circleOf(ctx: Context, { type, id }: ChatPlace): Promise<ChatCirc
   if (type === "ground") return { groundId: id, userIds: await memberIdsOf(ctx, id) };
   const hunt = await findHunt(ctx, id);
   if (!hunt) return undefined;
-  return { groundId: hunt.groundId, hunt, userIds: partyOf(hunt).map((one) => one.userId) };
+  return { groundId: hunt.groundId, hunt, userIds: partyIdsOf(hunt) };
 }
 
 export async function requireChatPlace(

@@ -1,8 +1,8 @@
 import type { Ground, Role } from "@hgm/shared/schemas/ground";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { memberships } from "../../db/schema/grounds";
-import { hunts, participants } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts, participants } from "../../db/schema/hunts";
 import { notFound, Refusal } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 
@@ -35,7 +35,7 @@ export async function huntingIdsOf(ctx: Context, groundId: string): Promise<stri
     .selectDistinct({ userId: participants.userId })
     .from(participants)
     .innerJoin(hunts, eq(hunts.id, participants.huntId))
-    .where(and(eq(hunts.groundId, groundId), inArray(hunts.status, ["planned", "live"])));
+    .where(and(eq(hunts.groundId, groundId), HUNT_IS_OPEN));
   return rows.map(({ userId }) => userId);
 }
 

@@ -2,7 +2,7 @@ import { and, eq, inArray } from "drizzle-orm";
 import { type Context, inTransaction, nowDate } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { grounds, memberships } from "../../db/schema/grounds";
-import { hunts, participants } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts, participants } from "../../db/schema/hunts";
 import { jsonObject } from "../../lib/json-pieces";
 import { Refusal } from "../../lib/refusal";
 import { memberIdsOf } from "../access/ground";
@@ -36,7 +36,7 @@ function groundsWith({ db }: Context, userId: string): Promise<{ id: string; nam
     .select({ id: hunts.groundId })
     .from(participants)
     .innerJoin(hunts, eq(hunts.id, participants.huntId))
-    .where(and(eq(participants.userId, userId), inArray(hunts.status, ["planned", "live"])));
+    .where(and(eq(participants.userId, userId), HUNT_IS_OPEN));
   return db
     .select({ id: grounds.id, name: grounds.name })
     .from(grounds)

@@ -1,7 +1,7 @@
 import { distanceM, normalBearing } from "@hgm/shared/geo/measure";
 import { aimEndEvent, aimEvent } from "@hgm/shared/realtime/aim";
 import { isNowhere } from "@hgm/shared/rules/fix-quality";
-import { partyOf } from "@hgm/shared/rules/hunt-state";
+import { partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import { isInSector } from "@hgm/shared/rules/shot-sector";
 import { AIM_LIFETIME_MS, type AimInput, type ShotAim } from "@hgm/shared/schemas/aim";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
@@ -47,7 +47,7 @@ async function store(
 }
 
 export async function heldAims(ctx: Context, hunt: Hunt): Promise<ShotAim[]> {
-  const party = new Set(partyOf(hunt).map(({ userId }) => userId));
+  const party = new Set(partyIdsOf(hunt));
   return (await storedAims.get(ctx, hunt.id)).filter(
     (aim) => party.has(aim.userId) && Date.parse(aim.expiresAt) > ctx.clock.now(),
   );

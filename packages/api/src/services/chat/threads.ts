@@ -1,18 +1,19 @@
 import { placeOf, type ChatPlace } from "@hgm/shared/chat/thread-id";
 import { UNREAD_CAP, type ThreadSummary } from "@hgm/shared/schemas/chat";
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
+import { DAY_MS } from "@hgm/shared/time";
 import { and, desc, eq, gt, inArray, isNull, ne, not, or, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { messages, threadMarks, threads } from "../../db/schema/chat";
 import { memberships } from "../../db/schema/grounds";
-import { hunts, participants } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts, participants } from "../../db/schema/hunts";
 import { pageOfAll } from "../../lib/paging";
 import { requireChatPlace } from "../access/chat";
 import { toMessage } from "./read-messages";
 
 /** A hunt that is over stays among the current threads this long after its last message. */
-const CURRENT_FOR_MS = 7 * 24 * 3_600_000;
+const CURRENT_FOR_MS = 7 * DAY_MS;
 
 export function inPlace({ type, id }: ChatPlace): SQL | undefined {
   if (type === "hunt") return eq(threads.huntId, id);
@@ -39,11 +40,7 @@ function isCurrentFor(ctx: Context, userId: string): SQL {
     .innerJoin(hunts, eq(hunts.id, participants.huntId))
     .innerJoin(threads, eq(threads.huntId, hunts.id))
     .where(
-      and(
-        eq(participants.userId, userId),
-        ne(participants.rsvp, "no"),
-        or(inArray(hunts.status, ["planned", "live"]), isRecent),
-      ),
+      and(eq(participants.userId, userId), ne(participants.rsvp, "no"), or(HUNT_IS_OPEN, isRecent)),
     );
   return inArray(threads.id, ofGrounds.unionAll(ofHunts));
 }

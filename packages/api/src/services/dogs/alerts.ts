@@ -21,9 +21,8 @@ const WORDING: Record<DogAlert, [title: string, body: string]> = {
   lostContact: ["is out of contact", "The collar has gone silent. Its last position is kept."],
 };
 
-export async function landOf(ctx: Context, hunt: Hunt): Promise<Land | null> {
+export async function landOf(ctx: Context, hunt: Hunt): Promise<Land> {
   const ground = await readGroundMap(ctx, hunt.groundId);
-  if (!ground) return null;
   const zones = ground.areas
     .filter(({ kind }) => kind === "outOfBounds")
     .map(({ id, name, drawnGeometry }) => ({ id, name, outline: drawnGeometry }));

@@ -14,6 +14,7 @@ import {
   type TrackerReading,
   type TrackQuery,
 } from "@hgm/shared/schemas/dogs";
+import { HOUR_MS } from "@hgm/shared/time";
 import { and, eq, gt, gte, lt } from "drizzle-orm";
 import type { Context } from "../../context";
 import { trackerReadings } from "../../db/schema/dogs";
@@ -75,7 +76,7 @@ export async function listReadings(
 
 function checkedSpan(span: TrackQuery): Span {
   const [from, to] = [Date.parse(span.from), Date.parse(span.to)];
-  if (to <= from || to - from > MAX_TRACK_HOURS * 3_600_000) {
+  if (to <= from || to - from > MAX_TRACK_HOURS * HOUR_MS) {
     throw badField("to", `Must be after from, and within ${MAX_TRACK_HOURS} hours of it`);
   }
   return { from, to };

@@ -2,6 +2,7 @@
 import type { Reading } from "@hgm/shared/dogs/reading";
 import type { JudgedReading } from "@hgm/shared/dogs/state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
+import { DAY_MS } from "@hgm/shared/time";
 import { and, eq, gt, inArray } from "drizzle-orm";
 import type { Context } from "../../context";
 import { huntDogs } from "../../db/schema/dogs";
@@ -15,7 +16,7 @@ import { forEachJudged, type Span } from "./history";
 import { dogsOfHunt } from "./party";
 
 /** A collar with a flat battery may lie in a drawer until the next weekend, or a few more. */
-const TAKEN_FOR_MS = 30 * 24 * 3_600_000;
+const TAKEN_FOR_MS = 30 * DAY_MS;
 
 const endedRows = readTogether(
   (ctx, dogIds) =>

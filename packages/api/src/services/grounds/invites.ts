@@ -3,6 +3,7 @@ import { CODE_ALPHABET, INVITE_CODE_LENGTH, normaliseCode } from "@hgm/shared/ru
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import { GROUND_LIMITS } from "@hgm/shared/schemas/ground";
 import type { Admission, Invite, inviteInputSchema } from "@hgm/shared/schemas/member";
+import { DAY_MS } from "@hgm/shared/time";
 import { and, eq, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import { inTransaction, nowDate, type Context } from "../../context";
@@ -78,7 +79,7 @@ export function makeInvite(
     ) {
       throw overLimit(MAX_OPEN_INVITES, "unused invites for a ground");
     }
-    const expiresAt = new Date(ctx.clock.now() + validDays * 86_400_000);
+    const expiresAt = new Date(ctx.clock.now() + validDays * DAY_MS);
     const [row] = await ctx.db
       .insert(invites)
       .values({

@@ -7,7 +7,7 @@ import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import { nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { memberships } from "../../db/schema/grounds";
-import { hunts, invites, participants } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts, invites, participants } from "../../db/schema/hunts";
 import { pageOfAll } from "../../lib/paging";
 import { notFound, Refusal } from "../../lib/refusal";
 import { cutSockets, emitChanged, userRoom } from "../../realtime/audience";
@@ -107,7 +107,7 @@ async function leaveOpenHunts(
   userId: string,
   adminId: string,
 ): Promise<void> {
-  const open = and(eq(hunts.groundId, groundId), inArray(hunts.status, ["planned", "live"]));
+  const open = and(eq(hunts.groundId, groundId), HUNT_IS_OPEN);
   for (const huntId of await huntIdsOf(ctx, userId, open)) {
     const hunt = await lockHunt(ctx, huntId);
     // It has ended meanwhile, and may go on in a new hunt with the same party.

@@ -1,6 +1,6 @@
 import { changedEvent } from "@hgm/shared/realtime/contract";
 import { huntStateEvent } from "@hgm/shared/realtime/hunt";
-import { isInParty, partyOf } from "@hgm/shared/rules/hunt-state";
+import { isInParty, partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { SQL } from "drizzle-orm";
 import { afterCommit, inBackground, type Context } from "../../context";
 import type { Topic } from "../../gateways/bus";
@@ -49,7 +49,7 @@ export async function refreshHunt(ctx: Context, huntId: string): Promise<void> {
     else if (!isInParty(participant)) void socket.leave(huntRoom(huntId));
   }
   if (hunt) {
-    const party = partyOf(hunt).map(({ userId }) => userId);
+    const party = partyIdsOf(hunt);
     sendHere(
       ctx,
       emission({ huntId, groundId: hunt.groundId, userIds: party }, huntStateEvent, {

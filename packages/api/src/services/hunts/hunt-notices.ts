@@ -1,4 +1,4 @@
-import { autoEndAt, autoEndKey, partyOf } from "@hgm/shared/rules/hunt-state";
+import { autoEndAt, autoEndKey, partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt, Participant } from "@hgm/shared/schemas/hunt";
 import type { Context } from "../../context";
 import { notify, retractOutdated, type NoticeDraft } from "../notices/notices";
@@ -46,14 +46,7 @@ export function tellParty(
   kind: keyof typeof WORDING,
   exceptUserId?: string,
 ): Promise<unknown> {
-  return tell(
-    ctx,
-    partyOf(hunt)
-      .map(({ userId }) => userId)
-      .filter((id) => id !== exceptUserId),
-    hunt,
-    kind,
-  );
+  return tell(ctx, partyIdsOf(hunt, exceptUserId), hunt, kind);
 }
 
 /** What is no longer worth raising once a hunt is over for these users. An alarm outlasts it. */

@@ -4,10 +4,10 @@ import {
   type huntChangeSchema,
   type huntInputSchema,
 } from "@hgm/shared/schemas/hunt";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { z } from "zod";
 import { type Context } from "../../context";
-import { hunts, participants } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts, participants } from "../../db/schema/hunts";
 import { badField, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
@@ -48,7 +48,7 @@ export async function planHunt(
       .onConflictDoNothing()
       .returning();
     if (!row) return false;
-    const open = and(eq(hunts.groundId, groundId), inArray(hunts.status, ["planned", "live"]));
+    const open = and(eq(hunts.groundId, groundId), HUNT_IS_OPEN);
     if ((await ctx.db.$count(hunts, open)) > MAX_OPEN_HUNTS)
       throw overLimit(MAX_OPEN_HUNTS, "planned and live hunts on a ground");
     await ctx.db.insert(participants).values({ huntId: id, userId, rsvp: "yes" });

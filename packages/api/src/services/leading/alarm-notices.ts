@@ -5,15 +5,17 @@ import {
   HELP_LASTS_MS,
 } from "@hgm/shared/rules/alarms";
 import { formatCoordinates } from "@hgm/shared/rules/coordinates";
+import { partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Alarm } from "@hgm/shared/schemas/leading";
+import { HOUR_MS } from "@hgm/shared/time";
 import { and, eq, gt, inArray } from "drizzle-orm";
 import { nowDate, type Context } from "../../context";
 import { notices } from "../../db/schema/notices";
 import { notify, retractNotices } from "../notices/notices";
-import { partyIdsOf, type AlarmRow } from "./state";
+import type { AlarmRow } from "./state";
 
-const CLOSING_WAITS_MS = 3_600_000;
+const CLOSING_WAITS_MS = HOUR_MS;
 
 export const alarmKey = (id: string): string => `alarm:${id}`;
 export const closingKey = (id: string): string => `alarm-closed:${id}`;

@@ -1,4 +1,4 @@
-import { AUTO_END_AFTER_MS, isInParty } from "@hgm/shared/rules/hunt-state";
+import { AUTO_END_AFTER_MS, isInParty, partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { eq, sql } from "drizzle-orm";
 import { afterCommit, nowDate, type Context } from "../../context";
@@ -17,7 +17,7 @@ import { standingIn } from "./close";
 import { latestHunt, nextHuntId } from "./latest-hunt";
 import { tellDuring } from "./orders";
 import { announceAlarm } from "./raise";
-import { leadingStates, partyIdsOf } from "./state";
+import { leadingStates } from "./state";
 
 /** Ends a live hunt and starts its like, in one step. A repeat returns the same new hunt. */
 export async function continueInNewHunt(

@@ -1,12 +1,11 @@
 /** What the leader decides during a hunt must reach those whom it concerns, in a pocket too. */
-import { autoEndAt } from "@hgm/shared/rules/hunt-state";
+import { autoEndAt, partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { pins } from "../../db/schema/grounds";
 import { notify, retractOutdated, type NoticeDraft } from "../notices/notices";
 import { entryOf, recordRoll } from "./roll-call";
-import { partyIdsOf } from "./state";
 
 export function tellDuring(
   ctx: Context,

@@ -1,4 +1,4 @@
-import { partyOf } from "@hgm/shared/rules/hunt-state";
+import { partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import type { Alarm, LeadingState, RollEntry } from "@hgm/shared/schemas/leading";
 import { eq, inArray } from "drizzle-orm";
@@ -39,12 +39,6 @@ export const leadingStates = sharedCache("leading", async (ctx, huntId): Promise
     roll: roll.map(toRollEntry),
   };
 });
-
-export function partyIdsOf(hunt: Hunt, exceptUserId?: string | null): string[] {
-  return partyOf(hunt)
-    .map(({ userId }) => userId)
-    .filter((userId) => userId !== exceptUserId);
-}
 
 /** Every device of the party, also one that has another hunt on its map. */
 export function wholeParty(hunt: Hunt): Audience {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@hgm/shared/time";
 import { and, eq, inArray, isNull, lt, notExists, or } from "drizzle-orm";
 import { inTransaction, type Context } from "../../context";
 import { media } from "../../db/schema/media";
@@ -5,7 +6,7 @@ import type { Job } from "../../jobs/job-runner";
 import { fileKeyOf } from "./records";
 
 /** An outbox that comes back later than this uploads its file again. */
-export const UNATTACHED_KEPT_MS = 23 * 3_600_000;
+export const UNATTACHED_KEPT_MS = 23 * HOUR_MS;
 /** Time enough for the row that attached a file to be written. */
 const ATTACHING_MS = 10 * 60_000;
 const BATCH = 50;

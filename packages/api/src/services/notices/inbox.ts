@@ -1,6 +1,7 @@
 /** A user's notices, and which of them each of their devices has yet to raise. */
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { Notice } from "@hgm/shared/schemas/notice";
+import { HOUR_MS } from "@hgm/shared/time";
 import {
   and,
   arrayContains,
@@ -23,7 +24,7 @@ import type { Caller } from "../accounts/sessions";
 type NoticeRow = typeof notices.$inferSelect;
 
 /** Seen on one device, such as a browser at the cabin, an alert is owed to the others for a hunt's length. */
-const ALERT_OWED_MS = 12 * 3_600_000;
+const ALERT_OWED_MS = 12 * HOUR_MS;
 const MOST_CACHED = 100;
 const MOST_IN_A_REPLY = 20;
 

@@ -1,6 +1,7 @@
 import { centreOf } from "@hgm/shared/geo/outline";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Weather } from "@hgm/shared/schemas/weather";
+import { DAY_MS } from "@hgm/shared/time";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { type Context, featureSettings, nowDate, perServer } from "../../context";
@@ -15,7 +16,7 @@ export const weatherSettings = featureSettings(
 const FRESH_FOR_MS = 15 * 60_000;
 const RETRY_AFTER_MS = 60_000;
 /** While the source is down, an earlier forecast is given, with its age, for this long. */
-const USABLE_FOR_MS = 24 * 3_600_000;
+const USABLE_FOR_MS = DAY_MS;
 
 type Answer = Pick<Weather, "forecast" | "problem">;
 

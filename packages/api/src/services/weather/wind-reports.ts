@@ -1,5 +1,5 @@
 import { normalBearing } from "@hgm/shared/geo/measure";
-import { partyOf } from "@hgm/shared/rules/hunt-state";
+import { partyIdsOf } from "@hgm/shared/rules/hunt-state";
 import { REPORT_LIFETIME_MS } from "@hgm/shared/rules/wind";
 import type { WindReport, WindReportInput } from "@hgm/shared/schemas/weather";
 import { and, desc, eq, gt, inArray, ne, sql, type SQL } from "drizzle-orm";
@@ -85,7 +85,7 @@ export async function addWindReport(
 
   const [report] = await reportsWhere(ctx, and(own, eq(windReports.id, id)));
   if (!report) throw badField("id", "Another report has this id");
-  const userIds = partyOf(hunt).map((participant) => participant.userId);
+  const userIds = partyIdsOf(hunt);
   const paths = [`/hunts/${huntId}/weather`, `/grounds/${hunt.groundId}/weather`];
   emitChanged(ctx, { userIds }, paths);
   return report;

@@ -4,7 +4,7 @@ import { toPosition } from "@hgm/shared/geo/measure";
 import type { Page } from "@playwright/test";
 import { expect, moveTo, test } from "../support/fixtures";
 import { aimAt, away, BADGE, badgeIn, sendFix, watchDevice, watched } from "../support/live";
-import { checkScreen } from "../support/looks";
+import { checkScreen, expectInSight } from "../support/looks";
 import { mapOf } from "../support/map";
 import { CENTRE } from "../support/world";
 
@@ -38,6 +38,20 @@ test("aiming at B gives a red warning and vibration", async ({ world, open }) =>
   await expect(b.getByTestId("aimed-at")).toBeVisible();
   await a.getByTestId("aim-lower").click();
   await expect(b.getByTestId("aimed-at")).toHaveCount(0);
+});
+
+test("the line of fire shows over a sheet, and among the alarms", async ({ world, open }) => {
+  const [anna, bo] = (await world.liveHunt("Anna Berg", "Bo Lund")).people;
+  const b = await open(bo, "/hunt", { at: away(90, 800) });
+  await b.getByTestId("hunt-menu").click();
+  await aimAt(await open(anna, "/hunt", { at: CENTRE }), 90);
+  await expectInSight(b.getByTestId("aimed-at"));
+  await checkScreen(b, "aimed-at-sheet");
+  await b.getByTestId("sheet-close").click();
+  await expectInSight(b.getByTestId("aimed-at"));
+
+  await b.goto("/app/alarms");
+  await expectInSight(b.getByTestId("alarms").getByTestId("aimed-at"));
 });
 
 test("zones, no-shoot sectors and doubts, also offline", async ({ world, open, newWire }) => {

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { endHunt } from "@hgm/shared/api/hunts";
 import { raiseAlarm } from "@hgm/shared/api/leading";
-import type { Locator } from "@playwright/test";
 import { say, teamChat } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { checkLargeText, freeShareOfMap, setTextScale } from "../support/large-text";
-import { checkScreen } from "../support/looks";
+import { checkScreen, expectInSight } from "../support/looks";
 import { CENTRE } from "../support/world";
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -19,12 +18,6 @@ const ceaseFire = () => ({
   kind: "ceaseFire" as const,
   ts: new Date().toISOString(),
 });
-
-/** Wholly on the screen, and not under anything. */
-async function expectInSight(part: Locator) {
-  await expect(part).toBeInViewport({ ratio: 0.99 });
-  await part.hover({ trial: true });
-}
 
 for (const [viewport, scale, leastFree] of [
   [PHONE, 1, 0.55],

@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 /** Waits for data, icons and moving sheets. */
 async function settle(page: Page) {
@@ -48,6 +48,12 @@ export async function checkScreen(page: Page, name: string) {
     await screenshot(page, `${name}-${colorScheme}`);
     await expectAccessible(page);
   }
+}
+
+/** Wholly on the screen, and not under anything. */
+export async function expectInSight(part: Locator) {
+  await expect(part).toBeInViewport({ ratio: 0.99 });
+  await part.hover({ trial: true });
 }
 
 /** Fails on any text that runs past the side of the screen. */

@@ -34,6 +34,8 @@ export interface AppFeature {
   Runtime?: ComponentType;
   /** Under the header of every screen: what concerns safety. */
   Warning?: ComponentType;
+  /** Above the topmost sheet or dialog: a warning that cannot wait until it is closed. */
+  WindowWarning?: ComponentType;
   /** Under the warnings, except on a hunt's own screens. */
   Banner?: ComponentType;
   /** Over everything, sheets included. It is mounted anew when a sheet opens, so it keeps no state. */

@@ -1,6 +1,6 @@
 import { createElement } from "react";
 import { AppState } from "react-native";
-import { AimedAtAlert } from "../components/live/AimedAtAlert";
+import { AimedAtAlert, AimedAtOverWindow } from "../components/live/AimedAtAlert";
 import { forgetLeftHunt, HuntOverBanner } from "../components/live/HuntOverBanner";
 import { leaveTheField, LiveRuntime } from "../components/live/LiveRuntime";
 import { LocationSettings } from "../components/live/LocationSettings";
@@ -16,6 +16,7 @@ import type { AppFeature } from "./feature";
 export const liveFeature: AppFeature = {
   Runtime: LiveRuntime,
   Warning: () => [AimedAtAlert, HuntOverBanner].map((Part, key) => createElement(Part, { key })),
+  WindowWarning: AimedAtOverWindow,
   Banner: RunningHuntBanner,
   AccountSection: LocationSettings,
   HuntSection: lazyPart(

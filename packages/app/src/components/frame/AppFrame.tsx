@@ -26,6 +26,7 @@ const SIGNED_OUT_SLOTS: FrameSlots = {};
 const SIGNED_IN_SLOTS: FrameSlots = {
   status: <ConnectionMark />,
   warnings: <FeatureParts draw={({ Warning }) => Warning && <Warning />} />,
+  windowWarnings: <FeatureParts draw={({ WindowWarning }) => WindowWarning && <WindowWarning />} />,
   banners: <FeatureParts draw={({ Banner }) => Banner && <Banner />} />,
   overlays: <FeatureParts draw={({ Overlay }) => Overlay && <Overlay />} />,
 };

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useAlarms } from "../../services/leading/shown-alarms";
 import { useConnection } from "../../stores/connection";
 import { useUser } from "../../stores/session";
+import { AimedAtAlert } from "../live/AimedAtAlert";
+import { HuntOverBanner } from "../live/HuntOverBanner";
 import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
 import { Column } from "../ui/Layout";
@@ -21,6 +23,8 @@ export function AlarmsScreen(): ReactElement {
   const ofKind = (kind: string): typeof standing => standing.filter(([one]) => one.kind === kind);
   return (
     <Screen title={t("alarms.title")} testID="alarms" banners="none">
+      <AimedAtAlert />
+      <HuntOverBanner />
       {offline && undelivered.length === 0 && <Banner tone="amber" message={t("alarms.offline")} />}
       <Column gap="big">
         {undelivered.map((item) => (

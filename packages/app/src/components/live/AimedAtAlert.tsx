@@ -2,13 +2,16 @@ import { isInSector } from "@hgm/shared/rules/shot-sector";
 import type { ShotAim } from "@hgm/shared/schemas/aim";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useShallow } from "zustand/react/shallow";
 import { wayText } from "../../services/live/wording";
 import { useCurrentHunt } from "../../stores/live-hunts";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
-import { Strip } from "../ui/Strips";
+import { useTopWindow } from "../ui/open-windows";
+import { Strip, Strips } from "../ui/Strips";
 import { useWarningBuzz } from "./use-warning-buzz";
 
 /** The aims whose sector holds the user. */
@@ -28,11 +31,30 @@ export function AimedAtBuzz(): null {
   return null;
 }
 
-export function AimedAtAlert(): ReactElement[] {
+/** Under a screen's header. It moves into a sheet or a dialog that covers the screen. */
+export function AimedAtAlert(): ReactElement | null {
+  const aims = useAimsAtUser();
+  return useTopWindow() ? null : <AimStrips aims={aims} />;
+}
+
+export function AimedAtOverWindow(): ReactElement | null {
+  const { top } = useSafeAreaInsets();
+  const aims = useAimsAtUser();
+  if (aims.length === 0) return null;
+  return (
+    <View style={{ marginTop: top }}>
+      <Strips>
+        <AimStrips aims={aims} />
+      </Strips>
+    </View>
+  );
+}
+
+function AimStrips({ aims }: { aims: ShotAim[] }): ReactElement[] {
   const { t } = useTranslation("live");
   const party = useCurrentHunt()?.participants;
   const own = useOwnPosition.getState().fix;
-  return useAimsAtUser().map((aim) => {
+  return aims.map((aim) => {
     const name = party?.find((one) => one.userId === aim.userId)?.displayName ?? t("unnamed.user");
     return (
       <Strip

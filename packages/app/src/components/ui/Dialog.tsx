@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { makeStyles, useTheme } from "../../theme/theme";
 import { lifted, radius, space, textLimit, width } from "../../theme/tokens";
+import { FrameSlotsContext } from "./frame-slots";
 import { useOpenWindow } from "./open-windows";
 import { TextLimit } from "./text-size";
 import { TopLayer } from "./TopLayer";
@@ -15,7 +16,9 @@ interface ModalProps {
 /** A window over a dimmed screen. It holds the focus, and Escape or Back closes it. */
 export function ModalWindow({ label, onClose, children }: ModalProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const { id, covered } = useOpenWindow();
+  const { windowWarnings } = useContext(FrameSlotsContext);
   return (
     <Modal
       transparent
@@ -32,8 +35,11 @@ export function ModalWindow({ label, onClose, children }: ModalProps): ReactElem
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <TextLimit value={textLimit.page}>
-        {children}
-        <TopLayer windowId={id} />
+        {!covered && windowWarnings}
+        <View style={styles.rest}>
+          {children}
+          <TopLayer windowId={id} />
+        </View>
       </TextLimit>
     </Modal>
   );
@@ -59,6 +65,7 @@ export function DialogBox({
 }
 
 const useStyles = makeStyles((colors) => ({
+  rest: { flex: 1, pointerEvents: "box-none" },
   middle: {
     flex: 1,
     alignItems: "center",

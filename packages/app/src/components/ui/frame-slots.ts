@@ -6,6 +6,8 @@ export interface FrameSlots {
   status?: ReactNode;
   /** Under the header: what concerns safety. */
   warnings?: ReactNode;
+  /** Above the topmost sheet or dialog. */
+  windowWarnings?: ReactNode;
   /** Under the warnings. */
   banners?: ReactNode;
   /** Over everything, open sheets included. */

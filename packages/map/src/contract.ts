@@ -125,7 +125,14 @@ export interface Insets {
   left: number;
 }
 
-export type CameraTarget = { bounds: Bounds; maxZoom?: number } | { centre: LatLon; zoom?: number };
+export interface Frame {
+  bounds: Bounds;
+  maxZoom?: number;
+  /** The room to leave beside the bounds, in px, where the usual is too little. */
+  margin?: Partial<Insets>;
+}
+
+export type CameraTarget = Frame | { centre: LatLon; zoom?: number };
 
 export interface MapHandle {
   /** Fits bounds or centres a point, in the part of the map that `padding` leaves free. */

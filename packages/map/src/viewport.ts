@@ -1,7 +1,7 @@
 import type { Bounds } from "@hgm/shared/geo/rings";
 import { fromGrid, HALF_WORLD_M, toGrid } from "@hgm/shared/geo/tiles";
 import type { LatLon } from "@hgm/shared/schemas/common";
-import type { Camera, CameraTarget, Insets, Viewport } from "./contract";
+import type { Camera, CameraTarget, Frame, Insets, Viewport } from "./contract";
 
 export interface Pixel {
   x: number;
@@ -16,7 +16,8 @@ export interface Size {
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 const FIT_MAX_ZOOM = 16;
-const FIT_MARGIN_PX = 28;
+const FIT_MARGIN: Insets = { top: 28, right: 28, bottom: 28, left: 28 };
+const LEAST_FIT_PX = 40;
 
 /** The world is 2⁹ px wide at zoom 0, so the tile grid nine levels down counts in pixels. */
 const pixelGrid = (zoom: number): number => zoom + 9;
@@ -70,29 +71,41 @@ export function isWithin([west, south, east, north]: Bounds, { lat, lon }: LatLo
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
-function fitting([west, south, east, north]: Bounds, free: Size, maxZoom: number): Camera {
+function fitting({ bounds, maxZoom = FIT_MAX_ZOOM, margin }: Frame, free: Size): Camera {
+  const [west, south, east, north] = bounds;
+  const { top, right, bottom, left } = { ...FIT_MARGIN, ...margin };
   const from = toGrid({ lat: north, lon: west }, pixelGrid(0));
   const to = toGrid({ lat: south, lon: east }, pixelGrid(0));
-  const room = (pixels: number): number => Math.max(pixels - 2 * FIT_MARGIN_PX, 40);
-  const scale = Math.min(room(free.width) / (to.x - from.x), room(free.height) / (to.y - from.y));
-  return {
-    centre: fromGrid({ z: pixelGrid(0), x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),
-    zoom: Math.min(Math.log2(scale), maxZoom),
-  };
+  const scale = Math.min(
+    Math.max(free.width - left - right, LEAST_FIT_PX) / (to.x - from.x),
+    Math.max(free.height - top - bottom, LEAST_FIT_PX) / (to.y - from.y),
+  );
+  const centre = fromGrid({ z: pixelGrid(0), x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+  return inside(
+    { centre, zoom: Math.min(Math.log2(scale), maxZoom) },
+    { top, right, bottom, left },
+  );
+}
+
+/** Puts the camera's centre in the middle of what the insets leave. */
+function inside(camera: Camera, insets: Partial<Insets>): Camera {
+  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
+  const zoom = clampZoom(camera.zoom);
+  return { zoom, centre: moved({ ...camera, zoom }, (right - left) / 2, (bottom - top) / 2) };
 }
 
 /** The camera that puts the target in the middle of what the padding leaves free. */
 export function cameraShowing(
   target: CameraTarget,
   size: Size,
-  { top = 0, right = 0, bottom = 0, left = 0 }: Partial<Insets>,
+  padding: Partial<Insets>,
   presentZoom: number,
 ): Camera {
+  const { top = 0, right = 0, bottom = 0, left = 0 } = padding;
   const free = { width: size.width - left - right, height: size.height - top - bottom };
   const wanted =
     "bounds" in target
-      ? fitting(target.bounds, free, target.maxZoom ?? FIT_MAX_ZOOM)
+      ? fitting(target, free)
       : { centre: target.centre, zoom: target.zoom ?? presentZoom };
-  const zoom = clampZoom(wanted.zoom);
-  return { zoom, centre: moved({ ...wanted, zoom }, (right - left) / 2, (bottom - top) / 2) };
+  return inside(wanted, padding);
 }

@@ -74,6 +74,18 @@ export async function badgeIn(page: Page, colour: string) {
   return (await find())!;
 }
 
+/** How many markers of these colours a finger can reach: on the map, and under no chip or button. */
+export function badgesInReach(page: Page, ...colours: string[]) {
+  return expect.poll(async () => {
+    const badges = (await watched(page)).badges.filter(({ colour }) => colours.includes(colour));
+    return page.getByRole("application").evaluate((map, spots) => {
+      const { left, top } = map.getBoundingClientRect();
+      return spots.filter(({ x, y }) => map.contains(document.elementFromPoint(left + x, top + y)))
+        .length;
+    }, badges);
+  });
+}
+
 /** A row of the party list, which a phone has in a sheet and a wide screen beside the map. */
 export const rowOf = (page: Page, { id }: { id: string }) => page.getByTestId(`party-row-${id}`);
 

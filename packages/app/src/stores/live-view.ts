@@ -3,6 +3,7 @@ import { normalBearing } from "@hgm/shared/geo/measure";
 import type { ShotVerdict } from "@hgm/shared/rules/shot-check";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { create } from "zustand";
+import { useOwnPosition } from "./own-position";
 
 /** Something on the map. Hunters and dogs are in the layer `party`, by their subject id. */
 export interface Target extends Hit {
@@ -32,6 +33,8 @@ export interface LiveView {
   sheet: "party" | "menu" | "wind" | "end" | null;
   /** A new value moves the camera to these points. */
   shown: LatLon[];
+  /** What the map was moved to keep above a card, unless it has been moved again since. */
+  lifted: LatLon | null;
 }
 
 export const IDLE_VIEW: LiveView = {
@@ -42,6 +45,7 @@ export const IDLE_VIEW: LiveView = {
   aimLevel: "cannotTell",
   sheet: null,
   shown: [],
+  lifted: null,
 };
 
 export const useLiveView = create<LiveView>(() => IDLE_VIEW);
@@ -57,17 +61,24 @@ export function closeSheet(): void {
 }
 
 export function showPoints(shown: LatLon[]): void {
-  useLiveView.setState({ shown, following: false, sheet: null });
+  useLiveView.setState({ shown, lifted: null, following: false, sheet: null });
 }
 
 /** Moves the map to something and opens its card. */
 export function showTarget(target: Target): void {
-  useLiveView.setState({ selected: target });
   showPoints([target.point]);
+  useLiveView.setState({ selected: target, lifted: target.point });
+}
+
+/** Shows the user and a place together. */
+export function showWayTo(place: LatLon): void {
+  const { fix } = useOwnPosition.getState();
+  showPoints(fix ? [fix, place] : [place]);
 }
 
 export function guideTo(goal: Target): void {
   useLiveView.setState({ goal, selected: null, sheet: null });
+  if (!useLiveView.getState().following) showWayTo(goal.point);
 }
 
 export function stopAiming(): void {

@@ -85,6 +85,7 @@ function Entry({ entry }: { entry: DiaryEntry }): ReactElement {
       ground={entry.ground}
       layers={layers}
       controls={wide}
+      chip={wide || "round"}
       onPress={(press) => {
         parcel.onPress(press);
         if (press.hit?.layerId === REPORTS_LAYER) setOpenId(press.hit.id);

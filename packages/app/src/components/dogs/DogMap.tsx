@@ -18,13 +18,12 @@ import { useNow } from "../../hooks/use-now";
 import { fixText } from "../../services/live/wording";
 import { useApi, useApiList } from "../../services/queries";
 import { GroundMap, type GroundMapProps } from "../map/GroundMap";
+import { CLEAR_OF_BUTTONS } from "../map/MapControls";
 import { useScheme } from "../map/use-scheme";
 import { RoundButton } from "../ui/RoundButton";
 
 const NEAR_GROUND_M = 20_000;
 const MAX_ZOOM = 15.5;
-/** Keeps the dog clear of the layer chip and the buttons. */
-const PADDING = { top: 32, right: 64, bottom: 0, left: 8 };
 
 interface DogMapProps extends Pick<GroundMapProps, "ownPosition"> {
   dog: Dog;
@@ -86,7 +85,11 @@ export function DogMap({ dog, track, fix, ownPosition }: DogMapProps): ReactElem
 
   const view = useMemo((): CameraTarget => {
     const points = ownPosition && fix ? [ownPosition, fix] : trail;
-    return { bounds: boundsAround(points.map(toPosition)), maxZoom: MAX_ZOOM };
+    return {
+      bounds: boundsAround(points.map(toPosition)),
+      maxZoom: MAX_ZOOM,
+      margin: CLEAR_OF_BUTTONS,
+    };
   }, [trail, fix, ownPosition]);
   useEffect(() => {
     if (following) map.current?.show(view);
@@ -98,7 +101,7 @@ export function DogMap({ dog, track, fix, ownPosition }: DogMapProps): ReactElem
       ground={ground}
       layers={layers}
       initial={view}
-      padding={PADDING}
+      chip="round"
       ownPosition={ownPosition}
       onUserMove={() => setFollowing(false)}
       actions={

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { acknowledge } from "../../services/leading/calls";
 import { type AlarmGroup, useAlarms } from "../../services/leading/shown-alarms";
 import { nameText } from "../../services/leading/wording";
+import { useCurrentHunt } from "../../stores/live-hunts";
+import { showWayTo } from "../../stores/live-view";
 import { useUser } from "../../stores/session";
 import { makeStyles } from "../../theme/theme";
 import { space, target, width } from "../../theme/tokens";
@@ -12,7 +14,7 @@ import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { clearToasts } from "../ui/toast";
-import { ALARM_ICONS, useCallLine } from "./alarm-lines";
+import { ALARM_ICONS, useCallerPosition, useCallLine } from "./alarm-lines";
 
 /** Takes the whole screen until the user has acknowledged each alarm. */
 export function AlarmOverlay(): ReactElement | null {
@@ -26,7 +28,9 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
   const insets = useSafeAreaInsets();
   const { id: userId } = useUser();
   const line = useCallLine(alarms[0]);
-  const { kind, callerName } = alarms[0];
+  const { kind, callerName, huntId } = alarms[0];
+  const position = useCallerPosition(alarms[0]);
+  const isOnMap = useCurrentHunt()?.id === huntId;
   const title =
     kind === "help" ? t("help.needs", { name: nameText(callerName) }) : t("ceaseFire.order");
 
@@ -36,6 +40,11 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
     clearToasts();
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
+
+  function answer(): void {
+    void acknowledge(alarms, userId);
+    if (kind === "help" && isOnMap && position) showWayTo(position);
+  }
 
   return (
     <View
@@ -68,7 +77,7 @@ function Takeover({ alarms }: { alarms: AlarmGroup }): ReactElement {
         label={t("acknowledge")}
         testID="acknowledge"
         style={[styles.column, styles.answer]}
-        onPress={() => void acknowledge(alarms, userId)}
+        onPress={answer}
       />
     </View>
   );

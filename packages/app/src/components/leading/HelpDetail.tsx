@@ -1,4 +1,3 @@
-import { distanceM, travel } from "@hgm/shared/geo/measure";
 import { formatCoordinates } from "@hgm/shared/rules/coordinates";
 import { isStale } from "@hgm/shared/rules/fix-age";
 import type { Alarm, AlarmPosition } from "@hgm/shared/schemas/leading";
@@ -11,8 +10,7 @@ import { endHelp } from "../../services/leading/calls";
 import { dialEmergency, EMERGENCY_NUMBER, writeSms } from "../../services/leading/emergency";
 import { agoText, helpMessage, nameText } from "../../services/leading/wording";
 import { useCurrentHunt } from "../../stores/live-hunts";
-import { guideTo, PARTY_LAYER, showPoints } from "../../stores/live-view";
-import { useOwnPosition } from "../../stores/own-position";
+import { guideTo, PARTY_LAYER, showWayTo } from "../../stores/live-view";
 import { useParty } from "../../stores/party";
 import { useUser } from "../../stores/session";
 import { Banner } from "../ui/Banner";
@@ -106,11 +104,8 @@ function guideToCaller({ id, callerId, callerName }: Call, point: AlarmPosition)
     fix && !isStale(fix.at, now)
       ? { layerId: PARTY_LAYER, id: fix.subjectId }
       : { layerId: HELP_LAYER, id };
-  const own = useOwnPosition.getState().fix;
   guideTo({ ...target, name: nameText(callerName), point });
-  // With room round the caller, who would otherwise be under the map's buttons.
-  const roomM = own ? distanceM(own, point) / 2 : 0;
-  showPoints([own ?? point, ...[0, 90, 180, 270].map((way) => travel(point, way, roomM))]);
+  showWayTo(point);
   router.dismissTo("/hunt");
 }
 

@@ -18,8 +18,9 @@ import { tappedObject, tappedSpot } from "./tapped-target";
 import { useCamera } from "./use-camera";
 import { useLiveLayers } from "./use-live-layers";
 
-/** Until it has been measured, so that the map opens on the part that stays free. */
+/** Until they have been measured, so that the map opens on the part that stays free. */
 const BUTTON_ROW_PX = 86;
+const CHIP_ROWS_PX = 2 * (target.normal + space.sm);
 const ROOMY_PX = 380;
 /** With less map than this, a message is left to the Chat button's count. */
 const ROOM_FOR_NEWS_PX = 250;
@@ -33,7 +34,7 @@ export function LiveMap(props: PartyProps): ReactElement {
   const { hunt, ground } = props;
   const map = useRef<MapHandle>(null);
   const [dockHeight, setDockHeight] = useState(BUTTON_ROW_PX);
-  const [chipsHeight, setChipsHeight] = useState(0);
+  const [chipsHeight, setChipsHeight] = useState(CHIP_ROWS_PX);
   const [mapHeight, setMapHeight] = useState(0);
   const selectedId = useLiveView((view) => view.selected?.id);
   const aiming = useLiveView((view) => view.aim !== null);
@@ -43,14 +44,14 @@ export function LiveMap(props: PartyProps): ReactElement {
   const compact = useTight() || mapHeight - BUTTON_ROW_PX < ROOMY_PX;
   const mode = aiming ? "aiming" : busy ? "none" : compact ? "compact" : "full";
   const padding = useMemo(
-    () => ({ top: busy ? 0 : target.normal + space.md, bottom: dockHeight }),
-    [busy, dockHeight],
+    () => ({ top: busy ? 0 : chipsHeight, bottom: dockHeight }),
+    [busy, chipsHeight, dockHeight],
   );
 
   const added = EXTENSIONS.flatMap((extension) => extension.useLayers?.({ hunt, ground }) ?? []);
   const sameWhileUnchanged = useShallow((all: MapLayer[]) => all);
   const layers = sameWhileUnchanged([...added, ...useLiveLayers(props)]);
-  useCamera(map, dockHeight);
+  useCamera(map, padding);
 
   function onPress(press: MapPress): void {
     const { aim, selected } = useLiveView.getState();
@@ -67,7 +68,7 @@ export function LiveMap(props: PartyProps): ReactElement {
         controls={false}
         chip={!busy && (compact ? "round" : true)}
         onDrag={({ point }) => aimAt(point)}
-        onUserMove={() => useLiveView.setState({ following: false, shown: [] })}
+        onUserMove={() => useLiveView.setState({ following: false, shown: [], lifted: null })}
       >
         <CameraButtons
           map={map}

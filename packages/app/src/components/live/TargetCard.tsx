@@ -1,6 +1,7 @@
 import { isStale } from "@hgm/shared/rules/fix-age";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { placeOf } from "../../services/live/painters";
 import { closeCard, guideTo, PARTY_LAYER, type Target } from "../../stores/live-view";
 import { useParty } from "../../stores/party";
 import { Button } from "../ui/Button";
@@ -41,7 +42,7 @@ export function TargetCard({ target, ...props }: PartyProps & { target: Target }
           icon="navigate-outline"
           label={t("card.guide")}
           testID="guide"
-          onPress={() => guideTo({ ...target, name })}
+          onPress={() => guideTo({ ...target, name, point: placeOf(target, useParty.getState()) })}
         />
       </Inline>
       <Slot name="CardDetail" props={{ hunt, ground, target }} />

@@ -1,12 +1,13 @@
-import type { Camera, CameraTarget, MapHandle } from "@hgm/map/contract";
+import type { Camera, CameraTarget, Insets, MapHandle } from "@hgm/map/contract";
 import { toPosition } from "@hgm/shared/geo/measure";
 import { boundsAround } from "@hgm/shared/geo/rings";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import { type RefObject, useEffect } from "react";
 import { placeOf } from "../../services/live/painters";
-import { useLiveView } from "../../stores/live-view";
+import { showPoints, useLiveView } from "../../stores/live-view";
 import { useOwnPosition } from "../../stores/own-position";
 import { useParty } from "../../stores/party";
+import { CLEAR_OF_BUTTONS } from "../map/MapControls";
 
 const CLOSEST_FIT_ZOOM = 15;
 const SETTLE_MS = 800;
@@ -15,14 +16,23 @@ const CLEARANCE_PX = 60;
 
 function framing([first, ...rest]: LatLon[]): CameraTarget | undefined {
   if (!first || rest.length === 0) return first && { centre: first };
-  return { bounds: boundsAround([first, ...rest].map(toPosition)), maxZoom: CLOSEST_FIT_ZOOM };
+  return {
+    bounds: boundsAround([first, ...rest].map(toPosition)),
+    maxZoom: CLOSEST_FIT_ZOOM,
+    // The Aim tool puts the buttons away.
+    margin: useLiveView.getState().aim ? undefined : CLEAR_OF_BUTTONS,
+  };
 }
 
 /** Moves the map to what the user asked to see, and after the user while they follow. */
-export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): void {
+export function useCamera(
+  map: RefObject<MapHandle | null>,
+  covered: Pick<Insets, "top" | "bottom">,
+): void {
   const shown = useLiveView((view) => view.shown);
   const selected = useLiveView((view) => view.selected);
   const following = useLiveView((view) => view.following);
+  const released = useLiveView((view) => (view.selected || view.aim ? null : view.lifted));
 
   useEffect(() => {
     const target = framing(shown);
@@ -31,7 +41,7 @@ export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): 
     // A card that opens with the request changes the free part of the map, so keep it a moment.
     const timer = setTimeout(() => useLiveView.setState({ shown: [] }), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [map, shown, coveredPx]);
+  }, [map, shown, covered]);
 
   // The Aim tool zooms out to a shot's reach. Closing it brings back what the user was looking at.
   useEffect(() => {
@@ -52,8 +62,15 @@ export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): 
     const place = placeOf(selected, useParty.getState());
     const [, south, , north] = viewport.bounds;
     const abovePx = ((place.lat - south) / (north - south)) * viewport.height;
-    if (abovePx < coveredPx + CLEARANCE_PX) map.current?.show({ centre: place });
-  }, [map, selected, coveredPx]);
+    if (abovePx >= covered.bottom + CLEARANCE_PX) return;
+    map.current?.show({ centre: place });
+    if (!useLiveView.getState().following) useLiveView.setState({ lifted: place });
+  }, [map, selected, covered.bottom]);
+
+  // When the card has gone, what was lifted above it would be left under the chips.
+  useEffect(() => {
+    if (released) showPoints([released]);
+  }, [released]);
 
   useEffect(() => {
     if (!following) return;
@@ -63,5 +80,5 @@ export function useCamera(map: RefObject<MapHandle | null>, coveredPx: number): 
     };
     centre();
     return useOwnPosition.subscribe(centre);
-  }, [map, following, coveredPx]);
+  }, [map, following, covered]);
 }

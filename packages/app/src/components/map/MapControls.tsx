@@ -1,3 +1,4 @@
+import type { Insets } from "@hgm/map/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { space, target } from "../../theme/tokens";
@@ -12,6 +13,9 @@ interface MapControlsProps {
   onLocate?: () => void;
   children?: ReactNode;
 }
+
+/** The margin that keeps a framed marker clear of the round buttons, the scale and the credit. */
+export const CLEAR_OF_BUTTONS: Partial<Insets> = { right: 92, bottom: 72, left: 40 };
 
 /** How many round buttons fit one above the other. */
 export function buttonsFitting(room: number): number {

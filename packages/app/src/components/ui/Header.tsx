@@ -41,7 +41,7 @@ export function Header({ title, subtitle, back = "/", actions }: HeaderProps): R
       )}
       <View style={[styles.titles, back === false && styles.indented]}>
         <Text
-          variant={back === false ? "title" : "heading"}
+          variant={back === false && !subtitle ? "title" : "heading"}
           role="heading"
           aria-level={1}
           numberOfLines={2}

@@ -34,6 +34,7 @@ export function PlacePicker({ groundId, name, place, onChange }: PlacePickerProp
         <Loaded query={query}>
           {(ground) => (
             <GroundMap
+              chip="round"
               ground={ground}
               layers={layers}
               onPress={({ point }) => onChange(point)}

@@ -96,6 +96,9 @@ export function arrange(
   const lastSides = new Map(previous?.labels.map(({ key, side }) => [key, side]));
   const occupied = new RBush<BBox>();
   const labels: PlacedLabel[] = [];
+  const quiet = markers.filter(({ marker }) => marker.quiet);
+  const fewAreQuiet = quiet.length <= MAX_QUIET_LABELS;
+  const quietBadges = new RBush<BBox>().load(fewAreQuiet ? badgeBoxes(quiet) : []);
 
   function place(placed: PlacedMarker): void {
     const { marker } = placed;
@@ -108,14 +111,15 @@ export function arrange(
     const sides = marker.badge ? SIDES : ON_POINT;
     const last = lastSides.get(placed.key);
     let best: Pick<PlacedLabel, "side" | "gap" | "box"> | undefined;
+    let leastHarm = Infinity;
     for (const side of last && marker.badge ? [last, ...sides] : sides) {
       const gap = ((marker.badge?.size ?? 24) / 2 + 2) * (side[0] && side[1] ? 0.75 : 1);
       const box = boxAt(placed, size, side, gap);
       if (occupied.collides(box)) continue;
       // A label that the screen's edge cuts is the last resort: the lost word may be "stale".
-      const isWhole = isInView(box, viewport);
-      if (isWhole || !best) best = { side, gap, box };
-      if (isWhole) break;
+      const harm = isInView(box, viewport) ? Number(quietBadges.collides(box)) : 2;
+      if (harm < leastHarm) [best, leastHarm] = [{ side, gap, box }, harm];
+      if (harm === 0) break;
     }
     if (!best) return;
     occupied.insert(best.box);
@@ -127,9 +131,8 @@ export function arrange(
     group.sort((a, b) => (b.marker.priority ?? 0) - (a.marker.priority ?? 0)).forEach(place);
   }
 
-  // A hunter's name may cover a stand, but never the other way round.
+  // A hunter's name covers a stand if it must, but never the other way round.
   placeAll(markers.filter(({ marker }) => !marker.quiet));
-  const quiet = markers.filter(({ marker }) => marker.quiet);
-  if (quiet.length <= MAX_QUIET_LABELS) placeAll(quiet);
+  if (fewAreQuiet) placeAll(quiet);
   return { markers, labels };
 }

@@ -114,3 +114,12 @@ test("a label at the screen's edge moves to a side where it is whole", () => {
   expect(labels[0]!.side).toEqual([-1, 0]);
   expect(labels[0]!.box.maxX).toBeLessThan(400);
 });
+
+test("a hunter's name takes a side where it covers no stand", () => {
+  const view = stageWith([]).stage.viewport();
+  const stand = { id: "4", ...pointAt(view, { x: 230, y: 430 }), badge, quiet: true };
+  const hunter = { id: "bo", ...CENTRE, badge, label: "Bo Lund" };
+  const options = { marginPx: 0, fontScale: 1, widthOf: () => 80 };
+  const { labels } = arrange([{ id: "all", content: { markers: [stand, hunter] } }], view, options);
+  expect(labels.map(({ side }) => side)).toEqual([[0, -1]]);
+});

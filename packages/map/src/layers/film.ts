@@ -32,8 +32,8 @@ const HUNTER_LINE = "#ea580c";
 
 const LINES = {
   trail: { width: 3, opacity: 0.85 },
-  whole: { width: 2, opacity: 0.7 },
-  chosen: { width: 3.5, opacity: 1 },
+  whole: { width: 2.5, opacity: 0.9 },
+  chosen: { width: 4, opacity: 1 },
   faded: { width: 1.5, opacity: 0.2 },
 };
 

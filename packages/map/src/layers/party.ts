@@ -11,6 +11,8 @@ export const DOG_COLOUR = "#0e7490";
 export interface PartyMember {
   fix: SubjectFix;
   name: string;
+  /** Written in the place of the name. */
+  label?: string | undefined;
   colour: string;
   /** The fix's age, with "stale" or a dog's state. */
   detail: string | undefined;
@@ -22,6 +24,24 @@ export interface PartyMember {
 export function initialsOf(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words.map((word) => Array.from(word)[0]?.toUpperCase() ?? "").join("");
+}
+
+const LONG_NAME = 14;
+
+/** "Matti V." for each long name, unless that could be taken for someone else in the party. */
+export function shortNames(names: readonly string[]): Map<string, string> {
+  const shorts = names.map((name) => {
+    const [first = "", ...rest] = name.trim().split(/\s+/);
+    const last = rest.pop();
+    return last ? `${first} ${initialsOf(last)}.` : first;
+  });
+  const pairs = names.map((name, index) => [name, shorts[index]!] as const);
+  return new Map(
+    pairs.filter(
+      ([name, short]) =>
+        name.length > LONG_NAME && shorts.indexOf(short) === shorts.lastIndexOf(short),
+    ),
+  );
 }
 
 export function partyMarker(member: PartyMember, palette: MapPalette): Marker {
@@ -40,7 +60,7 @@ export function partyMarker(member: PartyMember, palette: MapPalette): Marker {
         ? { icon: ICONS.dog }
         : { text: initialsOf(name), ink: stale ? undefined : HUNTER_INK }),
     },
-    label: name,
+    label: member.label ?? name,
     detail: member.detail,
     detailColour: stale ? palette.caution : undefined,
     // In a crowd the labels that carry news are the last to give way.

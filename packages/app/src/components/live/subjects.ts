@@ -1,4 +1,4 @@
-import { HUNTER_COLOUR } from "@hgm/map/layers/party";
+import { HUNTER_COLOUR, shortNames } from "@hgm/map/layers/party";
 import { partyOf } from "@hgm/shared/rules/hunt-state";
 import { useMemo } from "react";
 import type { Subject } from "../../services/live/painters";
@@ -16,8 +16,10 @@ export function useSubjects(props: LiveProps): PartyProps["subjects"] {
   const { participants } = props.hunt;
   return useMemo(() => {
     const subjects = new Map<string, Subject>();
-    for (const { userId: id, displayName: name } of partyOf({ participants })) {
-      subjects.set(id, { type: "user", id, name, colour: HUNTER_COLOUR });
+    const party = partyOf({ participants });
+    const labels = shortNames(party.map(({ displayName }) => displayName));
+    for (const { userId: id, displayName: name } of party) {
+      subjects.set(id, { type: "user", id, name, label: labels.get(name), colour: HUNTER_COLOUR });
     }
     for (const dog of dogs ?? []) subjects.set(dog.id, { ...dog, type: "dog" });
     return subjects;

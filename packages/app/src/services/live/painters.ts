@@ -25,6 +25,8 @@ export interface Subject {
   type: SubjectType;
   id: string;
   name: string;
+  /** What the map writes for a long name. */
+  label?: string | undefined;
   colour: string;
 }
 
@@ -68,12 +70,12 @@ export function partyPainter(): Painter {
       // Hunters last, so that no dog covers one.
       others.sort((a, b) => Number(a.subjectType === "user") - Number(b.subjectType === "user"));
       const markers = others.map((fix) => {
-        const { name, colour } = subjectOf(fix, subjects);
+        const { name, label, colour } = subjectOf(fix, subjects);
         const isPlain = crowded && !fix.state && now - fix.at < AGE_STEP_MS;
         const detail = isPlain ? undefined : fixText(fix, now);
         const stale = isStale(fix.at, now);
         const selected = view.selected?.id === fix.subjectId;
-        return partyMarker({ fix, name, colour, detail, stale, selected, crowded }, palette);
+        return partyMarker({ fix, name, label, colour, detail, stale, selected, crowded }, palette);
       });
       return { markers };
     },

@@ -82,6 +82,11 @@ test("a position is sent only by choice, and stays fresh while sitting still", a
   await badgeIn(page, BADGE.own);
   await checkScreen(page, "live-not-sharing");
   expect(await positionOf(anna, hunt.id)).toBeUndefined();
+  const wayBack = page.getByTestId("running-hunt").filter({ visible: true });
+  await page.getByTestId("tab-calendar").click();
+  await expect(wayBack).toContainText("The party cannot see you");
+  await checkScreen(page, "live-unseen-elsewhere");
+  await wayBack.click();
 
   await page.getByTestId("share-position").click();
   await expect.poll(() => positionOf(anna, hunt.id)).toBeDefined();
@@ -89,7 +94,8 @@ test("a position is sent only by choice, and stays fresh while sitting still", a
   await expect.poll(async () => (await positionOf(anna, hunt.id))!.ts).not.toBe(first.ts);
 
   await page.getByTestId("tab-calendar").click();
-  await page.getByTestId("running-hunt").filter({ visible: true }).click();
+  await expect(wayBack).not.toContainText("cannot see you");
+  await wayBack.click();
   await page.getByTestId("hunt-menu").click();
   await page.getByTestId("end-hunt").click();
   await checkScreen(page, "live-end");

@@ -8,9 +8,12 @@ import { useOwnPosition } from "../../stores/own-position";
 import { Strip, Strips } from "../ui/Strips";
 import { AimedAtAlert } from "./AimedAtAlert";
 import type { LiveProps } from "./extension";
+import { leadingExtension } from "./extensions/leading";
 import { chooseSharing, mendLocationAccess } from "./sharing-choices";
-import { Slot } from "./Slot";
+import { EXTENSIONS, Slot } from "./Slot";
 import { useLiveValue } from "./use-live-value";
+
+const LESS_URGENT = EXTENSIONS.filter((extension) => extension !== leadingExtension);
 
 export function LiveBanners(props: LiveProps): ReactElement {
   const { t } = useTranslation("live");
@@ -18,11 +21,12 @@ export function LiveBanners(props: LiveProps): ReactElement {
   return (
     <Strips>
       <AimedAtAlert />
-      <Slot name="Banners" props={props} />
+      <Slot name="Banners" of={[leadingExtension]} props={props} />
       {offline && (
         <Strip icon="cloud-offline-outline" testID="offline" title={t("banner.offline")} />
       )}
       <VisibilityBanner {...props} />
+      <Slot name="Banners" of={LESS_URGENT} props={props} />
     </Strips>
   );
 }
@@ -65,7 +69,7 @@ function VisibilityBanner({ hunt }: LiveProps): ReactElement | null {
       <Strip
         icon="eye-off-outline"
         testID="not-sharing"
-        message={t("sharing.ask")}
+        title={t("sharing.ask")}
         action={{ label: t("sharing.share"), onPress: share, testID: "share-position" }}
       />
     );

@@ -35,8 +35,9 @@ export function Readiness({ hunt }: { hunt: Hunt }): ReactElement {
     access === "granted" || access === "coarse" || access === "off" ? access : "missing";
   return (
     <Section title={t("ready.title")} testID="readiness">
-      <RowGroup>
+      <RowGroup divided={false}>
         <ReadinessRow
+          first
           testID="ready-location"
           ready={access === "granted"}
           title={t("ready.location")}

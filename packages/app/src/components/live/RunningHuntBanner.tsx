@@ -4,10 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../hooks/use-now";
 import { formatDuration } from "../../i18n/format";
+import { useSentElsewhere, useSharing } from "../../services/live/sharing";
 import { useCurrentHunt } from "../../stores/live-hunts";
+import { useOwnPosition } from "../../stores/own-position";
 import { makeStyles } from "../../theme/theme";
 import { space, target } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
+import { Column } from "../ui/Layout";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 
@@ -30,16 +33,36 @@ export function RunningHuntBanner(): ReactElement | null {
   return hunt ? <WayBack hunt={hunt} /> : null;
 }
 
+/** The user does not share, or this device is the one to send and may not read its position. */
+function useIsUnseen(hunt: Hunt): boolean {
+  const sharing = useSharing(hunt);
+  const elsewhere = useSentElsewhere(hunt);
+  const refused = useOwnPosition(({ access }) => access !== "granted" && access !== "unknown");
+  return !sharing || (refused && !elsewhere);
+}
+
 function WayBack({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation("live");
   const styles = useStyles();
   const elapsed = useElapsed(hunt);
+  const unseen = useIsUnseen(hunt);
   return (
-    <Tappable testID="running-hunt" style={styles.strip} onPress={openHuntTab}>
-      <Icon name="radio-outline" size={20} color="green" />
-      <Text variant="small" style={styles.title}>
-        {t("running", { title: hunt.title })}
-      </Text>
+    <Tappable
+      testID="running-hunt"
+      style={[styles.strip, unseen && styles.unseen]}
+      onPress={openHuntTab}
+    >
+      <Icon
+        name={unseen ? "eye-off-outline" : "radio-outline"}
+        size={20}
+        color={unseen ? "amber" : "green"}
+      />
+      <Column gap="hair" grow>
+        <Text variant="small" style={styles.title}>
+          {t("running", { title: hunt.title })}
+        </Text>
+        {unseen && <Text variant="small">{t("sharing.ask")}</Text>}
+      </Column>
       <Text variant="small">{elapsed}</Text>
       <Icon name="chevron-forward" size={18} />
     </Tappable>
@@ -58,5 +81,6 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.green,
     backgroundColor: colors.greenSoft,
   },
-  title: { flex: 1, fontWeight: "700" },
+  unseen: { borderBottomColor: colors.amber, backgroundColor: colors.amberSoft },
+  title: { fontWeight: "700" },
 }));

@@ -21,14 +21,24 @@ export function Card({ onPress, floating, style, ...rest }: CardProps): ReactEle
   );
 }
 
+interface RowGroupProps extends ViewProps {
+  /** False where the rows draw their own lines. */
+  divided?: boolean;
+}
+
 /** A card of rows, with a line between them. */
-export function RowGroup({ children, style, ...rest }: ViewProps): ReactElement {
+export function RowGroup({
+  children,
+  divided = true,
+  style,
+  ...rest
+}: RowGroupProps): ReactElement {
   const styles = useStyles();
   return (
     <View {...rest} style={[styles.outline, styles.clipped, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider />}
+          {divided && index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}

@@ -46,6 +46,7 @@ test("a leader plans a hunt with stands, an invitee answers, and it is started",
   await leader.getByRole("button", { name: "Keep editing" }).click();
   await leader.getByTestId("save-hunt").click();
   await expect(leader.getByTestId("participant")).toHaveCount(2);
+  await expect(leader.getByTestId("participant").first()).toContainText("Leader · Stand 2 Tårnet");
   const [hunt] = (await anna.call(listHunts)).items;
   expect(hunt).toMatchObject({ startAt: "2037-10-03T05:00:00.000Z", status: "planned" });
 

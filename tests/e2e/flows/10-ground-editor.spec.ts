@@ -102,6 +102,24 @@ test("a drawing is mended, gains an enclave and a parcel, and outlasts a failed 
   expect(ringSizes).toEqual([[5, 3], [3]]);
 });
 
+test("stands are placed one after another, each with the next free number", async ({
+  world,
+  open,
+}) => {
+  const anna = await world.person();
+  const { id } = await world.ground(anna);
+  const page = await open(anna, `/grounds/${id}/map`);
+  const map = await chooseTool(page, "stand");
+  await map.tap([120, 300]);
+  await saveAs(page, "1 Tårnet");
+  await expect(page.getByTestId("next-stand")).toBeVisible();
+  await checkScreen(page, "editor-next-stand");
+  await page.getByTestId("next-stand").click();
+  await map.tap([220, 340]);
+  await page.getByTestId("task-save").click();
+  await expect(page.getByTestId("name")).toHaveValue("2");
+});
+
 test("a stand is placed with a sector, edited and deleted", async ({ world, open }) => {
   const anna = await world.person();
   const { id } = await world.ground(anna);

@@ -80,7 +80,7 @@ function Point({ conversation }: { conversation: Conversation }): ReactElement {
                   grow
                   large
                   variant="secondary"
-                  icon="locate-outline"
+                  icon="navigate-outline"
                   label={t("point.mine")}
                   onPress={() => chooseOwn(own)}
                 />

@@ -6,6 +6,7 @@ import type { SubjectType } from "@hgm/shared/schemas/fix";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { currentLocale } from "../../i18n/format";
+import { partText } from "../../services/hunts/wording";
 import { SubjectDisc } from "../live/SubjectDisc";
 import { RowGroup } from "../ui/Card";
 import { Row } from "../ui/Row";
@@ -55,8 +56,10 @@ export function PartyDistances({
       <RowGroup>
         {entry.party.map(({ userId, displayName, standId, attended }) =>
           row("user", userId, displayName, [
-            userId === entry.leaderId && t("party.leader"),
-            entry.ground.pins.find(({ id }) => id === standId)?.name,
+            partText({
+              leads: userId === entry.leaderId,
+              stand: entry.ground.pins.find(({ id }) => id === standId)?.name,
+            }),
             !attended && t("party.absent"),
           ]),
         )}

@@ -24,7 +24,12 @@ export function EditorDock({ ground, editor, locating, onCreated }: EditorDockPr
   function end(savedId?: string): void {
     outline.end();
     pin.end();
-    if (savedId) editor.select(savedId);
+    if (savedId) editor.select(savedId, !(pin.task?.pin ?? outline.task?.area));
+  }
+
+  function placeNextStand(): void {
+    editor.select(null);
+    pin.start("stand");
   }
 
   function showSectors(stand: LatLon): void {
@@ -64,6 +69,7 @@ export function EditorDock({ ground, editor, locating, onCreated }: EditorDockPr
         object={selected}
         ownPosition={locating.position}
         onClose={() => editor.select(null)}
+        onNext={editor.isNew && selected.kind === "stand" ? placeNextStand : undefined}
         onRework={() =>
           isPin(selected)
             ? pin.start(selected.kind, selected)

@@ -33,6 +33,8 @@ interface ObjectCardProps {
   ownPosition: LatLon | null;
   /** Starts moving a pin or reshaping an area. */
   onRework(): void;
+  /** Starts placing one more, after a stand has been added. */
+  onNext?: () => void;
   onClose(): void;
 }
 
@@ -116,7 +118,7 @@ function AdminActions({ ground: { id }, object, onRework }: ObjectCardProps): Re
 }
 
 export function ObjectCard(props: ObjectCardProps): ReactElement {
-  const { ground, object, ownPosition, onClose } = props;
+  const { ground, object, ownPosition, onNext, onClose } = props;
   const { t } = useTranslation(["map", "common"]);
   return (
     <Card floating testID="object-card">
@@ -150,6 +152,9 @@ export function ObjectCard(props: ObjectCardProps): ReactElement {
         </ScrollView>
       ) : null}
       {ground.role === "admin" && <AdminActions key={object.id} {...props} />}
+      {onNext && (
+        <Button icon="add" label={t("details.nextStand")} testID="next-stand" onPress={onNext} />
+      )}
     </Card>
   );
 }

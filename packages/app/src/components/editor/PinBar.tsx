@@ -25,10 +25,10 @@ interface PinBarProps {
   onEnd(pinId?: string): void;
 }
 
-/** Stands are mostly numbered, so a new one is offered the next number. */
+/** Stands are mostly numbered, as "4" or "4 Myra", so a new one is offered the next number. */
 function nextStandName({ pins }: Ground): string {
-  const numbers = pins.filter(({ kind, name }) => kind === "stand" && /^\d{1,4}$/.test(name));
-  return String(numbers.reduce((highest, { name }) => Math.max(highest, Number(name)), 0) + 1);
+  const numbered = pins.filter(({ kind, name }) => kind === "stand" && /^\d{1,4}(?!\d)/.test(name));
+  return String(numbered.reduce((highest, { name }) => Math.max(highest, parseInt(name)), 0) + 1);
 }
 
 export function PinBar({

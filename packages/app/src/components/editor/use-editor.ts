@@ -23,7 +23,9 @@ export interface Editor {
   extensions: EditorExtension[];
   layers: MapLayer[];
   selected: MapObject | undefined;
-  select(id: string | null): void;
+  /** The selected object has just been added. */
+  isNew: boolean;
+  select(id: string | null, isNew?: boolean): void;
   onViewChange(viewport: Viewport): void;
   onPress(press: MapPress): void;
   onDrag(drag: MapDrag): void;
@@ -33,7 +35,12 @@ export interface Editor {
 export function useEditor(ground: Ground | null): Editor {
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const [selectedId, select] = useState<string | null>(null);
+  const [selection, setSelection] = useState<{ id: string | null; isNew: boolean }>({
+    id: null,
+    isNew: false,
+  });
+  const { id: selectedId, isNew } = selection;
+  const select: Editor["select"] = (id, isNew = false) => setSelection({ id, isNew });
   const outline = useOutlineTask(ground, viewport);
   const pin = usePinTask();
   const drawn = outline.task;
@@ -106,6 +113,7 @@ export function useEditor(ground: Ground | null): Editor {
     extensions,
     layers,
     selected,
+    isNew,
     select,
     onViewChange: setViewport,
     onPress,

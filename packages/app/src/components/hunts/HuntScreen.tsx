@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../i18n/format";
+import { partText } from "../../services/hunts/wording";
 import { useApi } from "../../services/queries";
 import { useUser } from "../../stores/session";
 import { FeatureLinks, FeatureSections } from "../frame/FeatureParts";
@@ -74,13 +75,11 @@ function HuntPlan({ hunt }: { hunt: Hunt }): ReactElement {
               testID="participant"
               leading={<Avatar name={displayName} />}
               title={displayName}
-              subtitle={[
-                userId === hunt.leaderId && t("leader"),
-                guest && t("grounds:roles.guest"),
-                standName(standId),
-              ]
-                .filter(Boolean)
-                .join(" · ")}
+              subtitle={partText({
+                leads: userId === hunt.leaderId,
+                guest,
+                stand: standName(standId),
+              })}
               status={<AnswerBadge rsvp={rsvp} />}
             />
           ))}

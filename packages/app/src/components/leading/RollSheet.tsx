@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { partText } from "../../services/hunts/wording";
 import { type RollLine, useRoll } from "../../services/leading/use-roll";
 import { standOf } from "../../services/live/shot-scene";
 import { useConnection } from "../../stores/connection";
@@ -50,23 +51,18 @@ interface RollRowsProps extends LiveProps {
 }
 
 export function RollRows({ hunt, ground, roll, onPress }: RollRowsProps): ReactElement {
-  const { t } = useTranslation("leading");
   return (
     <RowGroup>
       {roll.map((line) => {
         const { userId, displayName, guest } = line.hunter;
-        const facts = [
-          userId === hunt.leaderId && t("hunter.leader"),
-          guest && t("hunter.guest"),
-          standOf(hunt, ground, userId)?.name,
-        ];
+        const stand = standOf(hunt, ground, userId)?.name;
         return (
           <Row
             key={userId}
             testID={`roll-${userId}`}
             leading={<Avatar name={displayName} />}
             title={displayName}
-            subtitle={facts.filter(Boolean).join(" · ")}
+            subtitle={partText({ leads: userId === hunt.leaderId, guest, stand })}
             onPress={onPress && (() => onPress(userId))}
           >
             <StatusBadge line={line} />

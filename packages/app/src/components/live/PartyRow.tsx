@@ -3,6 +3,7 @@ import { isStale } from "@hgm/shared/rules/fix-age";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
+import { partText } from "../../services/hunts/wording";
 import type { Subject } from "../../services/live/painters";
 import { standOf } from "../../services/live/shot-scene";
 import { directionText, distanceText, fixText } from "../../services/live/wording";
@@ -37,7 +38,7 @@ export const PartyRow = memo(function PartyRow(props: PartyRowProps): ReactEleme
     })),
   );
   const silent = hunt.participants.some((one) => one.userId === id && !one.sharing);
-  const role = [id === hunt.leaderId && t("party.leader"), standOf(hunt, ground, id)?.name];
+  const stand = standOf(hunt, ground, id)?.name;
 
   function show(): void {
     const point = useParty.getState().fixes[id];
@@ -48,7 +49,7 @@ export const PartyRow = memo(function PartyRow(props: PartyRowProps): ReactEleme
     <Row
       testID={`party-row-${id}`}
       title={isUser ? t("party.you", { name }) : name}
-      subtitle={role.filter(Boolean).join(" · ")}
+      subtitle={partText({ leads: id === hunt.leaderId, stand })}
       leading={<SubjectDisc subject={subject} fresh={fresh} />}
       status={isUser ? undefined : <Way subjectId={id} />}
       onPress={placed ? show : undefined}

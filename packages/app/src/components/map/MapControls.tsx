@@ -61,7 +61,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
       )}
       {onLocate && (
         <RoundButton
-          icon="locate-outline"
+          icon="navigate-outline"
           label={t("controls.locate")}
           testID="locate"
           onPress={onLocate}

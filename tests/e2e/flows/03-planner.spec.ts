@@ -62,6 +62,7 @@ test("a leader plans a hunt with stands, an invitee answers, and it is started",
   await checkScreen(leader, "hunt-leader");
 
   await leader.getByTestId("start-hunt").click();
+  await expect(leader.getByRole("dialog")).toContainText(/planned for .*3 Oct.*cannot be undone/);
   await leader.getByTestId("confirm-yes").click();
   await expect(leader).toHaveURL(/\/live$/);
   await expect(invitee.getByTestId("open-live")).toBeVisible();

@@ -17,7 +17,7 @@ import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
-import { dayOf, huntsByDay, monthAround } from "./days";
+import { dayOf, daysOf, huntsByDay, monthAround } from "./days";
 import { MonthView } from "./MonthView";
 
 export function CalendarScreen(): ReactElement {
@@ -32,7 +32,7 @@ export function CalendarScreen(): ReactElement {
   const expiringOn = (day: string): typeof documents =>
     documents.filter(({ expiresAt }) => expiresAt === day);
   const ofDay = byDay.get(selected) ?? [];
-  const later = hunts.filter(({ startAt }) => dayOf(startAt) > selected);
+  const later = hunts.filter((hunt) => daysOf(hunt).from > selected);
   const expiring = documents.filter(({ expiresAt }) => dayjs(expiresAt).isSame(selected, "month"));
 
   return (

@@ -1,9 +1,12 @@
 import { cancelHunt, getHunt, setParticipation, startHunt } from "@hgm/shared/api/hunts";
 import { isInParty } from "@hgm/shared/rules/hunt-state";
 import type { Hunt, Participant } from "@hgm/shared/schemas/hunt";
+import { HOUR_MS } from "@hgm/shared/time";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useNow } from "../../hooks/use-now";
+import { formatDateTime } from "../../i18n/format";
 import { setApiData, useApiMutation } from "../../services/queries";
 import { Button } from "../ui/Button";
 import { confirm } from "../ui/confirm";
@@ -12,11 +15,15 @@ import { ErrorBanner } from "../ui/Loaded";
 import { Segments } from "../ui/Segments";
 import { Text } from "../ui/Text";
 
+/** A start cannot be undone, so further ahead of the plan than this it is not urged. */
+const EARLY_MS = 3 * HOUR_MS;
+
 const keep = (hunt: Hunt): void => setApiData(getHunt, { params: { id: hunt.id } }, hunt);
 
 function LeaderActions({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation("hunts");
   const params = { id: hunt.id };
+  const isEarly = Date.parse(hunt.startAt) - useNow(60_000) > EARLY_MS;
   const cancel = useApiMutation(cancelHunt, { onSuccess: keep });
   const start = useApiMutation(startHunt, {
     onSuccess: (started) => {
@@ -26,9 +33,10 @@ function LeaderActions({ hunt }: { hunt: Hunt }): ReactElement {
   });
 
   async function askToStart(): Promise<void> {
+    const early = isEarly && t("start.early", { time: formatDateTime(hunt.startAt) });
     const question = {
       title: t("start.ask"),
-      message: t("start.message"),
+      message: [early, t("start.message")].filter(Boolean).join("\n\n"),
       confirmLabel: t("start.action"),
     };
     if (await confirm(question)) start.mutate({ params });
@@ -59,6 +67,7 @@ function LeaderActions({ hunt }: { hunt: Hunt }): ReactElement {
         <Button
           grow
           large
+          variant={isEarly ? "secondary" : "primary"}
           icon="play"
           label={t("start.action")}
           testID="start-hunt"
@@ -73,20 +82,44 @@ function LeaderActions({ hunt }: { hunt: Hunt }): ReactElement {
 function Answer({ hunt, me }: { hunt: Hunt; me: Participant }): ReactElement {
   const { t } = useTranslation("hunts");
   const answer = useApiMutation(setParticipation, { onSuccess: keep });
+  const give = (rsvp: "yes" | "no"): void =>
+    answer.mutate({ params: { id: hunt.id }, body: { rsvp } });
   return (
     <>
       <ErrorBanner error={answer.error} />
       <Text variant="strong">{t("answer.ask")}</Text>
-      <Segments
-        label={t("answer.ask")}
-        testID="rsvp"
-        value={me.rsvp}
-        onChange={(rsvp) => answer.mutate({ params: { id: hunt.id }, body: { rsvp } })}
-        options={[
-          { value: "yes", label: t("answer.yes"), icon: "checkmark" },
-          { value: "no", label: t("answer.no"), icon: "close" },
-        ]}
-      />
+      {me.rsvp === "pending" ? (
+        <Inline>
+          <Button
+            grow
+            large
+            icon="checkmark"
+            label={t("answer.yes")}
+            testID="rsvp-yes"
+            onPress={() => give("yes")}
+          />
+          <Button
+            grow
+            large
+            variant="secondary"
+            icon="close"
+            label={t("answer.no")}
+            testID="rsvp-no"
+            onPress={() => give("no")}
+          />
+        </Inline>
+      ) : (
+        <Segments
+          label={t("answer.ask")}
+          testID="rsvp"
+          value={me.rsvp}
+          onChange={give}
+          options={[
+            { value: "yes", label: t("answer.yes"), icon: "checkmark" },
+            { value: "no", label: t("answer.no"), icon: "close" },
+          ]}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../i18n/format";
+import { spanOf } from "../../services/hunts/times";
 import { useUser } from "../../stores/session";
 import { Badge } from "../ui/Badge";
 import { RowGroup } from "../ui/Card";
@@ -44,7 +45,7 @@ export function HuntRows({
       {hunts.map((hunt) => {
         const me = hunt.participants.find(({ userId }) => userId === id);
         const page = hunt.status === "live" && isInParty(me) ? "/live" : "";
-        const when = formatSpan(hunt.startAt, hunt.endAt);
+        const when = formatSpan(...spanOf(hunt));
         return (
           <Row
             key={hunt.id}

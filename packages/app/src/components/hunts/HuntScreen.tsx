@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpan } from "../../i18n/format";
+import { spanOf } from "../../services/hunts/times";
 import { partText } from "../../services/hunts/wording";
 import { useApi } from "../../services/queries";
 import { useUser } from "../../stores/session";
@@ -44,7 +45,7 @@ function HuntPlan({ hunt }: { hunt: Hunt }): ReactElement {
       <Column gap="xs" align="flex-start">
         <HuntStatusBadge status={hunt.status} />
         <Text variant="title">{hunt.title}</Text>
-        <Text color="secondary">{formatSpan(hunt.startAt, hunt.endAt)}</Text>
+        <Text color="secondary">{formatSpan(...spanOf(hunt))}</Text>
       </Column>
       {open && !me && <Banner message={t("errors.not_invited")} />}
       {ground && (

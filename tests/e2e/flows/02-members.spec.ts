@@ -18,7 +18,7 @@ test("whoever enters an invite code sees the ground as a member, without edit to
   await admin.getByTestId("ground-card").click();
   await expect(admin.getByTestId("open-map")).toContainText("1 stand");
   await checkScreen(admin, "ground");
-  await admin.getByTestId("open-members").click();
+  await admin.getByTestId("invite-team").click();
   await admin.getByTestId("create-invite").click();
   const code = await admin.getByTestId("invite-shown").innerText();
   await checkScreen(admin, "invite");
@@ -34,6 +34,7 @@ test("whoever enters an invite code sees the ground as a member, without edit to
   await member.getByTestId("invite-join").click();
   await expect(member.getByTestId("ground").getByText("Member", { exact: true })).toBeVisible();
   await expect(member.getByRole("button", { name: "Ground settings" })).toHaveCount(0);
+  await expect(member.getByTestId("invite-team")).toHaveCount(0);
   await member.getByTestId("open-members").click();
   await expect(member.getByTestId("member")).toHaveCount(2);
   await expect(member.getByTestId("invites")).toHaveCount(0);

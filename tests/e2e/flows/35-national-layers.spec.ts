@@ -106,7 +106,7 @@ test("the choice is remembered, and a layer that cannot show says why", async ({
   const ground = await world.ground(anna, { boundary: squareOf({ lat: 61.2, lon: 10 }) });
   const page = await open(anna, `/grounds/${ground.id}/map`);
   await page.getByTestId("layer-chip").click();
-  await expect(page.getByTestId("base-satellite")).toContainText("no Mapbox token");
+  await expect(page.getByTestId("base-satellite")).toContainText("Not set up on this server");
   await checkScreen(page, "layers-menu");
   await page.getByTestId("base-hybrid").click();
   await switchBorders(page);

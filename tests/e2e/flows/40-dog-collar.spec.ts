@@ -73,7 +73,7 @@ test("one browser is the collar, and others see the dog move, bark and be found"
   await expect(collar.getByTestId("touch-lock")).toBeVisible();
 
   await expect(handler.getByTestId("collar-contact")).toContainText("Last heard", SLOW);
-  await button(handler, "Back").click();
+  await button(handler, "Show the dog").click();
   await moveTo(collar, travel(start, 90, 200));
   await expect(handler.getByTestId("dog-state")).toContainText("Moving", SLOW);
 

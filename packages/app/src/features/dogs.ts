@@ -17,7 +17,15 @@ function DogsRuntime(): null {
 }
 
 function links(): FeatureLink[] {
-  return [{ title: i18n.t("dogs:title"), icon: "paw-outline", href: "/dogs", testID: "open-dogs" }];
+  return [
+    {
+      title: i18n.t("dogs:title"),
+      subtitle: i18n.t("dogs:linkHelp"),
+      icon: "paw-outline",
+      href: "/dogs",
+      testID: "open-dogs",
+    },
+  ];
 }
 
 function wordingOf(kind: DogAlert): (params: Notice["params"]) => NoticeWording {

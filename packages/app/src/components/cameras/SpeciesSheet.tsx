@@ -7,8 +7,8 @@ import { Sheet } from "../ui/Sheet";
 
 interface SpeciesSheetProps {
   species?: string;
-  /** Names the choice of no species. */
-  noneLabel: string;
+  /** Names the choice of no species, where there is one to make. */
+  noneLabel?: string;
   onPick: (species: string | null) => void;
   onClose: () => void;
 }
@@ -28,7 +28,7 @@ export function SpeciesSheet({
   return (
     <Sheet title={t("marks.species")} onClose={onClose} testID="species-sheet">
       <SpeciesPicker offered={COMMON_SPECIES} value={value} onChange={setValue} onChoose={pick} />
-      <Button variant="ghost" label={noneLabel} onPress={() => pick(null)} />
+      {noneLabel ? <Button variant="ghost" label={noneLabel} onPress={() => pick(null)} /> : null}
     </Sheet>
   );
 }

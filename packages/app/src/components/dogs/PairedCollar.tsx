@@ -1,5 +1,6 @@
 import { renewIngestUrl, unpairTracker } from "@hgm/shared/api/trackers";
 import type { Dog } from "@hgm/shared/schemas/dogs";
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../hooks/use-now";
@@ -47,6 +48,14 @@ export function PairedCollar({ dog, children }: { dog: Dog; children?: ReactNode
         }
       />
       {children}
+      {status && (
+        <Button
+          icon="paw-outline"
+          label={t("showDog")}
+          testID="show-dog"
+          onPress={() => router.dismissTo(`/dogs/${dog.id}`)}
+        />
+      )}
       {ingestUrl ? (
         <>
           <Field
@@ -59,6 +68,7 @@ export function PairedCollar({ dog, children }: { dog: Dog; children?: ReactNode
           <Inline wrap>
             <Button
               grow
+              variant={status ? "secondary" : "primary"}
               icon="copy-outline"
               label={t("common:copy")}
               onPress={() => copyText(ingestUrl)}

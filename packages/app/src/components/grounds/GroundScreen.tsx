@@ -1,4 +1,4 @@
-import { getGround } from "@hgm/shared/api/grounds";
+import { getGround, listGrounds } from "@hgm/shared/api/grounds";
 import { listHunts } from "@hgm/shared/api/hunts";
 import { formatHectares } from "@hgm/shared/geo/measure";
 import type { Ground } from "@hgm/shared/schemas/ground";
@@ -41,6 +41,24 @@ function MapCard({ ground }: { ground: Ground }): ReactElement {
         <Icon name="chevron-forward" size={18} color="faint" />
       </Inline>
     </Card>
+  );
+}
+
+/** The next step on a ground that has no one but its maker. */
+function InviteRow({ ground }: { ground: Ground }): ReactElement | null {
+  const { t } = useTranslation("grounds");
+  const summary = useApiList(listGrounds).data?.find(({ id }) => id === ground.id);
+  if (summary?.memberCount !== 1) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon="person-add-outline"
+        title={t("alone")}
+        subtitle={t("aloneHelp")}
+        testID="invite-team"
+        onPress={() => router.push(`/grounds/${ground.id}/members`)}
+      />
+    </RowGroup>
   );
 }
 
@@ -98,6 +116,7 @@ export function GroundScreen(): ReactElement {
         {(ground) => (
           <>
             <MapCard ground={ground} />
+            <InviteRow ground={ground} />
             <ComingHunts ground={ground} />
             {ground.role !== "guest" && (
               <>

@@ -61,11 +61,13 @@ export function CameraScreen({ groundId, camera }: CameraScreenProps): ReactElem
         <Facts {...facts} />
       </Card>
       <Column gap="sm">
-        <Button
-          icon="images-outline"
-          label={t("seePictures")}
-          onPress={() => router.push(galleryHref(groundId, camera.id))}
-        />
+        {mediaCount > 0 && (
+          <Button
+            icon="images-outline"
+            label={t("seePictures")}
+            onPress={() => router.push(galleryHref(groundId, camera.id))}
+          />
+        )}
         <CardUploadPanel groundId={groundId} camera={camera} />
       </Column>
       {isAdmin && (

@@ -95,7 +95,7 @@ export function ViewerTools(props: ViewerToolsProps): ReactElement {
       {sheet === "species" && (
         <SpeciesSheet
           species={media.species ?? undefined}
-          noneLabel={t("marks.untag")}
+          noneLabel={media.species ? t("marks.untag") : undefined}
           onPick={(species) => actions.mark(wholeBurst, { species })}
           onClose={close}
         />

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { speciesText } from "../../services/reports/wording";
 import { RowGroup } from "../ui/Card";
 import { Chip } from "../ui/Chip";
+import { ChipRail } from "../ui/ChipRail";
 import type { IconName } from "../ui/Icon";
-import { Inline } from "../ui/Layout";
 import { Row } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 
@@ -92,7 +92,7 @@ export function DiaryFilters({ index, choice, onChange }: DiaryFiltersProps): Re
   );
   const isOwn = choice.scope === "own";
   return (
-    <Inline wrap>
+    <ChipRail>
       <Filter
         name="season"
         icon="calendar-outline"
@@ -125,6 +125,6 @@ export function DiaryFilters({ index, choice, onChange }: DiaryFiltersProps): Re
         testID="filter-own"
         onPress={() => onChange({ scope: isOwn ? "team" : "own" })}
       />
-    </Inline>
+    </ChipRail>
   );
 }

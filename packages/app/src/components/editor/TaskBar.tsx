@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
-import { useWide } from "../../theme/theme";
-import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { ChipRail } from "../ui/ChipRail";
 import { confirmDiscard } from "../ui/discard";
 import { IconButton } from "../ui/IconButton";
 import { Column, Inline } from "../ui/Layout";
@@ -32,7 +30,6 @@ interface TaskBarProps {
 export function TaskBar(props: TaskBarProps): ReactElement {
   const { title, figure, hint, notices, tools, isChanged, onCancel } = props;
   const { t } = useTranslation(["map", "common"]);
-  const isWide = useWide();
 
   async function cancel(): Promise<void> {
     if (!isChanged || (await confirmDiscard())) onCancel?.();
@@ -54,18 +51,7 @@ export function TaskBar(props: TaskBarProps): ReactElement {
         </Text>
       </Column>
       {notices}
-      {isWide ? (
-        <Inline wrap>{tools}</Inline>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ marginHorizontal: -space.md }}
-          contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.md }}
-        >
-          {tools}
-        </ScrollView>
-      )}
+      <ChipRail bleed="md">{tools}</ChipRail>
       <Inline>
         <IconButton
           icon="arrow-undo-outline"

@@ -16,7 +16,7 @@ import { Section } from "../../ui/Section";
 import { StatTile } from "../../ui/StatTile";
 import { Text } from "../../ui/Text";
 import { CameraChips, type CameraChoice } from "../CameraChips";
-import { ChipRail } from "../ChipRail";
+import { ChipRail } from "../../ui/ChipRail";
 import { HourChart, hourText } from "./HourChart";
 
 const PERIODS = [

@@ -11,7 +11,7 @@ import { Banner } from "../../ui/Banner";
 import { Chip } from "../../ui/Chip";
 import { Column } from "../../ui/Layout";
 import { CameraChips, type CameraChoice } from "../CameraChips";
-import { ChipRail } from "../ChipRail";
+import { ChipRail } from "../../ui/ChipRail";
 import { type Filters, FilterSheet } from "./FilterSheet";
 
 interface GalleryToolsProps extends CameraChoice {

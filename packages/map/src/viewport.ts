@@ -71,15 +71,21 @@ export function isWithin([west, south, east, north]: Bounds, { lat, lon }: LatLo
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
+/** A length as two margins and the room between them. On a small map they take half at most. */
+function divide(length: number, before: number, after: number): [number, number, number] {
+  const room = Math.max(length - before - after, length / 2, LEAST_FIT_PX);
+  const share = Math.max(0, length - room) / (before + after || 1);
+  return [before * share, room, after * share];
+}
+
 function fitting({ bounds, maxZoom = FIT_MAX_ZOOM, margin }: Frame, free: Size): Camera {
   const [west, south, east, north] = bounds;
-  const { top, right, bottom, left } = { ...FIT_MARGIN, ...margin };
+  const wanted = { ...FIT_MARGIN, ...margin };
+  const [left, width, right] = divide(free.width, wanted.left, wanted.right);
+  const [top, height, bottom] = divide(free.height, wanted.top, wanted.bottom);
   const from = toGrid({ lat: north, lon: west }, pixelGrid(0));
   const to = toGrid({ lat: south, lon: east }, pixelGrid(0));
-  const scale = Math.min(
-    Math.max(free.width - left - right, LEAST_FIT_PX) / (to.x - from.x),
-    Math.max(free.height - top - bottom, LEAST_FIT_PX) / (to.y - from.y),
-  );
+  const scale = Math.min(width / (to.x - from.x), height / (to.y - from.y));
   const centre = fromGrid({ z: pixelGrid(0), x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
   return inside(
     { centre, zoom: Math.min(Math.log2(scale), maxZoom) },

@@ -32,6 +32,16 @@ test("the scale is true, and bounds are fitted clear of the padding", () => {
   expect(project({ lat: 60.9, lon: 12 }).y).toBeCloseTo(300 - 28);
 });
 
+test("a frame keeps its own margins, and shrinks them where they would take over half", () => {
+  const { stage } = stageWith([]);
+  const edges = (margin: { left: number; right: number }) => {
+    stage.show({ bounds: [11.9, 61, 12, 61], margin }, { animate: false });
+    return [11.9, 12].map((lon) => Math.round(projectorOf(stage.viewport())({ lat: 61, lon }).x));
+  };
+  expect(edges({ left: 20, right: 100 })).toEqual([20, 300]);
+  expect(edges({ left: 100, right: 300 })).toEqual([50, 250]);
+});
+
 test("a tap finds the nearest marker before the shapes, and passes through passive layers", () => {
   const geometry = {
     type: "Polygon",

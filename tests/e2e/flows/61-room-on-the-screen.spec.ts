@@ -3,11 +3,10 @@ import { endHunt } from "@hgm/shared/api/hunts";
 import { raiseAlarm } from "@hgm/shared/api/leading";
 import { say, teamChat } from "../support/chat";
 import { expect, test } from "../support/fixtures";
-import { checkLargeText, freeShareOfMap, setTextScale } from "../support/large-text";
+import { checkLargeText, freeShareOfMap, setTextScale, SMALL_PHONE } from "../support/large-text";
 import { checkScreen, expectInSight } from "../support/looks";
 import { CENTRE } from "../support/world";
 
-const SMALL_PHONE = { width: 320, height: 568 };
 const PHONE = { width: 390, height: 844 };
 const LONG_MESSAGE = "Cow and calf are coming along the stream towards the north stands. ".repeat(
   3,

@@ -13,10 +13,22 @@ export async function setTextScale(page: Page, scale: number) {
   );
 }
 
-/** Accessible in both themes and whole at 130%. At 200% a long word may break, but none is lost. */
+export const SMALL_PHONE = { width: 320, height: 568 };
+
+/** Accessible in both themes, and with room for large text, also on the smallest phone. */
 export async function checkLargeText(page: Page, name: string) {
   await setTextScale(page, 1.3125);
   await checkScreen(page, name);
+  await expectLargeTextToFit(page, name);
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(SMALL_PHONE);
+  await expectLargeTextToFit(page, `${name}-small`);
+  await page.setViewportSize(viewport);
+}
+
+/** Whole at 130%. At 200% a long word may break, but none is lost. */
+async function expectLargeTextToFit(page: Page, name: string) {
+  await setTextScale(page, 1.3125);
   expect.soft(await misfitTexts(page), `${name} at 130%`).toEqual([]);
   await setTextScale(page, 2);
   await screenshot(page, `${name}-200`);

@@ -1,7 +1,7 @@
 import type { Camera } from "@hgm/shared/schemas/cameras";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useNow } from "../../hooks/use-now";
+import { useTight } from "../../hooks/use-tight";
 import { Row } from "../ui/Row";
 import { CameraBadges, contactText } from "./CameraBadges";
 import { Thumb } from "./Thumb";
@@ -13,17 +13,16 @@ export function CameraRow({
   camera: Camera;
   onPress?: () => void;
 }): ReactElement {
+  const width = useTight() ? 56 : 104;
   return (
     <Row
       testID="camera-row"
       title={camera.name}
       subtitle={contactText(camera, useNow(60_000))}
-      leading={<Thumb url={camera.latest?.thumbUrl} style={styles.thumb} />}
+      leading={<Thumb url={camera.latest?.thumbUrl} style={{ width }} />}
       onPress={onPress}
     >
       <CameraBadges camera={camera} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ thumb: { width: 104 } });

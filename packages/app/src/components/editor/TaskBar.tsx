@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useTight } from "../../hooks/use-tight";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { ChipRail } from "../ui/ChipRail";
@@ -30,10 +31,13 @@ interface TaskBarProps {
 export function TaskBar(props: TaskBarProps): ReactElement {
   const { title, figure, hint, notices, tools, isChanged, onCancel } = props;
   const { t } = useTranslation(["map", "common"]);
+  const isTight = useTight();
 
   async function cancel(): Promise<void> {
     if (!isChanged || (await confirmDiscard())) onCancel?.();
   }
+
+  const cancelling = { label: t("common:cancel"), testID: "task-cancel", onPress: cancel };
 
   return (
     <Card floating testID="task-bar">
@@ -60,15 +64,12 @@ export function TaskBar(props: TaskBarProps): ReactElement {
           disabled={!isChanged}
           onPress={props.onUndo}
         />
-        {onCancel && (
-          <Button
-            grow
-            variant="secondary"
-            label={t("common:cancel")}
-            testID="task-cancel"
-            onPress={cancel}
-          />
-        )}
+        {onCancel &&
+          (isTight ? (
+            <IconButton icon="close" {...cancelling} />
+          ) : (
+            <Button grow variant="secondary" {...cancelling} />
+          ))}
         <Button
           grow
           label={t("common:save")}

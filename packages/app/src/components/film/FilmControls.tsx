@@ -1,7 +1,7 @@
 import type { Report } from "@hgm/shared/schemas/reports";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { formatTime } from "../../i18n/format";
 import type { Player } from "../../services/diary/player";
@@ -12,7 +12,11 @@ import { IconButton } from "../ui/IconButton";
 import { Inline } from "../ui/Layout";
 import { RoundButton } from "../ui/RoundButton";
 import { Text } from "../ui/Text";
+import { TextLimit } from "../ui/text-size";
 import { Scrubber, useMinute } from "./Scrubber";
+
+/** What the buttons need with the highest speed at normal text size. */
+const BUTTON_ROW_WIDTH_PX = 320;
 
 interface FilmControlsProps {
   player: Player;
@@ -32,6 +36,7 @@ export function FilmControls({ player, events, onList }: FilmControlsProps): Rea
   const { t } = useTranslation("diary");
   const styles = useStyles();
   const wide = useWide();
+  const speedLimit = Math.max(1, useWindowDimensions().width / BUTTON_ROW_WIDTH_PX);
   const playing = useStore(player.store, (state) => state.playing);
   const speed = useStore(player.store, (state) => state.speed);
   const shown = useStore(player.store, (state) => state.shown);
@@ -52,13 +57,16 @@ export function FilmControls({ player, events, onList }: FilmControlsProps): Rea
       <Scrubber player={player} events={events} />
       <Inline justify="space-between">
         <View style={styles.side}>
-          <Button
-            variant="secondary"
-            label={`${speed}×`}
-            aria-label={t("film.speed", { speed })}
-            testID="film-speed"
-            onPress={player.nextSpeed}
-          />
+          <TextLimit value={speedLimit}>
+            <Button
+              style={styles.speed}
+              variant="secondary"
+              label={`${speed}×`}
+              aria-label={t("film.speed", { speed })}
+              testID="film-speed"
+              onPress={player.nextSpeed}
+            />
+          </TextLimit>
         </View>
         <IconButton
           icon="play-skip-back-outline"
@@ -103,5 +111,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   side: { flex: 1, minWidth: target.normal, alignItems: "flex-start" },
+  speed: { paddingHorizontal: space.sm },
   end: { alignItems: "flex-end" },
 }));

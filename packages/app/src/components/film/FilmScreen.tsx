@@ -3,6 +3,7 @@ import type { DiaryEntry, Film } from "@hgm/shared/schemas/diary";
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { createPlayer, reelOf } from "../../services/diary/player";
 import { actorsOf, useDiaryEntry, useFilm } from "../../services/diary/queries";
@@ -19,6 +20,9 @@ import { WithSidePanel } from "../ui/SidePanel";
 import { CAPTION_ROOM, FilmCaption } from "./FilmCaption";
 import { FilmControls } from "./FilmControls";
 import { useActorLayer } from "./use-actor-layer";
+
+/** In a lower window, keeping room for the captions would leave the hunt a speck. */
+const TALL_WINDOW_PX = 640;
 
 export function FilmScreen(): ReactElement {
   const { t } = useTranslation("diary");
@@ -51,6 +55,7 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
     [events, startedAt, endedAt, actors],
   );
   const scene = useMemo(() => sceneOf(entry, actors), [entry, actors]);
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_PX;
   const [listing, setListing] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -81,7 +86,7 @@ function Theatre({ entry, film }: { entry: DiaryEntry; film: Film }): ReactEleme
         ground={entry.ground}
         layers={layers}
         initial={scene}
-        padding={CAPTION_ROOM}
+        padding={isTall ? CAPTION_ROOM : undefined}
         onPress={(press) => {
           parcel.onPress(press);
           if (press.hit?.layerId === REPORTS_LAYER) jumpTo(press.hit.id);

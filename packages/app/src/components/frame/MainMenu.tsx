@@ -2,7 +2,7 @@ import { parseThreadId } from "@hgm/shared/chat/thread-id";
 import { router, useGlobalSearchParams, useSegments } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles } from "../../theme/theme";
 import { radius, space, target, width } from "../../theme/tokens";
@@ -24,11 +24,15 @@ const TABS = [
   },
 ] as const;
 
+/** What five labels need at normal text size, in the wordiest language. */
+const BAR_WIDTH_PX = 320;
+
 /** The five tabs: a bar along the bottom of a phone, or a rail down the side of a wide screen. */
 export function MainMenu({ rail }: { rail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const labelLimit = Math.max(1, Math.min(1.15, useWindowDimensions().width / BAR_WIDTH_PX));
   const segments: string[] = useSegments();
   const { thread = "" } = useGlobalSearchParams<{ thread?: string }>();
   const chatPlace = parseThreadId(thread)?.place;
@@ -60,7 +64,7 @@ export function MainMenu({ rail }: { rail?: boolean }): ReactElement {
             <View style={[styles.pill, current && styles.currentPill]}>
               <Icon name={current ? icon : `${icon}-outline`} size={24} color={ink} />
             </View>
-            <Text variant="caption" color={ink} center maxFontSizeMultiplier={1.15}>
+            <Text variant="caption" color={ink} center maxFontSizeMultiplier={labelLimit}>
               {t(`tabs.${name}`)}
             </Text>
           </Tappable>

@@ -60,7 +60,7 @@ export function PartyPicker({
               <Tappable
                 role="checkbox"
                 aria-checked={invited}
-                style={{ flexGrow: 1, flexBasis: NAME_PX * fontScale }}
+                style={{ flexGrow: 1, flexShrink: 1, flexBasis: NAME_PX * fontScale }}
                 onPress={() => onChange({ [userId]: { invited: leads || !invited } })}
               >
                 <Row

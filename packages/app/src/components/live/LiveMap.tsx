@@ -22,8 +22,8 @@ import { useLiveLayers } from "./use-live-layers";
 const BUTTON_ROW_PX = 86;
 const CHIP_ROWS_PX = 2 * (target.normal + space.sm);
 const ROOMY_PX = 380;
-/** With less map than this, a message is left to the Chat button's count. */
-const ROOM_FOR_NEWS_PX = 250;
+/** With less map than this, a message is left to the Chat button's count, and a guide hides the chips. */
+const SCANT_PX = 250;
 
 function aimAt(point: LatLon): void {
   const { fix } = useOwnPosition.getState();
@@ -38,9 +38,11 @@ export function LiveMap(props: PartyProps): ReactElement {
   const [mapHeight, setMapHeight] = useState(0);
   const selectedId = useLiveView((view) => view.selected?.id);
   const aiming = useLiveView((view) => view.aim !== null);
+  const guided = useLiveView((view) => view.goal !== null);
   // On a small phone a card and the chips together would leave no map.
   const cramped = mapHeight - dockHeight < ROOMY_PX;
-  const busy = aiming || (selectedId !== undefined && cramped);
+  const scant = mapHeight - dockHeight < SCANT_PX;
+  const busy = aiming || (selectedId !== undefined && cramped) || (guided && scant);
   const compact = useTight() || mapHeight - BUTTON_ROW_PX < ROOMY_PX;
   const mode = aiming ? "aiming" : busy ? "none" : compact ? "compact" : "full";
   const padding = useMemo(
@@ -75,12 +77,7 @@ export function LiveMap(props: PartyProps): ReactElement {
           bottom={dockHeight}
           room={mapHeight - dockHeight - chipsHeight - space.md}
         />
-        <MapChips
-          {...props}
-          mode={mode}
-          news={mapHeight - dockHeight >= ROOM_FOR_NEWS_PX}
-          onHeight={setChipsHeight}
-        />
+        <MapChips {...props} mode={mode} news={!scant} onHeight={setChipsHeight} />
         <LiveDock {...props} onHeight={setDockHeight} />
       </GroundMap>
     </View>

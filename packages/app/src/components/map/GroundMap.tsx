@@ -81,7 +81,7 @@ export function GroundMap(props: GroundMapProps): ReactElement {
   const roomyScale = useWindowDimensions().width / CARD_WIDTH_PX;
   const config = useApi(getConfig);
   const mapboxToken = config.data?.mapboxToken ?? null;
-  const base = useBaseMap({ mapboxToken, view, roundChip: chip === "round" });
+  const base = useBaseMap({ mapboxToken, view, chip });
   const layers = useGroundLayers(props);
   const boundary = ground?.boundary;
   const whole = useMemo(() => boundary && { bounds: boundsOf(boundary) }, [boundary]);

@@ -23,6 +23,8 @@ interface LayerNotesProps extends LayerStanding {
   mapboxFailed: boolean;
   /** The device is offline, over a ground that it has downloaded. */
   hasDownload: boolean;
+  /** The map has no room for notes, nor the chip with which to act on them. */
+  creditOnly: boolean;
 }
 
 /** What the chosen layers lack in this view, and whose maps they are. */
@@ -56,14 +58,15 @@ export function LayerNotes(props: LayerNotesProps): ReactElement {
 
   return (
     <>
-      {notes.map((note) => (
-        <View key={note} role="status" testID="layer-note" style={styles.note}>
-          <Icon name="information-circle-outline" size={16} />
-          <Text variant="caption" color="text" maxFontSizeMultiplier={1.4} style={styles.words}>
-            {note}
-          </Text>
-        </View>
-      ))}
+      {!props.creditOnly &&
+        notes.map((note) => (
+          <View key={note} role="status" testID="layer-note" style={styles.note}>
+            <Icon name="information-circle-outline" size={16} />
+            <Text variant="caption" color="text" maxFontSizeMultiplier={1.4} style={styles.words}>
+              {note}
+            </Text>
+          </View>
+        ))}
       {hasToken && <MapboxLogo />}
       <MapCredit credits={credits} />
     </>

@@ -30,7 +30,7 @@ export interface BaseMapOptions {
   mapboxToken: string | null;
   /** The view at rest. */
   view: Feed<Viewport | null>;
-  roundChip: boolean;
+  chip: boolean | "round";
 }
 
 export interface BaseMap {
@@ -80,7 +80,7 @@ function useMapboxFailure(): [hasFailed: boolean, note: () => void] {
 }
 
 /** Everything that lies under the ground, with the controls that choose it. */
-export function useBaseMap({ mapboxToken, view, roundChip }: BaseMapOptions): BaseMap {
+export function useBaseMap({ mapboxToken, view, chip }: BaseMapOptions): BaseMap {
   const choice = useBaseMapChoice();
   const catalogue = useCatalogue().data;
   const online = useOnline();
@@ -124,10 +124,11 @@ export function useBaseMap({ mapboxToken, view, roundChip }: BaseMapOptions): Ba
       loadBaseTile: mapboxLoader,
       onTileError: (id) => (id === "base" ? noteMapboxFailure() : onTileError()),
     },
-    chip: <LayerChip {...shared} round={roundChip} />,
+    chip: <LayerChip {...shared} round={chip === "round"} />,
     credit: (
       <LayerNotes
         {...shared}
+        creditOnly={!chip}
         mapboxFailed={mapboxFailed && online}
         hasDownload={!online && downloads.length > 0}
       />

@@ -11,8 +11,9 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-/** In a browser, a long word would push centred text past both sides of its column. */
-const CENTRED = { textAlign: "center", maxWidth: "100%" } as const;
+/** In a browser, a long word would push the text past the side of its column. */
+const CONTAINED = { maxWidth: "100%" } as const;
+const CENTRED = { textAlign: "center" } as const;
 
 export function Text({ variant = "body", color, center, style, ...rest }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -21,7 +22,7 @@ export function Text({ variant = "body", color, center, style, ...rest }: TextPr
     maxFontSizeMultiplier:
       variant === "title" || variant === "display" ? textLimit[variant] : undefined,
     ...rest,
-    style: [typeScale[variant], { color: ink }, center && CENTRED, style],
+    style: [typeScale[variant], { color: ink }, CONTAINED, center && CENTRED, style],
   });
   return <NativeText {...rest} {...size} />;
 }

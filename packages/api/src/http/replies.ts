@@ -1,6 +1,6 @@
 import { pipeline, Readable } from "node:stream";
 import { promisify } from "node:util";
-import { createGzip, gzip } from "node:zlib";
+import { createGzip, gzip, gzipSync } from "node:zlib";
 import { isLong, piecesOf } from "../lib/long-json";
 import { paced } from "../lib/paced";
 import type { Http } from "./route";
@@ -8,6 +8,8 @@ import type { Http } from "./route";
 type Body = ConstructorParameters<typeof Response>[0];
 
 const COMPRESS_FROM_BYTES = 1400;
+/** A shorter reply is compressed in less time than handing it to a thread takes. */
+const THREAD_FROM_BYTES = 20_000;
 const COMPRESSION = { level: 4 };
 const compress = promisify(gzip);
 
@@ -28,7 +30,20 @@ export async function jsonReply(
   const text = JSON.stringify(value);
   if (!takesGzip || text.length < COMPRESS_FROM_BYTES)
     return new Response(text, { status, headers });
+  if (text.length < THREAD_FROM_BYTES) return gzipped(gzipSync(text, COMPRESSION));
   return gzipped(await compress(text, COMPRESSION));
+}
+
+/** The value to reply with, or 304 to a caller that already holds it. */
+export function unlessHeld<Value extends { etag?: string }>(
+  http: Http,
+  value: Value,
+): Value | Response {
+  if (!value.etag) return value;
+  const { incoming, outgoing } = http.env;
+  outgoing.setHeader("ETag", value.etag);
+  if (!incoming.headers["if-none-match"]?.includes(value.etag)) return value;
+  return new Response(null, { status: 304, headers: { "Cache-Control": "no-store" } });
 }
 
 /** A `Content-Disposition` in which a user's text can only be the file's name. */

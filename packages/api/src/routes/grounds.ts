@@ -1,5 +1,6 @@
 import * as api from "@hgm/shared/api/grounds";
 import { DONE } from "@hgm/shared/schemas/common";
+import { unlessHeld } from "../http/replies";
 import { route, type Route, type RouteOptions } from "../http/route";
 import { rateLimit } from "../lib/rate-limit";
 import { addArea, changeArea, removeArea } from "../services/grounds/areas";
@@ -15,7 +16,9 @@ const DRAWING: RouteOptions = {
 export const groundRoutes: Route[] = [
   route(api.listGrounds, ({ ctx, userId, query }) => groundsOf(ctx, userId, query)),
   route(api.createGround, ({ ctx, userId, body }) => addGround(ctx, userId, body), DRAWING),
-  route(api.getGround, ({ ctx, userId, params }) => readGround(ctx, userId, params.id)),
+  route(api.getGround, async ({ ctx, http, userId, params }) =>
+    unlessHeld(http, await readGround(ctx, userId, params.id)),
+  ),
   route(
     api.updateGround,
     ({ ctx, userId, params, body }) => changeGround(ctx, userId, params.id, body),

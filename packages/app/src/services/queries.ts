@@ -1,5 +1,5 @@
 import { getConfig } from "@hgm/shared/api/auth";
-import type { CallArgs } from "@hgm/shared/api/client";
+import type { CallArgs, CallOptions } from "@hgm/shared/api/client";
 import { type ArgsOf, type Endpoint, pathOf, type ReplyOf } from "@hgm/shared/api/endpoint";
 import { getGround, listGrounds } from "@hgm/shared/api/grounds";
 import { getHunt, listHunts } from "@hgm/shared/api/hunts";
@@ -50,8 +50,16 @@ export function queryKeyOf(endpoint: Endpoint, args: AnyArgs = {}): QueryKey {
   return [pathOf(endpoint, args.params), args.query ?? {}];
 }
 
-function call<Reply>(endpoint: Endpoint, args: AnyArgs = {}): Promise<Reply> {
-  return api.call(endpoint, ...([args] as CallArgs<Endpoint>)) as Promise<Reply>;
+function call<Reply>(
+  endpoint: Endpoint,
+  args: AnyArgs = {},
+  options?: CallOptions,
+): Promise<Reply> {
+  return api.call(endpoint, ...([args, options] as CallArgs<Endpoint>)) as Promise<Reply>;
+}
+
+function readAgain<Reply>(endpoint: Endpoint, args?: AnyArgs): Promise<Reply> {
+  return call(endpoint, args, { held: queryClient.getQueryData(queryKeyOf(endpoint, args)) });
 }
 
 function pageAt<Item>(
@@ -79,7 +87,7 @@ export function useApi<E extends Endpoint>(
   return useQuery({
     ...settings(endpoint, options),
     queryKey: queryKeyOf(endpoint, args),
-    queryFn: () => call<ReplyOf<E>>(endpoint, args),
+    queryFn: () => readAgain<ReplyOf<E>>(endpoint, args),
   });
 }
 
@@ -91,7 +99,7 @@ export function prefetchApi<E extends Endpoint>(
   return queryClient
     .fetchQuery({
       queryKey: queryKeyOf(endpoint, args),
-      queryFn: () => call<ReplyOf<E>>(endpoint, args),
+      queryFn: () => readAgain<ReplyOf<E>>(endpoint, args),
     })
     .catch(() => undefined);
 }

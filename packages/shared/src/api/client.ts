@@ -41,6 +41,8 @@ export type CallOptions = Pick<
 > & {
   /** The reply's headers, by their lower-case names. */
   onHeaders?: (headers: Partial<Record<string, string>>) => void;
+  /** An earlier reply to the same call. If it has an `etag` that still holds, it is the reply again. */
+  held?: { etag?: string };
 };
 
 export type CallArgs<E extends Endpoint> =
@@ -67,7 +69,7 @@ export function createClient(client: ClientOptions): Client {
   async function send(
     endpoint: Endpoint,
     args: { params?: Record<string, string>; query?: unknown; body?: unknown },
-    { onHeaders, ...options }: CallOptions,
+    { onHeaders, held, ...options }: CallOptions,
     token: string | null,
   ): Promise<unknown> {
     const sentAt = Date.now();
@@ -85,6 +87,7 @@ export function createClient(client: ClientOptions): Client {
         headers: {
           ...(isRawFile && { "Content-Type": "application/octet-stream" }),
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...(held?.etag && { "If-None-Match": held.etag }),
           ...options.headers,
         },
       })
@@ -96,6 +99,7 @@ export function createClient(client: ClientOptions): Client {
     const serverTime = Number(response.headers["x-server-time"]);
     if (serverTime) client.onServerTime?.(serverTime, sentAt, Date.now());
     onHeaders?.(response.headers as Record<string, string>);
+    if (response.status === 304 && held?.etag) return held;
     const isOurs = !endpoint.reply || typeof response.data === "object";
     if (response.status < 300 && isOurs) return response.data;
     const problem = await problemIn(response.data);

@@ -103,5 +103,7 @@ export const groundSchema = groundBase.extend({
   role: z.enum([...roleSchema.options, "guest"]),
   areas: z.array(areaSchema),
   pins: z.array(pinSchema),
+  /** Sent as `If-None-Match`, it spares the download of a ground that has not changed. */
+  etag: z.string().optional(),
 });
 export type Ground = z.infer<typeof groundSchema>;

@@ -1,9 +1,12 @@
+import { createHash } from "node:crypto";
+import { centreOf } from "@hgm/shared/geo/outline";
+import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Ground, Pin } from "@hgm/shared/schemas/ground";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Database } from "../../db/open-database";
 import { areas, grounds, pins } from "../../db/schema/grounds";
-import { roughLength } from "../../lib/long-json";
+import { piecesOf } from "../../lib/long-json";
 import { paced, sortPaced } from "../../lib/paced";
 import { notFound } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
@@ -28,7 +31,15 @@ export async function pinsOf(db: Database, groundId: string): Promise<Pin[]> {
   return rows;
 }
 
-async function loadMap({ db }: Context, id: string): Promise<{ map: GroundMap; length: number }> {
+interface LoadedMap {
+  map: GroundMap;
+  centre: LatLon;
+  /** Of its JSON, and so the same on every server and after a restart. */
+  digest: string;
+  length: number;
+}
+
+async function loadMap({ db }: Context, id: string): Promise<LoadedMap> {
   const [ground] = await db.select().from(grounds).where(eq(grounds.id, id));
   if (!ground) throw notFound("ground");
   const map = {
@@ -37,12 +48,19 @@ async function loadMap({ db }: Context, id: string): Promise<{ map: GroundMap; l
     areas: (await db.select().from(areas).where(eq(areas.groundId, id))).sort(byName),
     pins: await sortPaced(await pinsOf(db, id), byName),
   };
+  const hash = createHash("sha256");
   let length = 0;
-  for await (const part of paced([ground, ...map.areas, ...map.pins])) length += roughLength(part);
-  return { map, length };
+  for await (const piece of paced(piecesOf(map))) {
+    hash.update(piece);
+    length += piece.length;
+  }
+  return { map, centre: centreOf(map.boundary), digest: hash.digest("base64url"), length };
 }
 
 const maps = sharedCache("ground", loadMap, CACHED_MAP_CHARACTERS, ({ length }) => length);
+
+/** `readGroundMap`, with what is worked out from it. */
+export const readLoadedMap = maps.get;
 
 /** A ground with its areas and pins, shared between callers: do not change it. Checks no rights. */
 export async function readGroundMap(ctx: Context, groundId: string): Promise<GroundMap> {

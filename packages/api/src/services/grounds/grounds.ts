@@ -11,7 +11,7 @@ import { cutSockets, groundRoom } from "../../realtime/audience";
 import { groundRoles, requireGround } from "../access/ground";
 import { announceHunt } from "../hunts/announce";
 import { editGround } from "./edit";
-import { announceGroundMap, readGroundMap } from "./ground-map";
+import { announceGroundMap, readLoadedMap } from "./ground-map";
 import { holdingGround } from "./lock";
 import { surveyDrawing } from "./survey";
 
@@ -22,7 +22,8 @@ interface GroundInput {
 
 export async function readGround(ctx: Context, userId: string, groundId: string): Promise<Ground> {
   const role = await requireGround(ctx, userId, groundId, "map");
-  return { ...(await readGroundMap(ctx, groundId)), role };
+  const { map, digest } = await readLoadedMap(ctx, groundId);
+  return { ...map, role, etag: `"${role}-${digest}"` };
 }
 
 export async function requireRoomForGround(ctx: Context, userId: string): Promise<void> {

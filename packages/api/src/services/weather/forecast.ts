@@ -1,4 +1,3 @@
-import { centreOf } from "@hgm/shared/geo/outline";
 import type { LatLon } from "@hgm/shared/schemas/common";
 import type { Weather } from "@hgm/shared/schemas/weather";
 import { DAY_MS } from "@hgm/shared/time";
@@ -7,7 +6,7 @@ import { z } from "zod";
 import { type Context, featureSettings, nowDate, perServer } from "../../context";
 import { openMeteoSource } from "../../gateways/open-meteo";
 import { localWeatherSource } from "../../gateways/weather-source";
-import { readGroundMap } from "../grounds/ground-map";
+import { readLoadedMap } from "../grounds/ground-map";
 
 export const weatherSettings = featureSettings(
   z.object({ WEATHER_URL: z.url({ protocol: /^https?$/ }).optional() }),
@@ -48,7 +47,7 @@ export async function forecastFor(
   ctx: Context,
   groundId: string,
 ): Promise<Omit<Weather, "reports">> {
-  const centre = centreOf((await readGroundMap(ctx, groundId)).boundary);
+  const { centre } = await readLoadedMap(ctx, groundId);
   // Weather models are no finer than about 1 km, and the source need know no more.
   const place = { lat: Number(centre.lat.toFixed(2)), lon: Number(centre.lon.toFixed(2)) };
   const key = `${place.lat},${place.lon}`;

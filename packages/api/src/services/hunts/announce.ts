@@ -59,10 +59,12 @@ export async function refreshHunt(ctx: Context, huntId: string): Promise<void> {
         hunt,
       }),
     );
-    const viewers = await viewerIdsOf(ctx, hunt);
+    const onlookers = (await viewerIdsOf(ctx, hunt)).filter(
+      (userId) => !isInParty(participantIn(hunt, userId)),
+    );
     sendHere(
       ctx,
-      emission({ userIds: viewers }, changedEvent, { paths: ["/hunts?", `/hunts/${huntId}?`] }),
+      emission({ userIds: onlookers }, changedEvent, { paths: ["/hunts?", `/hunts/${huntId}?`] }),
     );
   }
   await refreshFeed(ctx, huntId);

@@ -1,5 +1,5 @@
 import { getGround } from "@hgm/shared/api/grounds";
-import { getHunt, listHunts } from "@hgm/shared/api/hunts";
+import { listHunts } from "@hgm/shared/api/hunts";
 import type { OutboxItem } from "@hgm/shared/outbox/item";
 import { huntStateEvent } from "@hgm/shared/realtime/hunt";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
@@ -7,6 +7,7 @@ import { router, usePathname } from "expo-router";
 import { type ReactElement, useEffect, useRef, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { useNow } from "../../hooks/use-now";
+import { LIVE_HUNTS, storeHuntNews } from "../../services/hunts/news";
 import { useLinkEvent } from "../../services/link/hooks";
 import { startBackgroundSharing, stopBackgroundSharing } from "../../services/live/background";
 import { followParty } from "../../services/live/follow-party";
@@ -16,8 +17,7 @@ import { forgetOwnFix } from "../../services/live/own-fix";
 import { publishOwnFixes } from "../../services/live/publish";
 import { sendFromHere } from "../../services/live/sending-device";
 import { hasRunOut, sharingIn, useSharing } from "../../services/live/sharing";
-import { setApiData, useApi, useApiList } from "../../services/queries";
-import { invalidate } from "../../services/query-client";
+import { useApi, useApiList } from "../../services/queries";
 import { useBackgroundSharing } from "../../stores/background-sharing";
 import {
   dropHunt,
@@ -38,18 +38,12 @@ import { AimedAtBuzz } from "./AimedAtAlert";
 export function LiveRuntime(): ReactElement | null {
   const hunt = useCurrentHunt();
   // Not kept offline: the store is, and an old copy of the list must not overwrite it.
-  const { data: listed, dataUpdatedAt } = useApiList(
-    listHunts,
-    { query: { status: "live" } },
-    { offline: false },
-  );
+  const { data: listed, dataUpdatedAt } = useApiList(listHunts, LIVE_HUNTS, { offline: false });
   useEffect(() => listed && takeHunts(listed), [listed, dataUpdatedAt]);
   useOpenIntoLiveHunt();
   useLinkEvent(huntStateEvent, (news) => {
     takeHunt(news.hunt);
-    setApiData(getHunt, { params: { id: news.id } }, news.hunt);
-    // A list that is already on its way may be older than this.
-    void invalidate("/hunts?");
+    storeHuntNews(news.hunt);
   });
   return hunt ? <HuntRuntime key={hunt.id} hunt={hunt} /> : null;
 }

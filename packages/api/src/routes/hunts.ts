@@ -5,7 +5,7 @@ import { giveLead, placeInHunt, takeOffHunt } from "../services/hunts/participan
 import { changeParticipation } from "../services/hunts/participation";
 import { changePlan, planHunt } from "../services/hunts/plan";
 import { takeBackgroundFixes } from "../services/hunts/pocket";
-import { huntsOf } from "../services/hunts/read";
+import { huntsOf } from "../services/hunts/list";
 import { stepHunt } from "../services/hunts/steps";
 import { positionsOf } from "../services/positions/positions";
 

@@ -1,8 +1,9 @@
 import type { profileSchema, User } from "@hgm/shared/schemas/account";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import type { z } from "zod";
 import { inTransaction, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
+import { readTogether } from "../../lib/read-together";
 import { notFound } from "../../lib/refusal";
 
 export type UserRow = typeof users.$inferSelect;
@@ -11,8 +12,13 @@ export function toUser({ id, displayName, email, tier, createdAt }: UserRow): Us
   return { id, displayName, email, tier, createdAt: createdAt.toISOString() };
 }
 
+const userRows = readTogether(
+  ({ db }, ids) => db.select().from(users).where(inArray(users.id, ids)),
+  ({ id }) => id,
+);
+
 export async function readUser(ctx: Context, userId: string): Promise<User> {
-  const [row] = await ctx.db.select().from(users).where(eq(users.id, userId));
+  const [row] = await userRows(ctx, userId);
   if (!row) throw notFound("user");
   return toUser(row);
 }

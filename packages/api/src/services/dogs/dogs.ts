@@ -5,11 +5,12 @@ import {
   type DogChange,
   type NewDog,
 } from "@hgm/shared/schemas/dogs";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { dogs, dogStatuses, huntDogs, trackerReadings, trackers } from "../../db/schema/dogs";
 import { hunts } from "../../db/schema/hunts";
+import { readTogether } from "../../lib/read-together";
 import { notFound, overLimit } from "../../lib/refusal";
 import { idFor } from "../../lib/request-key";
 import { emitChanged } from "../../realtime/audience";
@@ -23,27 +24,34 @@ import { announceDogs } from "./party";
 /** Longer than the slow report interval, so that a collar is sure to hear of it. */
 const FOLLOW_MS = 120_000;
 
+const rowsOfHandler = readTogether(
+  ({ db }, userIds) => {
+    const liveHunt = db
+      .select({ id: huntDogs.huntId })
+      .from(huntDogs)
+      .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
+      .where(and(eq(huntDogs.dogId, dogs.id), eq(hunts.status, "live")))
+      .limit(1);
+    return db
+      .select({
+        dog: dogs,
+        status: dogStatuses.status,
+        serial: trackers.serial,
+        kind: trackers.kind,
+        huntId: sql<string | null>`(${liveHunt})`,
+      })
+      .from(dogs)
+      .innerJoin(dogStatuses, eq(dogStatuses.dogId, dogs.id))
+      .leftJoin(trackers, eq(trackers.dogId, dogs.id))
+      .where(inArray(dogs.ownerId, userIds))
+      .orderBy(dogs.name, dogs.id);
+  },
+  ({ dog }) => dog.ownerId,
+);
+
 /** A handler's dogs, by name. */
-export async function readDogs(ctx: Context, userId: string, only?: SQL): Promise<Dog[]> {
-  const liveHunt = ctx.db
-    .select({ id: huntDogs.huntId })
-    .from(huntDogs)
-    .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
-    .where(and(eq(huntDogs.dogId, dogs.id), eq(hunts.status, "live")))
-    .limit(1);
-  const rows = await ctx.db
-    .select({
-      dog: dogs,
-      status: dogStatuses.status,
-      serial: trackers.serial,
-      kind: trackers.kind,
-      huntId: sql<string | null>`(${liveHunt})`,
-    })
-    .from(dogs)
-    .innerJoin(dogStatuses, eq(dogStatuses.dogId, dogs.id))
-    .leftJoin(trackers, eq(trackers.dogId, dogs.id))
-    .where(and(eq(dogs.ownerId, userId), only))
-    .orderBy(dogs.name, dogs.id);
+export async function readDogs(ctx: Context, userId: string): Promise<Dog[]> {
+  const rows = await rowsOfHandler(ctx, userId);
   const needsUrl = rows.some(({ kind }) => kind === "thirdParty");
   const ingestUrl = needsUrl ? await ingestUrlOf(ctx, userId) : undefined;
   return rows.map(
@@ -58,7 +66,7 @@ export async function readDogs(ctx: Context, userId: string, only?: SQL): Promis
 }
 
 export async function readDog(ctx: Context, userId: string, dogId: string): Promise<Dog> {
-  const [dog] = await readDogs(ctx, userId, eq(dogs.id, dogId));
+  const dog = (await readDogs(ctx, userId)).find(({ id }) => id === dogId);
   if (!dog) throw notFound("dog");
   return dog;
 }

@@ -2,7 +2,7 @@ import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { and, desc, eq, inArray } from "drizzle-orm";
 import type { Context } from "../../context";
 import { dogs, huntDogs, type DogRow } from "../../db/schema/dogs";
-import { hunts } from "../../db/schema/hunts";
+import { HUNT_IS_OPEN, hunts } from "../../db/schema/hunts";
 import { readTogether } from "../../lib/read-together";
 import { sharedCache } from "../../lib/shared-cache";
 import { findHunt } from "../hunts/read";
@@ -23,7 +23,7 @@ const openOutings = readTogether(
       .select({ dogId: huntDogs.dogId, huntId: huntDogs.huntId, broughtAt: huntDogs.broughtAt })
       .from(huntDogs)
       .innerJoin(hunts, eq(hunts.id, huntDogs.huntId))
-      .where(and(inArray(huntDogs.dogId, dogIds), inArray(hunts.status, ["planned", "live"])))
+      .where(and(inArray(huntDogs.dogId, dogIds), HUNT_IS_OPEN))
       .orderBy(desc(huntDogs.broughtAt)),
   ({ dogId }) => dogId,
 );

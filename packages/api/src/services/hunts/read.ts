@@ -1,12 +1,9 @@
-import type { Page } from "@hgm/shared/schemas/common";
-import type { Hunt, huntQuery } from "@hgm/shared/schemas/hunt";
-import { and, eq, gte, inArray, isNull, lt, ne, or, sql, type SQL } from "drizzle-orm";
-import type { z } from "zod";
+import type { Hunt } from "@hgm/shared/schemas/hunt";
+import { and, eq, inArray, isNull, ne, or, sql, type Column, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { users } from "../../db/schema/accounts";
 import { grounds, memberships } from "../../db/schema/grounds";
 import { hunts, participants } from "../../db/schema/hunts";
-import { offsetOf, pageCounted } from "../../lib/paging";
 import { notFound } from "../../lib/refusal";
 import { sharedCache } from "../../lib/shared-cache";
 
@@ -118,7 +115,7 @@ export async function nowHunting(ctx: Context, userIds: string[]): Promise<Set<s
 }
 
 /** The condition on `hunts` for those that a user may see: the `viewer` of `requireHunt`. */
-export function visibleTo({ db }: Context, userId: string): SQL | undefined {
+export function visibleTo({ db }: Context, userId: string | Column): SQL | undefined {
   const myGrounds = db
     .select({ id: memberships.groundId })
     .from(memberships)
@@ -132,31 +129,4 @@ export function visibleTo({ db }: Context, userId: string): SQL | undefined {
     sql`${hunts.groundId} = any(array(${myGrounds}))`,
     sql`${hunts.id} = any(array(${myHunts}))`,
   );
-}
-
-export async function huntsOf(
-  ctx: Context,
-  userId: string,
-  query: z.output<typeof huntQuery>,
-): Promise<Page<Hunt>> {
-  const { groundId, status, from, to } = query;
-  const wanted = and(
-    visibleTo(ctx, userId),
-    groundId ? eq(hunts.groundId, groundId) : undefined,
-    status ? inArray(hunts.status, status === "open" ? ["planned", "live"] : [status]) : undefined,
-    from ? gte(hunts.endAt, new Date(from)) : undefined,
-    to ? lt(hunts.startAt, new Date(to)) : undefined,
-  );
-  const rows = await ctx.db
-    .select({ id: hunts.id })
-    .from(hunts)
-    .where(wanted)
-    .orderBy(hunts.startAt, hunts.id)
-    .limit(query.limit)
-    .offset(offsetOf(query));
-  const items = await readHunts(
-    ctx,
-    rows.map(({ id }) => id),
-  );
-  return pageCounted(query, items, () => ctx.db.$count(hunts, wanted));
 }

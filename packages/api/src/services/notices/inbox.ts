@@ -2,22 +2,12 @@
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { Notice } from "@hgm/shared/schemas/notice";
 import { HOUR_MS } from "@hgm/shared/time";
-import {
-  and,
-  arrayContains,
-  desc,
-  eq,
-  gt,
-  inArray,
-  isNull,
-  not,
-  or,
-  sql,
-  type SQL,
-} from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, or, sql, type Column, type SQL } from "drizzle-orm";
 import { inTransaction, nowDate, type Context } from "../../context";
+import { sessions } from "../../db/schema/accounts";
 import { notices } from "../../db/schema/notices";
-import { offsetOf, pageCounted } from "../../lib/paging";
+import { offsetOf, pageCounted, pageOfAll } from "../../lib/paging";
+import { readTogether } from "../../lib/read-together";
 import { sharedCache } from "../../lib/shared-cache";
 import type { Caller } from "../accounts/sessions";
 
@@ -48,10 +38,10 @@ export function isFresh(ctx: Context): SQL | undefined {
 
 const owedFrom = (ctx: Context): Date => new Date(ctx.clock.now() - ALERT_OWED_MS);
 const IS_ALERT = eq(notices.urgency, "alert");
-const notSeenBy = (sessionId: string): SQL => not(arrayContains(notices.seenBy, [sessionId]));
+const notSeenBy = (sessionId: string | Column): SQL => sql`${sessionId} <> all(${notices.seenBy})`;
 
 /** Without a session, what waits for any. */
-function isWaiting(ctx: Context, sessionId?: string): SQL | undefined {
+function isWaiting(ctx: Context, sessionId?: string | Column): SQL | undefined {
   const isOwed = and(
     IS_ALERT,
     gt(notices.createdAt, owedFrom(ctx)),
@@ -84,12 +74,25 @@ export async function waitingNotices(
     .map(toWaiting);
 }
 
+/** Every phone asks at each reconnection, and for nearly all of them nothing waits. */
+const sessionsWaitedFor = readTogether(
+  (ctx, sessionIds) =>
+    ctx.db
+      .selectDistinct({ id: sessions.id })
+      .from(sessions)
+      .innerJoin(notices, eq(notices.userId, sessions.userId))
+      .where(and(inArray(sessions.id, sessionIds), isWaiting(ctx, sessions.id))),
+  ({ id }) => id,
+);
+
 export async function noticesOf(
   ctx: Context,
   { userId, sessionId }: Caller,
   query: PageQuery & { waiting?: string },
 ): Promise<Page<Notice>> {
   const onlyWaiting = query.waiting === "true";
+  if (onlyWaiting && (await sessionsWaitedFor(ctx, sessionId)).length === 0)
+    return pageOfAll(query, []);
   const wanted = and(
     eq(notices.userId, userId),
     onlyWaiting ? isWaiting(ctx, sessionId) : undefined,

@@ -14,13 +14,13 @@ export async function groundWeather(
   groundId: string,
 ): Promise<Weather> {
   await requireGround(ctx, userId, groundId, "member");
-  const reports = (await recentReports(ctx, { groundId })).map(withoutPlace);
+  const reports = (await recentReports(ctx, groundId)).map(withoutPlace);
   return { ...(await forecastFor(ctx, groundId)), reports };
 }
 
 export async function huntWeather(ctx: Context, userId: string, huntId: string): Promise<Weather> {
   const hunt = requireOpen(await requireHunt(ctx, userId, huntId, "viewer"));
-  const all = await recentReports(ctx, { huntId });
+  const all = await recentReports(ctx, hunt.groundId, huntId);
   const reports = isInParty(participantIn(hunt, userId)) ? all : all.map(withoutPlace);
   return { ...(await forecastFor(ctx, hunt.groundId)), reports };
 }

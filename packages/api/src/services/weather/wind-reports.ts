@@ -8,6 +8,7 @@ import { users } from "../../db/schema/accounts";
 import { hunts } from "../../db/schema/hunts";
 import { continuations } from "../../db/schema/leading";
 import { windReports } from "../../db/schema/live";
+import { readTogether } from "../../lib/read-together";
 import { badField, overLimit } from "../../lib/refusal";
 import { emitChanged } from "../../realtime/audience";
 import { HUNT_NOT_LIVE, participantIn, requireHunt, requireVoice } from "../access/hunt";
@@ -40,15 +41,29 @@ function withHuntBefore({ db }: Context, huntId: string): SQL {
   return inArray(hunts.id, sql`(select ${huntId}::uuid union all ${before})`);
 }
 
-/** The reports that still say something of the wind, newest first. Checks no rights. */
-export function recentReports(
+const isRecent = (ctx: Context): SQL =>
+  gt(windReports.ts, new Date(ctx.clock.now() - REPORT_LIFETIME_MS));
+
+/** Every phone asks at each reconnection, and most grounds have no recent report. */
+const groundsWithReports = readTogether(
+  (ctx, groundIds) =>
+    ctx.db
+      .selectDistinct({ id: hunts.groundId })
+      .from(hunts)
+      .innerJoin(windReports, eq(windReports.huntId, hunts.id))
+      .where(and(inArray(hunts.groundId, groundIds), isRecent(ctx))),
+  ({ id }) => id,
+);
+
+/** A ground's reports that still say something of the wind, or one hunt's, newest first. Checks no rights. */
+export async function recentReports(
   ctx: Context,
-  scope: { huntId: string } | { groundId: string },
+  groundId: string,
+  huntId?: string,
 ): Promise<WindReport[]> {
-  const within =
-    "huntId" in scope ? withHuntBefore(ctx, scope.huntId) : eq(hunts.groundId, scope.groundId);
-  const since = new Date(ctx.clock.now() - REPORT_LIFETIME_MS);
-  return reportsWhere(ctx, and(within, gt(windReports.ts, since)));
+  if ((await groundsWithReports(ctx, groundId)).length === 0) return [];
+  const within = huntId ? withHuntBefore(ctx, huntId) : eq(hunts.groundId, groundId);
+  return reportsWhere(ctx, and(within, isRecent(ctx)));
 }
 
 export function reportsBy(ctx: Context, userId: string): Promise<WindReport[]> {

@@ -42,6 +42,9 @@ export function openTileCache(
     dispose: (_size, name) => void remove(name),
   });
 
+  /** What this run writes while stock is taken. Counted again, it would push other tiles out. */
+  let ownNames: Set<string> | undefined = new Set();
+
   /** Takes stock of an earlier run's files in the background; they can be read meanwhile. */
   async function takeStock() {
     await mkdir(folder, { recursive: true });
@@ -52,10 +55,12 @@ export function openTileCache(
     }
     const oldestFirst = await sortPaced(found, (a, b) => a.writtenAt - b.writtenAt);
     for await (const { name, size } of paced(oldestFirst)) {
-      if (!files.has(name)) files.set(name, size);
+      if (!ownNames?.has(name)) files.set(name, size);
     }
   }
-  takeStock().catch(onError);
+  void takeStock()
+    .catch(onError)
+    .finally(() => (ownNames = undefined));
 
   return {
     async get(name) {
@@ -77,6 +82,7 @@ export function openTileCache(
       const header = Buffer.alloc(HEADER_BYTES);
       header.writeDoubleBE(tile.expiresAt);
       const draft = `${randomUUID()}.part`;
+      ownNames?.add(draft).add(name);
       try {
         await mkdir(folder, { recursive: true });
         await writeFile(join(folder, draft), [header, tile.bytes]);

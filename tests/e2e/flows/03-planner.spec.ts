@@ -112,5 +112,5 @@ test("a notice that waited is shown once, leads to its hunt, and stays in the li
   await expect(page.getByTestId("toast")).toHaveCount(0);
   await checkScreen(page, "notices");
   await page.getByTestId("notices").getByText("Opening drive").click();
-  await expect(page.getByTestId("rsvp")).toBeVisible();
+  await expect(page.getByTestId("rsvp-yes")).toBeVisible();
 });

@@ -80,5 +80,8 @@ export function afterCommit(ctx: Context, step: (ctx: Context) => unknown): unkn
 
 /** For work that no caller waits for, whose failure must not end the process. */
 export function inBackground(ctx: Context, what: string, work: Promise<unknown>): void {
-  work.catch((err: unknown) => ctx.log.error({ err }, `${what} failed`));
+  work.catch((err: unknown) => {
+    // What the shutdown cuts short has not failed.
+    if (!ctx.pool.ending) ctx.log.error({ err }, `${what} failed`);
+  });
 }

@@ -3,7 +3,7 @@
  * data with a placeholder that is larger than a whole batch.
  */
 import { DOG_STATES, SUBJECT_TYPES, type SubjectFix, type SubjectType } from "../schemas/fix";
-import { readSigned, readUnsigned, signed, unsigned } from "../tracks/varint";
+import { readSigned, readUnsigned, Writing } from "../tracks/varint";
 
 const UNITS_PER_DEGREE = 1e5;
 const ID_LENGTH = 36;
@@ -39,11 +39,11 @@ const units = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE
  */
 export function writeFixBatch(
   roster: Roster,
-  fixes: readonly SubjectFix[],
+  fixes: Iterable<SubjectFix>,
   now: number,
   known: number = roster.slots.length,
 ): string {
-  let body = "";
+  const writing = new Writing();
   for (const fix of fixes) {
     let index = roster.indexes.get(fix.subjectId);
     if (index === undefined) {
@@ -55,23 +55,26 @@ export function writeFixBatch(
     const slot = roster.slots[index]!;
     const battery = fix.batteryPct === undefined ? 0 : Math.round(fix.batteryPct) + 1;
     const state = fix.state ? DOG_STATES.indexOf(fix.state) + 1 : 0;
-    body +=
-      unsigned(index) +
-      signed(units(fix.lat) - slot.lat) +
-      signed(units(fix.lon) - slot.lon) +
-      unsigned(Math.ceil(fix.accuracyM)) +
-      unsigned(Math.max(0, Math.round(now - fix.at))) +
-      unsigned(state * BATTERY_VALUES + battery);
+    writing.unsigned(index);
+    writing.signed(units(fix.lat) - slot.lat);
+    writing.signed(units(fix.lon) - slot.lon);
+    writing.unsigned(Math.ceil(fix.accuracyM));
+    writing.unsigned(Math.max(0, Math.round(now - fix.at)));
+    writing.unsigned(state * BATTERY_VALUES + battery);
   }
-  let head = unsigned(roster.channel ?? 0) + unsigned(now) + unsigned(roster.slots.length - known);
+  const body = writing.take();
+
+  let head = "";
+  writing.unsigned(roster.channel ?? 0);
+  writing.unsigned(now);
+  writing.unsigned(roster.slots.length - known);
   for (const slot of roster.slots.slice(known)) {
-    head +=
-      unsigned(SUBJECT_TYPES.indexOf(slot.subjectType)) +
-      slot.subjectId +
-      signed(slot.lat) +
-      signed(slot.lon);
+    writing.unsigned(SUBJECT_TYPES.indexOf(slot.subjectType));
+    head += writing.take() + slot.subjectId;
+    writing.signed(slot.lat);
+    writing.signed(slot.lon);
   }
-  return head + body;
+  return head + writing.take() + body;
 }
 
 export interface FixBatch {

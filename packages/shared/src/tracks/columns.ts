@@ -1,7 +1,9 @@
-import { readSigned, signed } from "./varint";
+import { readSigned, Writing } from "./varint";
 
 function encodeColumn(values: number[]): string {
-  return values.map((value, index) => signed(value - (values[index - 1] ?? 0))).join("");
+  const writing = new Writing();
+  values.forEach((value, index) => writing.signed(value - (values[index - 1] ?? 0)));
+  return writing.take();
 }
 
 function decodeColumn(text: string): number[] {

@@ -1,4 +1,4 @@
-import { TRAIL_MS, type SubjectFix } from "@hgm/shared/schemas/fix";
+import { TRAIL_MS, type DogState, type SubjectFix } from "@hgm/shared/schemas/fix";
 import { perServer, type Context } from "../../context";
 import { groupCommit } from "../../lib/group-commit";
 
@@ -84,29 +84,39 @@ export function flushFixes(ctx: Context): Promise<void> {
   return writerOf(ctx).flush();
 }
 
-/** Each subject's newest stored fix, and each dog's trail, in time order. */
+/** A row for each subject, with its fixes as JSON: the driver takes several times as long over a row for each fix. */
+const READ_RECENT = `
+  select subject.id as "subjectId", subject_type as "subjectType",
+    (select json_agg(json_build_array(
+        round(date_part('epoch', ts) * 1000), lat, lon, accuracy_m, battery_pct, state) order by ts)
+      from position_fixes where hunt_id = $1 and subject_id = subject.id
+        and ts >= case when last.subject_type = 'dog' then least(newest, $3) else newest end) as fixes
+  from unnest($2::uuid[]) as subject (id),
+    lateral (select ts as newest, subject_type from position_fixes
+      where hunt_id = $1 and subject_id = subject.id order by ts desc limit 1) as last`;
+
+interface RecentRow extends Pick<SubjectFix, "subjectId" | "subjectType"> {
+  fixes: [number, number, number, number, number | null, DogState | null][];
+}
+
+/** Each subject's newest stored fix, and each dog's trail in time order. */
 export async function readRecentFixes(
   ctx: Context,
   huntId: string,
   subjectIds: string[],
 ): Promise<SubjectFix[]> {
-  const { rows } = await ctx.pool.query<Record<string, unknown>>(
-    `select subject_type as "subjectType", subject_id as "subjectId", lat, lon, accuracy_m as "accuracyM",
-       (extract(epoch from ts) * 1000)::float8 as at, battery_pct as "batteryPct", state
-     from unnest($2::uuid[]) as subject (id),
-       lateral (select ts as newest, subject_type = 'dog' as is_dog from position_fixes
-         where hunt_id = $1 and subject_id = subject.id order by ts desc limit 1) as last,
-       lateral (select * from position_fixes where hunt_id = $1 and subject_id = subject.id
-         and ts >= case when is_dog then least(newest, $3) else newest end offset 0) as fix
-     order by ts`,
-    [huntId, subjectIds, new Date(ctx.clock.now() - TRAIL_MS)],
-  );
-  return rows.map(
-    (row) =>
-      ({
-        ...row,
-        batteryPct: row.batteryPct ?? undefined,
-        state: row.state ?? undefined,
-      }) as SubjectFix,
+  const from = new Date(ctx.clock.now() - TRAIL_MS);
+  const { rows } = await ctx.pool.query<RecentRow>(READ_RECENT, [huntId, subjectIds, from]);
+  return rows.flatMap(({ subjectType, subjectId, fixes }) =>
+    fixes.map(([at, lat, lon, accuracyM, batteryPct, state]) => ({
+      subjectType,
+      subjectId,
+      lat,
+      lon,
+      accuracyM,
+      at,
+      batteryPct: batteryPct ?? undefined,
+      state: state ?? undefined,
+    })),
   );
 }

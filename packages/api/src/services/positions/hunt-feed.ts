@@ -1,16 +1,15 @@
 import { newRoster, writeFixBatch, type Roster } from "@hgm/shared/realtime/fix-batch";
 import { admitFix, type FixGate } from "@hgm/shared/rules/fix-quality";
-import { TRAIL_MS, type SubjectFix } from "@hgm/shared/schemas/fix";
+import type { SubjectFix } from "@hgm/shared/schemas/fix";
 import type { Clock } from "../../context";
 import { lastBeat, msUntilBeat } from "../../lib/beat";
+import { Trail } from "./trail";
 
 const GATHER_MS = 1000;
-/** A fix a second for the length of a trail. */
-const MAX_TRAIL_FIXES = TRAIL_MS / 1000;
 
 interface Subject extends FixGate<SubjectFix> {
-  /** A dog's recent fixes, in time order. */
-  trail: SubjectFix[];
+  /** Only a dog has one. */
+  trail: Trail | undefined;
   /** Its fixes for the next batch: a dog's new stretch of trail, or else only the newest. */
   unsent: SubjectFix[];
 }
@@ -41,7 +40,7 @@ export class HuntFeed {
       this.subjects.set(subjectId, {
         newest: undefined,
         doubted: undefined,
-        trail: [],
+        trail: undefined,
         unsent: [],
       });
   }
@@ -73,7 +72,8 @@ export class HuntFeed {
     if (!subject) return;
     const isNewest = !subject.newest || fix.at > subject.newest.at;
     if (isNewest) subject.newest = fix;
-    const onTrail = fix.subjectType === "dog" && this.extendTrail(subject, fix);
+    const onTrail =
+      fix.subjectType === "dog" && (subject.trail ??= new Trail()).add(fix, this.clock.now());
     if (!onTrail && !isNewest) return;
     if (subject.unsent.length === 0) this.waiting.push(subject);
     if (onTrail) subject.unsent.push(fix);
@@ -85,16 +85,6 @@ export class HuntFeed {
   private nextBatchAt(): number {
     const now = lastBeat();
     return now - this.sentAt < GATHER_MS ? now + GATHER_MS : now;
-  }
-
-  private extendTrail({ trail }: Subject, fix: SubjectFix): boolean {
-    const from = this.clock.now() - TRAIL_MS;
-    while (trail[0] && trail[0].at < from) trail.shift();
-    const before = trail.findLastIndex((other) => other.at <= fix.at);
-    if (fix.at < from || trail[before]?.at === fix.at) return false;
-    trail.splice(before + 1, 0, fix);
-    if (trail.length > MAX_TRAIL_FIXES) trail.shift();
-    return true;
   }
 
   private flush(): void {
@@ -117,9 +107,14 @@ export class HuntFeed {
     const isNew = ({ newest }: Subject): boolean => !this.roster.indexes.has(newest!.subjectId);
     if (this.waiting.some(isNew)) this.flush();
     const now = this.clock.now();
-    const fixes = [...this.subjects.values()].flatMap(({ newest, trail }) =>
-      newest ? [...trail.filter((fix) => fix !== newest && fix.at >= now - TRAIL_MS), newest] : [],
-    );
-    return writeFixBatch(this.roster, fixes, now, 0);
+    return writeFixBatch(this.roster, this.onMap(now), now, 0);
+  }
+
+  private *onMap(now: number): Generator<SubjectFix> {
+    for (const { newest, trail } of this.subjects.values()) {
+      if (!newest) continue;
+      if (trail) yield* trail.before(newest, now);
+      yield newest;
+    }
   }
 }

@@ -1,13 +1,15 @@
 import type { Told } from "@hgm/shared/dogs/alerts";
 import type { Reading } from "@hgm/shared/dogs/reading";
 import type { DogStatus } from "@hgm/shared/schemas/dogs";
-import { and, asc, desc, eq, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
 import { perServer, type Context } from "../../context";
 import { trackerReadings } from "../../db/schema/dogs";
 import { groupCommit } from "../../lib/group-commit";
 
 /** How long a report waits for others to share its statement: the longer, the more have lately. */
 const SHARE_WITHIN_MS = { least: 50, perSharer: 100, most: 1000 };
+/** More would save the database little, and calls that are held for long are costly to collect. */
+const ENOUGH_SHARERS = 30;
 /** A backlog is written in pieces, between which live reports get their turn. */
 const BACKLOG_PIECE = 1000;
 
@@ -70,12 +72,13 @@ const STORE_REPORTS = `
   select dog_id from updated`;
 const STORE_BACKLOG = insertReadings("select id from dogs where id = $2 for key share");
 
-const paceOf = perServer(() => ({ waitMs: SHARE_WITHIN_MS.least }));
+const paceOf = perServer(() => ({ waitMs: SHARE_WITHIN_MS.least, sharers: 0 }));
 
 const writerOf = perServer((ctx) =>
   groupCommit<{ write: StatusWrite; stored: boolean }>(async (entries) => {
     const { least, perSharer, most } = SHARE_WITHIN_MS;
     paceOf(ctx).waitMs = Math.min(most, least + perSharer * (entries.length - 1));
+    paceOf(ctx).sharers = 0;
     const writes = entries.map(({ write }) => write);
     const statuses = JSON.stringify(
       writes.map(({ dogId, revision, status, told, lostAt }) => ({
@@ -104,7 +107,9 @@ export async function storeReport(
   hurry: boolean,
 ): Promise<boolean> {
   const entry = { write, stored: false };
-  await writerOf(ctx).add([entry], hurry ? SHARE_WITHIN_MS.least : paceOf(ctx).waitMs);
+  const pace = paceOf(ctx);
+  const waitMs = hurry ? SHARE_WITHIN_MS.least : pace.waitMs;
+  await writerOf(ctx).add([entry], ++pace.sharers < ENOUGH_SHARERS ? waitMs : 0);
   return entry.stored;
 }
 
@@ -117,6 +122,9 @@ export async function storeBacklog(ctx: Context, backlog: Readings): Promise<voi
 
 export type StoredReading = Reading & { serial: string };
 
+type Maybe = number | null;
+type PackedReading = [number, Maybe, Maybe, Maybe, Maybe, Maybe, string];
+
 /** The first or the last of a dog's readings that match, in time order either way. */
 export async function loadReadings(
   ctx: Context,
@@ -124,16 +132,16 @@ export async function loadReadings(
   where: SQL | undefined,
   take: { first: number } | { last: number },
 ): Promise<StoredReading[]> {
-  const { ts, lat, lon, accuracyM, batteryPct, barks, serial } = trackerReadings;
-  const rows = await ctx.db
-    .select({ ts, lat, lon, accuracyM, batteryPct, barks, serial })
-    .from(trackerReadings)
-    .where(and(eq(trackerReadings.dogId, dogId), where))
-    .orderBy("first" in take ? asc(ts) : desc(ts))
-    .limit("first" in take ? take.first : take.last);
-  if ("last" in take) rows.reverse();
-  return rows.map(({ ts, lat, lon, accuracyM, batteryPct, barks, serial }) => ({
-    at: ts.getTime(),
+  const { ts } = trackerReadings;
+  const [order, most] = "first" in take ? [asc(ts), take.first] : [desc(ts), take.last];
+  // As one JSON value, which the driver reads several times as fast as a row for each.
+  const { rows } = await ctx.db.execute<{ readings: PackedReading[] | null }>(sql`
+    select json_agg(json_build_array(
+      round(date_part('epoch', ts) * 1000), lat, lon, accuracy_m, battery_pct, barks, serial) order by ts) as readings
+    from (select * from ${trackerReadings} where ${and(eq(trackerReadings.dogId, dogId), where)}
+      order by ${order} limit ${most}) as taken`);
+  return (rows[0]?.readings ?? []).map(([at, lat, lon, accuracyM, batteryPct, barks, serial]) => ({
+    at,
     spot: lat === null || lon === null ? null : { lat, lon, accuracyM },
     batteryPct,
     barks,

@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { openControl } from "./cli/control";
 import type { Clock, Context } from "./context";
+import { serveInGroups } from "./http/admission";
 import { createRequestListener } from "./http/request-listener";
 import { startJobs } from "./jobs/job-runner";
 import { SetupError } from "./lib/setup-error";
@@ -15,10 +16,8 @@ const LAST_REQUESTS_MS = 5000;
 async function listen(ctx: Context): Promise<() => Promise<void>> {
   const { HOST, PORT, PUBLIC_URL } = ctx.settings;
   // An upload from the forest is slow, and a collar or phone calls again within a minute.
-  const http = createServer(
-    { requestTimeout: 30 * 60_000, keepAliveTimeout: 65_000 },
-    createRequestListener(ctx),
-  );
+  const http = createServer({ requestTimeout: 30 * 60_000, keepAliveTimeout: 65_000 });
+  serveInGroups(http, createRequestListener(ctx));
   const closeSockets = attachSockets(ctx, http);
   await once(http.listen({ host: HOST, port: PORT, backlog: 4096 }), "listening").catch(
     (error: Error) => {

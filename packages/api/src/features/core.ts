@@ -4,6 +4,7 @@ import { autoEndJob } from "../jobs/auto-end";
 import { dropExpiredJob, embeddedUpkeepJob } from "../jobs/upkeep";
 import { onSocket } from "../realtime/handler";
 import { roomHandlers } from "../realtime/join";
+import { turnHandler } from "../realtime/turns";
 import { authRoutes } from "../routes/auth";
 import { groundRoutes } from "../routes/grounds";
 import { huntRoutes } from "../routes/hunts";
@@ -19,6 +20,7 @@ export const coreFeature: Feature = {
   routes: [...authRoutes, ...groundRoutes, ...memberRoutes, ...huntRoutes, ...noticeRoutes],
   sockets: [
     ...roomHandlers,
+    turnHandler,
     {
       ...onSocket(fixEvent, async ({ ctx, userId, payload, awaited }) => ({
         accepted: await shareFixes(ctx, userId, payload.huntId, [payload], awaited),

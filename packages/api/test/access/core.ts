@@ -5,6 +5,7 @@ import * as hunts from "@hgm/shared/api/hunts";
 import * as members from "@hgm/shared/api/members";
 import * as notices from "@hgm/shared/api/notices";
 import { fixEvent, joinEvent, leaveEvent } from "@hgm/shared/realtime/hunt";
+import { turnEvent } from "@hgm/shared/realtime/turn";
 import { ADMINS, ANYONE, call, MEMBERS, send, type Scene } from "../support/access-table";
 import {
   BOUNDARY,
@@ -129,6 +130,7 @@ export const rows = [
 
   send(joinEvent, MEMBERS, ({ hunt }) => ({ huntId: hunt.id })),
   send(joinEvent, MEMBERS, ({ ground }) => ({ groundId: ground.id })),
+  send(turnEvent, ANYONE, () => ({})),
   send(leaveEvent, ANYONE, ({ hunt }) => ({ huntId: hunt.id })),
   send(fixEvent, MEMBERS, ({ hunt }) => ({ huntId: hunt.id, ...fixAt() })),
 ];

@@ -3,10 +3,11 @@ import { changedEvent } from "@hgm/shared/realtime/contract";
 import { focusManager } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 import { AppState } from "react-native";
+import { catchUp } from "../../services/link/catch-up";
 import { connectLink } from "../../services/link/connect";
 import { useLinkEvent } from "../../services/link/hooks";
 import { useApi } from "../../services/queries";
-import { invalidate, queryClient } from "../../services/query-client";
+import { invalidate } from "../../services/query-client";
 import { holdUser } from "../../services/session/held-session";
 import { useOnline } from "../../stores/connection";
 import { useNoticeDelivery } from "../notices/use-notice-delivery";
@@ -20,10 +21,7 @@ export function SessionRuntime({ server }: { server: string }): ReactElement {
   useEffect(() => connectLink(server), [server]);
   useLinkEvent(changedEvent, ({ paths }) => invalidate(...paths));
 
-  // Whatever changed while the link was down went unannounced.
-  useEffect(() => {
-    if (online) void queryClient.invalidateQueries();
-  }, [online]);
+  useEffect(() => (online ? catchUp() : undefined), [online]);
 
   useEffect(() => {
     const watch = AppState.addEventListener("change", (state) =>

@@ -24,6 +24,8 @@ import { RoundButton } from "../ui/RoundButton";
 
 const NEAR_GROUND_M = 20_000;
 const MAX_ZOOM = 15.5;
+/** A dog's label says its state too, and is wider than a name. */
+const MARGIN = { ...CLEAR_OF_BUTTONS, right: 120 };
 
 interface DogMapProps extends Pick<GroundMapProps, "ownPosition"> {
   dog: Dog;
@@ -88,7 +90,7 @@ export function DogMap({ dog, track, fix, ownPosition }: DogMapProps): ReactElem
     return {
       bounds: boundsAround(points.map(toPosition)),
       maxZoom: MAX_ZOOM,
-      margin: CLEAR_OF_BUTTONS,
+      margin: MARGIN,
     };
   }, [trail, fix, ownPosition]);
   useEffect(() => {

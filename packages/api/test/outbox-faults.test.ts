@@ -92,7 +92,8 @@ async function watcherOf(person, huntId) {
     sync.catchUp();
   }
   socket.on("connect", rejoin);
-  socket.on("event", ({ id }) => announced.add(id));
+  // A report that was made while the socket was away may first be heard of by its later correction.
+  socket.on("event", ({ id, revision }) => revision === 1 && announced.add(id));
   socket.on("message", (sent) => {
     announced.add(sent.id);
     sync.takeMessage(sent);

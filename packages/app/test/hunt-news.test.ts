@@ -1,11 +1,11 @@
 import { listHunts } from "@hgm/shared/api/hunts";
 import { QueryObserver } from "@tanstack/react-query";
 import { LIVE_HUNTS, storeHuntNews } from "../src/services/hunts/news";
-import { queryKeyOf } from "../src/services/queries";
+import { listKeyOf } from "../src/services/queries";
 import { queryClient } from "../src/services/query-client";
 
 const hunt = { id: "hunt", status: "live", title: "Morning drive" };
-const queryKey = [...queryKeyOf(listHunts, LIVE_HUNTS), "all"];
+const queryKey = listKeyOf(listHunts, LIVE_HUNTS);
 const fetchList = jest.fn();
 let stopWatching;
 

@@ -50,6 +50,11 @@ export function queryKeyOf(endpoint: Endpoint, args: AnyArgs = {}): QueryKey {
   return [pathOf(endpoint, args.params), args.query ?? {}];
 }
 
+/** Where `useApiList` keeps its items. */
+export function listKeyOf(endpoint: Endpoint, args?: AnyArgs): QueryKey {
+  return [...queryKeyOf(endpoint, args), "all"];
+}
+
 function call<Reply>(
   endpoint: Endpoint,
   args: AnyArgs = {},
@@ -112,7 +117,7 @@ export function useApiList<E extends Endpoint>(
 ): UseQueryResult<ItemOf<E>[]> {
   return useQuery({
     ...settings(endpoint, options),
-    queryKey: [...queryKeyOf(endpoint, args), "all"],
+    queryKey: listKeyOf(endpoint, args),
     queryFn: async () => {
       const items: ItemOf<E>[] = [];
       let cursor: string | undefined;

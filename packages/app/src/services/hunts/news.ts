@@ -1,7 +1,7 @@
 import { getHunt, listHunts } from "@hgm/shared/api/hunts";
 import type { Hunt } from "@hgm/shared/schemas/hunt";
 import { hashKey, type QueryKey } from "@tanstack/react-query";
-import { queryKeyOf, setApiData } from "../queries";
+import { listKeyOf, queryKeyOf, setApiData } from "../queries";
 import { invalidate, queryClient } from "../query-client";
 
 export const LIVE_HUNTS = { query: { status: "live" } } as const;
@@ -22,7 +22,7 @@ export function storeHuntNews(hunt: Hunt): void {
   setApiData(getHunt, args, hunt);
   if (isOnItsWay) void invalidate(`/hunts/${hunt.id}?`);
 
-  const liveKey = [...queryKeyOf(listHunts, LIVE_HUNTS), "all"];
+  const liveKey = listKeyOf(listHunts, LIVE_HUNTS);
   const live = queryClient.getQueryData<Hunt[]>(liveKey) ?? [];
   const staysLive =
     hunt.status === "live" && isSettled(liveKey) && live.some(({ id }) => id === hunt.id);

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from "@hgm/shared/schemas/common";
 import type { FixInput, PositionFix, SubjectFix } from "@hgm/shared/schemas/fix";
+import { DAY_MS } from "@hgm/shared/time";
 import { perServer, type Context } from "../../context";
 import { groupCommit } from "../../lib/group-commit";
 import { pageOfAll } from "../../lib/paging";
@@ -10,7 +11,7 @@ import { storeFixes } from "./fix-store";
 
 const NOT_SHARING = new Refusal(409, "not_sharing", "Switch on sharing for this hunt first.");
 /** A receiver's last known position can be days old, and says where someone lives. */
-const OLDEST_FIX_MS = 24 * 3_600_000;
+const OLDEST_FIX_MS = DAY_MS;
 const FORWARD_WITHIN_MS = 50;
 
 const forwarderOf = perServer((ctx) =>
